@@ -1,0 +1,39 @@
+/** The Socket.IO events in both directions. */
+import * as z from 'zod';
+import type { AssignmentDetails } from './assignments';
+import type { ErrorPayload } from './errors';
+import { IdSchema } from './fields';
+import type { Member } from './members';
+import type { Message, MessageSend } from './messages';
+import type { AppNotification } from './notifications';
+import type { RoomDetails } from './rooms';
+
+export const RoomReferenceSchema = z.object({ roomId: IdSchema });
+export type RoomReference = z.infer<typeof RoomReferenceSchema>;
+
+export type Ack<Result = object> = ({ ok: true } & Result) | { ok: false; error: ErrorPayload };
+
+/** The events that a client emits: each one's payload, and the result in its ack. */
+export interface ClientRequests {
+  /** Only acked, which proves that the connection works. */
+  'connection:ping': { payload: unknown; result: object };
+  'room:join': { payload: RoomReference; result: object };
+  'room:leave': { payload: RoomReference; result: object };
+  'message:send': { payload: MessageSend; result: { message: Message } };
+}
+
+export interface ServerEvents {
+  'message:new': (message: Message) => void;
+  'alert:new': (message: Message) => void;
+  'message:updated': (message: Message) => void;
+  'member:updated': (member: RoomReference & Member) => void;
+  'room:updated': (room: RoomDetails) => void;
+  'room:deleted': (event: RoomReference) => void;
+  /** The room's current counter, which exposes a lost last event. */
+  'room:counter': (event: RoomReference & { rev: number }) => void;
+  /** The user's own read position, for their other devices. */
+  'room:read': (event: RoomReference & { seq: number }) => void;
+  'notification:new': (notification: AppNotification) => void;
+  'assignment:updated': (assignment: AssignmentDetails) => void;
+  'submission:updated': (event: RoomReference & { assignmentId: string }) => void;
+}

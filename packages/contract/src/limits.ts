@@ -1,0 +1,22 @@
+/** Size limits that the server enforces and the forms check. Lengths count graphemes. */
+export const LIMITS = {
+  passwordLength: { min: 8, max: 128 },
+  fullNameLength: { min: 1, max: 100 },
+  aliasLength: { min: 2, max: 30 },
+  roomTitleLength: { min: 3, max: 60 },
+  roomDescriptionLength: { min: 0, max: 500 },
+  messageLength: { min: 0, max: 4000 },
+  alertNoteLength: { min: 0, max: 140 },
+  assignmentTitleLength: { min: 1, max: 120 },
+  instructionsLength: { min: 0, max: 10_000 },
+  searchQueryLength: { min: 0, max: 100 },
+  fileNameLength: { min: 1, max: 255 },
+  maxUrlLength: 2000,
+  maxFileBytes: 25 * 2 ** 20,
+  maxJsonBytes: 2 ** 19,
+  maxVoiceDurationSec: 300,
+  maxSubmissionFiles: 5,
+  maxPinnedMessages: 3,
+  maxPageSize: 100,
+  maxUnreadCount: 1000,
+} as const;
