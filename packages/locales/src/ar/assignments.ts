@@ -1,0 +1,16 @@
+export const assignments = {
+  title: 'الواجبات',
+  assignment: 'الواجب',
+  new: 'واجب جديد',
+  create: 'إنشاء واجب',
+  edit: 'تعديل الواجب',
+  post: 'نشر الواجب',
+  empty: 'لا توجد واجبات بعد',
+  emptyTeacher: 'انشر واجبًا واجمع كل التسليمات في ملف مضغوط واحد.',
+  emptyStudent: 'عندما ينشر أستاذك واجبًا سيظهر هنا.',
+  missing: 'لم يعد هذا الواجب متاحًا',
+  due: 'الموعد: {{deadline}}',
+  titleField: 'العنوان',
+  instructionsField: 'التعليمات (اختياري)',
+  deadlineField: 'موعد التسليم',
+};

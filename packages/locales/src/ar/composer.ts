@@ -1,0 +1,1 @@
+export const composer = { placeholder: 'اكتب رسالة', send: 'إرسال' };

@@ -1,0 +1,16 @@
+export const assignments = {
+  title: 'Assignments',
+  assignment: 'Assignment',
+  new: 'New assignment',
+  create: 'Create assignment',
+  edit: 'Edit assignment',
+  post: 'Post assignment',
+  empty: 'No assignments yet',
+  emptyTeacher: 'Post one, and collect all the work in a single zip.',
+  emptyStudent: 'When your teacher posts one, it appears here.',
+  missing: 'This assignment is no longer available',
+  due: 'Due: {{deadline}}',
+  titleField: 'Title',
+  instructionsField: 'Instructions (optional)',
+  deadlineField: 'Deadline',
+};

@@ -1,0 +1,1 @@
+export const composer = { placeholder: 'Write a message', send: 'Send' };

@@ -1,0 +1,1 @@
+export { createI18n, getTranslator, TEXTS, type Translator } from './translator';
