@@ -1,0 +1,18 @@
+/** Bundles the server with the workspace packages inlined, and copies its migrations beside it. */
+import { cp, rm } from 'node:fs/promises';
+import { build } from 'esbuild';
+import manifest from '../package.json';
+
+await rm('dist', { recursive: true, force: true });
+await build({
+  entryPoints: ['src/main.ts'],
+  outdir: 'dist',
+  bundle: true,
+  platform: 'node',
+  format: 'esm',
+  target: 'node20',
+  sourcemap: true,
+  charset: 'utf8',
+  external: Object.keys(manifest.dependencies).filter(name => !name.startsWith('@halaqa/')),
+});
+await cp('src/db/migrations', 'dist/migrations', { recursive: true });

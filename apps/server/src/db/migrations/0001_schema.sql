@@ -1,0 +1,217 @@
+CREATE TYPE "public"."challenge_purpose" AS ENUM('sign_up', 'password_reset');--> statement-breakpoint
+CREATE TYPE "public"."user_language" AS ENUM('ar', 'en');--> statement-breakpoint
+CREATE TYPE "public"."user_role" AS ENUM('teacher', 'student');--> statement-breakpoint
+CREATE TYPE "public"."assignment_status" AS ENUM('published', 'unpublished', 'deleted');--> statement-breakpoint
+CREATE TYPE "public"."attachment_usage" AS ENUM('message', 'submission', 'handout', 'feedback', 'ticket');--> statement-breakpoint
+CREATE TYPE "public"."upload_purpose" AS ENUM('file', 'chat_image');--> statement-breakpoint
+CREATE TYPE "public"."mark_state" AS ENUM('draft', 'returned');--> statement-breakpoint
+CREATE TYPE "public"."enrollment" AS ENUM('joined', 'left', 'removed');--> statement-breakpoint
+CREATE TYPE "public"."alert_preset" AS ENUM('quiet_please', 'stay_on_topic', 'deadline_reminder', 'session_starting', 'session_ended');--> statement-breakpoint
+CREATE TYPE "public"."message_state" AS ENUM('sent', 'deleted');--> statement-breakpoint
+CREATE TYPE "public"."message_type" AS ENUM('text', 'image', 'gif', 'voice', 'audio', 'file', 'alert', 'system');--> statement-breakpoint
+CREATE TYPE "public"."device_platform" AS ENUM('android', 'ios', 'web');--> statement-breakpoint
+CREATE TYPE "public"."room_status" AS ENUM('active', 'deleted');--> statement-breakpoint
+CREATE TYPE "public"."room_visibility" AS ENUM('open', 'closed');--> statement-breakpoint
+CREATE TYPE "public"."ticket_category" AS ENUM('bug', 'feedback');--> statement-breakpoint
+CREATE TABLE "challenges" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"purpose" "challenge_purpose" NOT NULL,
+	"email" text NOT NULL,
+	"language" "user_language" NOT NULL,
+	"code_hash" text,
+	"pending_user" jsonb,
+	"attempt_count" integer DEFAULT 0 NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "sessions" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"refresh_token_hash" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"refreshed_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "users" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"email" text,
+	"password_hash" text,
+	"role" "user_role" NOT NULL,
+	"full_name" text NOT NULL,
+	"alias" text NOT NULL,
+	"language" "user_language" NOT NULL,
+	"push_enabled" boolean DEFAULT true NOT NULL,
+	"time_zone" text DEFAULT 'UTC' NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"disabled_at" timestamp (3) with time zone,
+	CONSTRAINT "users_email_unique" UNIQUE("email")
+);
+--> statement-breakpoint
+CREATE TABLE "assignments" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"room_id" uuid NOT NULL,
+	"rev" integer NOT NULL,
+	"status" "assignment_status" DEFAULT 'published' NOT NULL,
+	"title" text NOT NULL,
+	"instructions" text DEFAULT '' NOT NULL,
+	"deadline" timestamp (3) with time zone NOT NULL,
+	"course_link" text,
+	"max_points" numeric(7, 2),
+	"handout_ids" uuid[] DEFAULT '{}' NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "extensions" (
+	"assignment_id" uuid NOT NULL,
+	"student_id" uuid NOT NULL,
+	"deadline" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "extensions_assignment_id_student_id_pk" PRIMARY KEY("assignment_id","student_id")
+);
+--> statement-breakpoint
+CREATE TABLE "attachments" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"owner_id" uuid NOT NULL,
+	"storage_key" text NOT NULL,
+	"thumbnail_key" text,
+	"file_name" text NOT NULL,
+	"mime_type" text NOT NULL,
+	"size_bytes" integer NOT NULL,
+	"duration_sec" integer,
+	"width" integer,
+	"height" integer,
+	"purpose" "upload_purpose" NOT NULL,
+	"usage" "attachment_usage",
+	"room_id" uuid,
+	"assignment_id" uuid,
+	"upload_started_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "marks" (
+	"assignment_id" uuid NOT NULL,
+	"student_id" uuid NOT NULL,
+	"state" "mark_state" NOT NULL,
+	"points" numeric(7, 2),
+	"comment" text NOT NULL,
+	"attachment_id" uuid,
+	"submission_version" integer NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "marks_assignment_id_student_id_state_pk" PRIMARY KEY("assignment_id","student_id","state")
+);
+--> statement-breakpoint
+CREATE TABLE "memberships" (
+	"room_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"role" "user_role" NOT NULL,
+	"enrollment" "enrollment" NOT NULL,
+	"suspended" boolean DEFAULT false NOT NULL,
+	"status" text GENERATED ALWAYS AS (case when enrollment = 'left' then 'left' when enrollment = 'removed' then 'removed' when suspended then 'suspended' else 'active' end) STORED NOT NULL,
+	"muted" boolean DEFAULT false NOT NULL,
+	"rev" integer NOT NULL,
+	"joined_rev" integer NOT NULL,
+	"joined_at" timestamp (3) with time zone NOT NULL,
+	"last_read_seq" integer NOT NULL,
+	"last_read_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "memberships_room_id_user_id_pk" PRIMARY KEY("room_id","user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "messages" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"room_id" uuid NOT NULL,
+	"seq" integer NOT NULL,
+	"rev" integer NOT NULL,
+	"client_id" uuid NOT NULL,
+	"sender_id" uuid NOT NULL,
+	"type" "message_type" NOT NULL,
+	"text" text,
+	"search_text" text,
+	"alert_preset" "alert_preset",
+	"system_key" text,
+	"system_params" jsonb,
+	"visible_to" uuid,
+	"attachment_id" uuid,
+	"reply_to_id" uuid,
+	"pinned" boolean NOT NULL,
+	"state" "message_state" NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "push_registrations" (
+	"session_id" uuid PRIMARY KEY NOT NULL,
+	"device_id" text NOT NULL,
+	"platform" "device_platform" NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "rooms" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"owner_id" uuid NOT NULL,
+	"title" text NOT NULL,
+	"description" text NOT NULL,
+	"search_text" text NOT NULL,
+	"visibility" "room_visibility" NOT NULL,
+	"join_code" text,
+	"course_link" text,
+	"status" "room_status" DEFAULT 'active' NOT NULL,
+	"teacher_only" boolean DEFAULT false NOT NULL,
+	"archived" boolean DEFAULT false NOT NULL,
+	"rev" integer DEFAULT 0 NOT NULL,
+	"access_version" integer DEFAULT 0 NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"last_message_at" timestamp (3) with time zone,
+	CONSTRAINT "rooms_join_code_unique" UNIQUE("join_code")
+);
+--> statement-breakpoint
+CREATE TABLE "submissions" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"assignment_id" uuid NOT NULL,
+	"student_id" uuid NOT NULL,
+	"client_id" uuid NOT NULL,
+	"version" integer NOT NULL,
+	"attachment_ids" uuid[] NOT NULL,
+	"submitted_at" timestamp (3) with time zone NOT NULL,
+	"upload_started_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "support_tickets" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"category" "ticket_category" NOT NULL,
+	"message" text NOT NULL,
+	"screenshot_id" uuid,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "support_tickets_screenshot_id_unique" UNIQUE("screenshot_id")
+);
+--> statement-breakpoint
+ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "assignments" ADD CONSTRAINT "assignments_room_id_rooms_id_fk" FOREIGN KEY ("room_id") REFERENCES "public"."rooms"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "extensions" ADD CONSTRAINT "extensions_assignment_id_assignments_id_fk" FOREIGN KEY ("assignment_id") REFERENCES "public"."assignments"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "extensions" ADD CONSTRAINT "extensions_student_id_users_id_fk" FOREIGN KEY ("student_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "attachments" ADD CONSTRAINT "attachments_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "attachments" ADD CONSTRAINT "attachments_room_id_rooms_id_fk" FOREIGN KEY ("room_id") REFERENCES "public"."rooms"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "marks" ADD CONSTRAINT "marks_assignment_id_assignments_id_fk" FOREIGN KEY ("assignment_id") REFERENCES "public"."assignments"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "marks" ADD CONSTRAINT "marks_student_id_users_id_fk" FOREIGN KEY ("student_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "marks" ADD CONSTRAINT "marks_attachment_id_attachments_id_fk" FOREIGN KEY ("attachment_id") REFERENCES "public"."attachments"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "memberships" ADD CONSTRAINT "memberships_room_id_rooms_id_fk" FOREIGN KEY ("room_id") REFERENCES "public"."rooms"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "memberships" ADD CONSTRAINT "memberships_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "messages" ADD CONSTRAINT "messages_room_id_rooms_id_fk" FOREIGN KEY ("room_id") REFERENCES "public"."rooms"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "messages" ADD CONSTRAINT "messages_sender_id_users_id_fk" FOREIGN KEY ("sender_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "messages" ADD CONSTRAINT "messages_attachment_id_attachments_id_fk" FOREIGN KEY ("attachment_id") REFERENCES "public"."attachments"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "push_registrations" ADD CONSTRAINT "push_registrations_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "rooms" ADD CONSTRAINT "rooms_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "submissions" ADD CONSTRAINT "submissions_assignment_id_assignments_id_fk" FOREIGN KEY ("assignment_id") REFERENCES "public"."assignments"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "submissions" ADD CONSTRAINT "submissions_student_id_users_id_fk" FOREIGN KEY ("student_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "support_tickets" ADD CONSTRAINT "support_tickets_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "support_tickets" ADD CONSTRAINT "support_tickets_screenshot_id_attachments_id_fk" FOREIGN KEY ("screenshot_id") REFERENCES "public"."attachments"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "assignments_room_id_index" ON "assignments" USING btree ("room_id");--> statement-breakpoint
+CREATE INDEX "attachments_room_id_assignment_id_index" ON "attachments" USING btree ("room_id","assignment_id");--> statement-breakpoint
+CREATE INDEX "attachments_unclaimed_index" ON "attachments" USING btree ("upload_started_at") WHERE usage is null;--> statement-breakpoint
+CREATE INDEX "memberships_user_id_index" ON "memberships" USING btree ("user_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "messages_room_id_seq_index" ON "messages" USING btree ("room_id","seq");--> statement-breakpoint
+CREATE INDEX "messages_room_id_rev_index" ON "messages" USING btree ("room_id","rev");--> statement-breakpoint
+CREATE UNIQUE INDEX "messages_room_id_client_id_sender_id_index" ON "messages" USING btree ("room_id","client_id","sender_id");--> statement-breakpoint
+CREATE INDEX "messages_pinned_index" ON "messages" USING btree ("room_id") WHERE pinned;--> statement-breakpoint
+CREATE UNIQUE INDEX "messages_attachment_id_index" ON "messages" USING btree ("attachment_id") WHERE attachment_id is not null;--> statement-breakpoint
+CREATE INDEX "rooms_owner_id_index" ON "rooms" USING btree ("owner_id");--> statement-breakpoint
+CREATE INDEX "rooms_open_search_index" ON "rooms" USING gin ("search_text" gin_trgm_ops) WHERE visibility = 'open';--> statement-breakpoint
+CREATE UNIQUE INDEX "submissions_assignment_id_student_id_version_index" ON "submissions" USING btree ("assignment_id","student_id","version");--> statement-breakpoint
+CREATE UNIQUE INDEX "submissions_assignment_id_student_id_client_id_index" ON "submissions" USING btree ("assignment_id","student_id","client_id");

@@ -1,0 +1,55 @@
+import { accountEndpoints, type Tokens } from '@halaqa/contract';
+import type { ServerContext } from '../../context';
+import { getClientAddress } from '../../http/client-address';
+import { defineRoute, type HttpContext } from '../../http/route';
+import type { Feature } from '../feature';
+import { clearDownloadCookie, setDownloadCookie } from './authentication';
+import { mailChallengeJob } from './challenges';
+import { expireCredentialsJob } from './expiry-job';
+import { verifyCredentials } from './passwords';
+import { presentUser, updateProfile } from './profile';
+import { refreshSession, signOut, startSession, type IssuedSession } from './sessions';
+import { completeSignUp, startSignUp } from './sign-up';
+
+function limitByAddress(context: ServerContext, http: HttpContext): Promise<void> {
+  const address = getClientAddress(context.settings, http);
+  return context.rateLimits.consume('credentialRequestsPerAddress', address);
+}
+
+function deliverSession(context: ServerContext, http: HttpContext, session: IssuedSession): Tokens {
+  setDownloadCookie(context, http, session.sessionId);
+  return session.tokens;
+}
+
+export const accountsFeature: Feature = {
+  jobs: [mailChallengeJob, expireCredentialsJob],
+  routes: [
+    defineRoute(accountEndpoints.signUp, async (context, { body, http }) => {
+      await limitByAddress(context, http);
+      return startSignUp(context, body);
+    }),
+    defineRoute(accountEndpoints.verifySignUp, async (context, { body, http }) => {
+      await limitByAddress(context, http);
+      const user = await completeSignUp(context, body);
+      return deliverSession(context, http, await startSession(context, user));
+    }),
+    defineRoute(accountEndpoints.signIn, async (context, { body, http }) => {
+      await limitByAddress(context, http);
+      const user = await verifyCredentials(context, body);
+      return deliverSession(context, http, await startSession(context, user));
+    }),
+    defineRoute(accountEndpoints.refreshTokens, async (context, { body, http }) =>
+      deliverSession(context, http, await refreshSession(context, body.refreshToken))
+    ),
+    defineRoute(accountEndpoints.signOut, async (context, { body, http }) => {
+      await signOut(context, body.refreshToken);
+      clearDownloadCookie(http);
+    }),
+    defineRoute(accountEndpoints.getProfile, (_context, { caller }) =>
+      Promise.resolve(presentUser(caller))
+    ),
+    defineRoute(accountEndpoints.updateProfile, async (context, { caller, body }) =>
+      presentUser(await updateProfile(context, caller, body))
+    ),
+  ],
+};

@@ -1,0 +1,92 @@
+/** Creates and edits assignments. */
+import { eq } from 'drizzle-orm';
+import type { Assignment, AssignmentCreate, AssignmentUpdate } from '@halaqa/contract';
+import type { ServerContext } from '../../context';
+import { takeSingleRow } from '../../db/database';
+import { audiences } from '../../realtime/audiences';
+import { assertCanPublish } from '../rooms/room-access';
+import { changeRoom, takeNextRev, type Change } from '../rooms/room-change';
+import type { RoomRow } from '../rooms/tables';
+import { changeAssignment } from './assignment-access';
+import { getAssignment, presentAssignmentDetails } from './assignment-queries';
+import { assignments, type AssignmentRow } from './tables';
+
+type AssignmentValues = Omit<
+  typeof assignments.$inferInsert,
+  'id' | 'roomId' | 'rev' | 'createdAt'
+>;
+
+function announceAssignment({ io }: ServerContext, assignment: AssignmentRow): void {
+  const { roomId, rev } = assignment;
+  const members = io.to(audiences.members(roomId));
+  if (assignment.status === 'published') {
+    members.emit('assignment:updated', presentAssignmentDetails(assignment));
+  } else {
+    // Each member then asks for the changes, and receives only what they may see.
+    members.emit('room:counter', { roomId, rev });
+  }
+}
+
+/** Adds an assignment to the locked room. */
+export async function insertAssignment(
+  change: Change,
+  room: RoomRow,
+  values: AssignmentValues
+): Promise<AssignmentRow> {
+  const { context, tx } = change;
+  const rev = await takeNextRev(tx, room.id);
+  const assignment = takeSingleRow(
+    await tx
+      .insert(assignments)
+      .values({ ...values, roomId: room.id, rev, createdAt: context.clock.now() })
+      .returning()
+  );
+  change.afterCommit(() => announceAssignment(context, assignment));
+  return assignment;
+}
+
+/** Saves `values`, a change of status included, under the locked room's next `rev`. */
+export async function saveAssignment(
+  change: Change,
+  room: RoomRow,
+  previous: AssignmentRow,
+  values: Partial<AssignmentValues>
+): Promise<AssignmentRow> {
+  const { context, tx } = change;
+  const rev = await takeNextRev(tx, room.id);
+  const assignment = takeSingleRow(
+    await tx
+      .update(assignments)
+      .set({ ...values, rev })
+      .where(eq(assignments.id, previous.id))
+      .returning()
+  );
+  change.afterCommit(() => announceAssignment(context, assignment));
+  return assignment;
+}
+
+export function createAssignment(
+  context: ServerContext,
+  userId: string,
+  roomId: string,
+  input: AssignmentCreate
+): Promise<Assignment> {
+  return changeRoom(context, userId, roomId, async (change, access) => {
+    assertCanPublish(access);
+    const { id } = await insertAssignment(change, access.room, input);
+    return getAssignment(change.tx, userId, id);
+  });
+}
+
+export function updateAssignment(
+  context: ServerContext,
+  userId: string,
+  assignmentId: string,
+  update: AssignmentUpdate
+): Promise<Assignment> {
+  return changeAssignment(context, userId, assignmentId, async (change, access) => {
+    assertCanPublish(access);
+    await saveAssignment(change, access.room, access.assignment, update);
+    return getAssignment(change.tx, userId, assignmentId);
+  });
+}

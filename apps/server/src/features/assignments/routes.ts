@@ -1,0 +1,31 @@
+import { eq } from 'drizzle-orm';
+import { assignmentEndpoints } from '@halaqa/contract';
+import { defineRoute } from '../../http/route';
+import type { Feature } from '../feature';
+import { requireMember } from '../rooms/room-access';
+import { requireAssignment } from './assignment-access';
+import { getAssignment, listAssignments } from './assignment-queries';
+import { createAssignment, updateAssignment } from './assignment-service';
+import { assignments } from './tables';
+
+export const assignmentsFeature: Feature = {
+  routes: [
+    defineRoute(assignmentEndpoints.listMyAssignments, async ({ db }, { caller }) => ({
+      items: await listAssignments(db, caller.id),
+    })),
+    defineRoute(assignmentEndpoints.listRoomAssignments, async ({ db }, { caller, params }) => {
+      const { room } = await requireMember(db, caller.id, params.roomId);
+      return { items: await listAssignments(db, caller.id, eq(assignments.roomId, room.id)) };
+    }),
+    defineRoute(assignmentEndpoints.createAssignment, (context, { caller, params, body }) =>
+      createAssignment(context, caller.id, params.roomId, body)
+    ),
+    defineRoute(assignmentEndpoints.getAssignment, async ({ db }, { caller, params }) => {
+      const { assignment } = await requireAssignment(db, caller.id, params.assignmentId);
+      return getAssignment(db, caller.id, assignment.id);
+    }),
+    defineRoute(assignmentEndpoints.updateAssignment, (context, { caller, params, body }) =>
+      updateAssignment(context, caller.id, params.assignmentId, body)
+    ),
+  ],
+};

@@ -1,0 +1,44 @@
+import { messageEndpoints, MessageSendSchema } from '@halaqa/contract';
+import { defineRoute } from '../../http/route';
+import { defineSocketRoute } from '../../realtime/socket-route';
+import type { Feature } from '../feature';
+import { requireMember } from '../rooms/room-access';
+import { deleteMessage, pinMessage, unpinMessage } from './message-editing';
+import { sendAlert } from './message-posting';
+import { listHistory } from './message-queries';
+import { advanceReadPosition } from './read-position';
+import { createSendQueue } from './send-queue';
+
+export const messagesFeature: Feature = {
+  routes: [
+    defineRoute(messageEndpoints.listMessages, async ({ db }, { caller, params, query }) => ({
+      items: await listHistory(db, await requireMember(db, caller.id, params.roomId), query),
+    })),
+    defineRoute(messageEndpoints.markRead, async (context, { caller, params, body }) => {
+      const access = await requireMember(context.db, caller.id, params.roomId);
+      await advanceReadPosition(context, access, body.seq);
+    }),
+    defineRoute(messageEndpoints.sendAlert, (context, { caller, params, body }) =>
+      sendAlert(context, caller.id, params.roomId, body)
+    ),
+    defineRoute(messageEndpoints.pinMessage, (context, { caller, params, body }) =>
+      pinMessage(context, caller.id, params.messageId, body.replaceId)
+    ),
+    defineRoute(messageEndpoints.unpinMessage, (context, { caller, params }) =>
+      unpinMessage(context, caller.id, params.messageId)
+    ),
+    defineRoute(messageEndpoints.deleteMessage, (context, { caller, params }) =>
+      deleteMessage(context, caller.id, params.messageId)
+    ),
+  ],
+  createSocketRoutes(context) {
+    const sendQueue = createSendQueue(context);
+    return [
+      defineSocketRoute('message:send', MessageSendSchema, async (socket, send) => {
+        const senderId = socket.data.userId;
+        await context.rateLimits.consume('messagesPerUser', senderId);
+        return { message: await sendQueue.enqueue({ ...send, senderId }) };
+      }),
+    ];
+  },
+};

@@ -1,0 +1,62 @@
+/**
+ * Runs a change under the room row's lock, so that counter order is commit order. No file or
+ * network work belongs inside a change; events go through `afterCommit`.
+ */
+import { eq, sql } from 'drizzle-orm';
+import { ApiError } from '@halaqa/contract';
+import type { ServerContext } from '../../context';
+import { takeSingleRow, type Executor } from '../../db/database';
+import { requireMember, type RoomAccess } from './room-access';
+import { rooms, type RoomRow } from './tables';
+
+export interface Change {
+  context: ServerContext;
+  tx: Executor;
+  afterCommit(callback: () => void): void;
+}
+
+/** Runs `apply` in a transaction, then its `afterCommit` callbacks in order. */
+export async function runChange<Result>(
+  context: ServerContext,
+  apply: (change: Change) => Promise<Result>
+): Promise<Result> {
+  const callbacks: (() => void)[] = [];
+  const result = await context.db.transaction(tx =>
+    apply({ context, tx, afterCommit: callback => callbacks.push(callback) })
+  );
+  for (const callback of callbacks) callback();
+  return result;
+}
+
+/** Takes the room's lock, and invalidates what the send queues have cached about the room. */
+export async function lockRoom(tx: Executor, roomId: string): Promise<RoomRow> {
+  const [room] = await tx
+    .update(rooms)
+    .set({ accessVersion: sql`${rooms.accessVersion} + 1` })
+    .where(eq(rooms.id, roomId))
+    .returning();
+  if (!room) throw new ApiError('not_found');
+  return room;
+}
+
+/** Locks the room, checks that the user is a member, then runs `apply`. */
+export function changeRoom<Result>(
+  context: ServerContext,
+  userId: string,
+  roomId: string,
+  apply: (change: Change, access: RoomAccess) => Promise<Result>
+): Promise<Result> {
+  return runChange(context, async change => {
+    await lockRoom(change.tx, roomId);
+    return apply(change, await requireMember(change.tx, userId, roomId));
+  });
+}
+
+export async function takeNextRev(tx: Executor, roomId: string): Promise<number> {
+  const rows = await tx
+    .update(rooms)
+    .set({ rev: sql`${rooms.rev} + 1` })
+    .where(eq(rooms.id, roomId))
+    .returning({ rev: rooms.rev });
+  return takeSingleRow(rows).rev;
+}

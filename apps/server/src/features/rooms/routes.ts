@@ -1,0 +1,59 @@
+import { roomEndpoints, RoomReferenceSchema } from '@halaqa/contract';
+import { readSnapshot } from '../../db/database';
+import { defineRoute } from '../../http/route';
+import { audiences } from '../../realtime/audiences';
+import { defineSocketRoute } from '../../realtime/socket-route';
+import type { Feature } from '../feature';
+import { joinByCode, joinOpenRoom } from '../members/enrollment';
+import { requireMember } from './room-access';
+import { deleteRoom, purgeRoomJob } from './room-deletion';
+import { getMemberRoom, listMemberRooms, listOpenRooms } from './room-queries';
+import { createRoom, regenerateJoinCode, updateRoom } from './room-service';
+
+export const roomsFeature: Feature = {
+  jobs: [purgeRoomJob],
+  routes: [
+    defineRoute(roomEndpoints.listMyRooms, async ({ db }, { caller }) => ({
+      items: await listMemberRooms(db, caller.id),
+    })),
+    defineRoute(roomEndpoints.listOpenRooms, ({ db }, { query }) => listOpenRooms(db, query)),
+    defineRoute(roomEndpoints.createRoom, (context, { caller, body }) =>
+      createRoom(context, caller, body)
+    ),
+    defineRoute(roomEndpoints.getRoom, ({ db }, { caller, params }) =>
+      readSnapshot(db, async tx => {
+        await requireMember(tx, caller.id, params.roomId);
+        return getMemberRoom(tx, caller.id, params.roomId);
+      })
+    ),
+    defineRoute(roomEndpoints.updateRoom, (context, { caller, params, body }) =>
+      updateRoom(context, caller.id, params.roomId, body)
+    ),
+    defineRoute(roomEndpoints.deleteRoom, (context, { caller, params }) =>
+      deleteRoom(context, caller.id, params.roomId)
+    ),
+    defineRoute(roomEndpoints.regenerateJoinCode, (context, { caller, params }) =>
+      regenerateJoinCode(context, caller.id, params.roomId)
+    ),
+    defineRoute(roomEndpoints.joinByCode, (context, { caller, body }) =>
+      joinByCode(context, caller, body.code)
+    ),
+    defineRoute(roomEndpoints.joinOpenRoom, (context, { caller, params }) =>
+      joinOpenRoom(context, caller, params.roomId)
+    ),
+  ],
+  createSocketRoutes: ({ db }) => [
+    defineSocketRoute('room:join', RoomReferenceSchema, async (socket, { roomId }) => {
+      // A subscribed socket needs no query, which keeps a join and a following leave in order.
+      if (!socket.rooms.has(audiences.members(roomId))) {
+        await requireMember(db, socket.data.userId, roomId);
+      }
+      await socket.join(audiences.viewers(roomId));
+      return {};
+    }),
+    defineSocketRoute('room:leave', RoomReferenceSchema, async (socket, { roomId }) => {
+      await socket.leave(audiences.viewers(roomId));
+      return {};
+    }),
+  ],
+};

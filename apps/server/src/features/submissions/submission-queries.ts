@@ -1,0 +1,66 @@
+/** Reads submissions with their files and their lateness. */
+import { and, desc, eq, gt, notExists, type SQL } from 'drizzle-orm';
+import { alias } from 'drizzle-orm/pg-core';
+import { isLate, type Submission } from '@halaqa/contract';
+import type { Executor } from '../../db/database';
+import { selectStudentDeadline } from '../assignments/student-deadline';
+import { assignments } from '../assignments/tables';
+import { loadAttachmentLookup, presentAttachment } from '../attachments/attachment-queries';
+import type { AttachmentRow } from '../attachments/tables';
+import { submissions, type SubmissionRow } from './tables';
+
+export interface SubmissionRecord extends SubmissionRow {
+  files: AttachmentRow[];
+  /** The student's own deadline. */
+  deadline: Date;
+}
+
+export function presentSubmission(record: SubmissionRecord): Submission {
+  return {
+    id: record.id,
+    assignmentId: record.assignmentId,
+    studentId: record.studentId,
+    attachments: record.files.map(presentAttachment),
+    submittedAt: record.submittedAt.toISOString(),
+    late: isLate(record.submittedAt, record.deadline),
+    version: record.version,
+  };
+}
+
+/** Returns every matching version, the highest first. */
+export async function findSubmissions(
+  executor: Executor,
+  condition: SQL | undefined
+): Promise<SubmissionRecord[]> {
+  const rows = await executor
+    .select({ submission: submissions, deadline: selectStudentDeadline(submissions.studentId) })
+    .from(submissions)
+    .innerJoin(assignments, eq(assignments.id, submissions.assignmentId))
+    .where(condition)
+    .orderBy(desc(submissions.version));
+  const attachmentIds = rows.flatMap(row => row.submission.attachmentIds);
+  const getAttachment = await loadAttachmentLookup(executor, attachmentIds);
+  return rows.map(({ submission, deadline }) => ({
+    ...submission,
+    files: submission.attachmentIds.map(getAttachment),
+    deadline,
+  }));
+}
+
+export function findLatestSubmissions(
+  executor: Executor,
+  condition: SQL | undefined
+): Promise<SubmissionRecord[]> {
+  const newer = alias(submissions, 'newer');
+  const newerVersions = executor
+    .select({ id: newer.id })
+    .from(newer)
+    .where(
+      and(
+        eq(newer.assignmentId, submissions.assignmentId),
+        eq(newer.studentId, submissions.studentId),
+        gt(newer.version, submissions.version)
+      )
+    );
+  return findSubmissions(executor, and(condition, notExists(newerVersions)));
+}

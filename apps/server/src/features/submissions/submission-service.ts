@@ -1,0 +1,64 @@
+/** Accepts a student's submission. */
+import { and, eq } from 'drizzle-orm';
+import { ApiError, isLate, type Submission, type SubmissionCreate } from '@halaqa/contract';
+import type { ServerContext } from '../../context';
+import { takeSingleRow } from '../../db/database';
+import { audiences } from '../../realtime/audiences';
+import { changeAssignment } from '../assignments/assignment-access';
+import { claimUploads, lockUploads } from '../attachments/attachment-lifecycle';
+import { assertCanSubmit } from '../rooms/room-access';
+import { findSubmissions, presentSubmission } from './submission-queries';
+import { submissions } from './tables';
+
+export function createSubmission(
+  context: ServerContext,
+  studentId: string,
+  assignmentId: string,
+  { clientId, attachmentIds }: SubmissionCreate
+): Promise<Submission> {
+  // Read before the room's lock: waiting behind classmates must not make a student late.
+  const submittedAt = context.clock.now();
+
+  return changeAssignment(context, studentId, assignmentId, async (change, access) => {
+    const { tx } = change;
+    const { room } = access;
+    const versions = await findSubmissions(
+      tx,
+      and(eq(submissions.assignmentId, assignmentId), eq(submissions.studentId, studentId))
+    );
+    const repeated = versions.find(version => version.clientId === clientId);
+    if (repeated) return presentSubmission(repeated);
+
+    assertCanSubmit(access);
+    const [previous] = versions;
+    if (previous && isLate(submittedAt, previous.deadline)) {
+      throw new ApiError('resubmission_closed');
+    }
+
+    const newIds = attachmentIds.filter(id => !previous?.attachmentIds.includes(id));
+    const uploads = await lockUploads(tx, studentId, newIds);
+    await claimUploads(tx, uploads, { usage: 'submission', roomId: room.id, assignmentId });
+    const uploadTimes = uploads.map(upload => upload.uploadStartedAt.getTime());
+    const { id } = takeSingleRow(
+      await tx
+        .insert(submissions)
+        .values({
+          assignmentId,
+          studentId,
+          clientId,
+          attachmentIds,
+          submittedAt,
+          version: versions.length + 1,
+          uploadStartedAt: new Date(Math.min(submittedAt.getTime(), ...uploadTimes)),
+        })
+        .returning()
+    );
+
+    change.afterCommit(() =>
+      context.io
+        .to([room.ownerId, studentId].map(audiences.user))
+        .emit('submission:updated', { roomId: room.id, assignmentId })
+    );
+    return presentSubmission(takeSingleRow(await findSubmissions(tx, eq(submissions.id, id))));
+  });
+}

@@ -1,0 +1,19 @@
+import { pgEnum, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { defineIdColumn, defineInstantColumn } from '../../db/columns';
+import { users } from '../accounts/tables';
+import { attachments } from '../attachments/tables';
+
+export const ticketCategoryEnum = pgEnum('ticket_category', ['bug', 'feedback']);
+
+export const supportTickets = pgTable('support_tickets', {
+  id: defineIdColumn(),
+  userId: uuid()
+    .notNull()
+    .references(() => users.id),
+  category: ticketCategoryEnum().notNull(),
+  message: text().notNull(),
+  screenshotId: uuid()
+    .unique('support_tickets_screenshot_id_unique')
+    .references(() => attachments.id, { onDelete: 'set null' }),
+  createdAt: defineInstantColumn().notNull(),
+});

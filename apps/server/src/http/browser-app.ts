@@ -1,0 +1,18 @@
+/** Serves the built browser app at `/app/`. */
+import { serveStatic } from '@hono/node-server/serve-static';
+import type { Hono } from 'hono';
+import { compress } from 'hono/compress';
+import type { HttpEnvironment } from './route';
+
+export function serveBrowserApp(app: Hono<HttpEnvironment>, root: string): void {
+  app.on('GET', ['/', '/app'], http => http.redirect('/app/'));
+  app.use('/app/*', compress(), async (http, next) => {
+    await next();
+    // Asset names contain a content hash.
+    const isImmutable = http.res.ok && http.req.path.startsWith('/app/assets/');
+    http.header('Cache-Control', isImmutable ? 'public, max-age=31536000, immutable' : 'no-cache');
+  });
+  app.get('/app/*', serveStatic({ root, rewriteRequestPath: path => path.slice('/app'.length) }));
+  app.get('/app/assets/*', http => http.notFound());
+  app.get('/app/*', serveStatic({ root, path: 'index.html' }));
+}

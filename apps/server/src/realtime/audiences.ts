@@ -1,0 +1,32 @@
+/** Names the Socket.IO rooms that events are addressed to, called audiences to avoid ambiguity. */
+import type { SocketServer } from './socket-route';
+
+const MEMBERS_PREFIX = 'members:';
+
+export const audiences = {
+  /** Every socket of a room's current members, the owner included. */
+  members: (roomId: string): string => MEMBERS_PREFIX + roomId,
+  /** The sockets that have the room's chat on screen. */
+  viewers: (roomId: string): string => `viewers:${roomId}`,
+  user: (userId: string): string => `user:${userId}`,
+  session: (sessionId: string): string => `session:${sessionId}`,
+};
+
+/** The audiences that a socket must leave when its user loses access to the room. */
+export function listRoomAudiences(roomId: string): string[] {
+  return [audiences.members(roomId), audiences.viewers(roomId)];
+}
+
+export function listSubscribedRoomIds(socketAudiences: Set<string>): string[] {
+  return [...socketAudiences]
+    .filter(name => name.startsWith(MEMBERS_PREFIX))
+    .map(name => name.slice(MEMBERS_PREFIX.length));
+}
+
+export function subscribeUser(io: SocketServer, userId: string, roomId: string): void {
+  io.in(audiences.user(userId)).socketsJoin(audiences.members(roomId));
+}
+
+export function unsubscribeUser(io: SocketServer, userId: string, roomId: string): void {
+  io.in(audiences.user(userId)).socketsLeave(listRoomAudiences(roomId));
+}
