@@ -1,0 +1,60 @@
+/** What the client needs from the platform. Each app supplies its own implementation. */
+
+/** Secure storage for one secret: the signed-in account's tokens. */
+export interface TokenVault {
+  read(): Promise<string | null>;
+  write(secret: string): Promise<void>;
+  clear(): Promise<void>;
+}
+
+/** Operations take effect in the order in which they are called. */
+export interface KeyValueStore {
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+  removeItem(key: string): Promise<void>;
+  getAllKeys(): Promise<readonly string[]>;
+}
+
+/** A file on the device. Only the platform's adapters interpret `uri`. */
+export interface LocalFile {
+  uri: string;
+  fileName: string;
+  mimeType: string;
+  sizeBytes: number;
+  durationSec?: number;
+  width?: number;
+  height?: number;
+}
+
+/** What the platform's `FormData` accepts as a file. */
+export type UploadPart = Blob | { uri: string; name: string; type: string };
+
+export interface DownloadRequest {
+  url: string;
+  accessToken: string;
+  roomId: string;
+  fileName: string;
+  sizeBytes: number;
+  signal: AbortSignal;
+  onProgress(receivedBytes: number): void;
+}
+
+export interface DeviceFiles {
+  /** Makes a private copy that survives a restart and later changes to the original. */
+  storeCopy(file: LocalFile): Promise<LocalFile>;
+  deleteCopy(file: LocalFile): Promise<void>;
+  /** Accepts a picked file or a stored copy. Rejects if it can no longer be read. */
+  readUploadPart(file: LocalFile): Promise<UploadPart>;
+  /** Streams the response to disk and hands the file to the user. */
+  download(request: DownloadRequest): Promise<void>;
+  /** Removes the app's own copies of downloads: one room's, or all. */
+  deleteDownloads(roomId?: string): Promise<void>;
+}
+
+export interface ClientDevice {
+  tokenVault: TokenVault;
+  storage: KeyValueStore;
+  files: DeviceFiles;
+  /** The IANA name of the device's current time zone. */
+  getTimeZone(): string;
+}

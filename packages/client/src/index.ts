@@ -1,0 +1,18 @@
+export type { Account } from './account';
+export { createApi, type Api, type CallArguments } from './api/api';
+export { isTransientError, toApiError } from './api/api-errors';
+export { uploadFile } from './api/upload';
+export { startClient, type Client, type ClientOptions } from './client';
+export { selectConnectionStatus, type ConnectionStatus } from './connection/connection-slice';
+export type * from './device';
+export { selectDownload, type DownloadState } from './downloads/downloads-slice';
+export { findFileError } from './outbox/outbox';
+export type { MessageEntry, OutboxEntry, OutboxFile, SubmissionEntry } from './outbox/outbox-entry';
+export * from './outbox/outbox-selectors';
+export { selectUser } from './profile/profile-slice';
+export { invalidateQueries, queryTags, useLoadQuery } from './queries/query-cache';
+export type { CachedRoom, RoomContent, RoomSummary } from './rooms/cached-room';
+export * from './rooms/room-selectors';
+export type { UnavailableReason } from './rooms/rooms-slice';
+export { parseStoredJson } from './storage/stored-json';
+export type { AccountState } from './store';

@@ -1,0 +1,104 @@
+/** Queues messages and submissions: stored first, then sent, then retried under the same id. */
+import { v4 as createUuid } from 'uuid';
+import { ApiError, createInvalidInputError, LIMITS, type UploadPurpose } from '@halaqa/contract';
+import { selectIsOnline } from '../connection/connection-slice';
+import type { AccountContext } from '../context';
+import type { LocalFile } from '../device';
+import type { RoomSync } from '../rooms/room-sync';
+import type { MessageEntry, SubmissionEntry } from './outbox-entry';
+import { createOutboxRepository } from './outbox-repository';
+import { startOutboxSender } from './outbox-sender';
+
+type MessageFields = Pick<MessageEntry, 'roomId' | 'type' | 'text' | 'replyToId'>;
+type SubmissionFields = Pick<SubmissionEntry, 'roomId' | 'assignmentId' | 'keptAttachmentIds'>;
+type EntryFields =
+  (MessageFields & { kind: 'message' }) | (SubmissionFields & { kind: 'submission' });
+
+/** The `queue` methods resolve once the entry is durable. If they reject, nothing was queued. */
+export interface Outbox {
+  queueMessage(message: MessageFields, file?: LocalFile): Promise<void>;
+  queueSubmission(submission: SubmissionFields, files: LocalFile[]): Promise<void>;
+  retry(clientId: string): Promise<void>;
+  /** Also cancels a running upload. */
+  discard(clientId: string): Promise<void>;
+  discardAll(): Promise<void>;
+}
+
+/** Returns the refusal that the server would give the file, or null if it can be uploaded. */
+export function findFileError({ sizeBytes }: LocalFile): ApiError | null {
+  if (sizeBytes > LIMITS.maxFileBytes) return new ApiError('too_large');
+  return sizeBytes === 0 ? createInvalidInputError({ file: { reason: 'empty_file' } }) : null;
+}
+
+export async function openOutbox(context: AccountContext, rooms: RoomSync): Promise<Outbox> {
+  const { store, device } = context;
+  const repository = createOutboxRepository(context);
+  await repository.restore();
+  const sender = startOutboxSender({ ...context, repository, rooms });
+  let lastPosition = repository.list().at(-1)?.position ?? 0;
+  let previousAddition: Promise<unknown> = Promise.resolve();
+
+  async function addEntry(
+    fields: EntryFields,
+    files: LocalFile[],
+    purpose: UploadPurpose
+  ): Promise<void> {
+    const copies: LocalFile[] = [];
+    try {
+      for (const file of files) {
+        const error = findFileError(file);
+        if (error) throw error;
+        copies.push(await device.files.storeCopy(file));
+      }
+      lastPosition = Math.max(lastPosition + 1, Date.now());
+      await repository.add({
+        ...fields,
+        formatVersion: 1,
+        clientId: createUuid(),
+        position: lastPosition,
+        queuedAt: new Date().toISOString(),
+        queuedOffline: !selectIsOnline(store.getState()),
+        files: copies.map(copy => ({ ...copy, purpose })),
+      });
+    } catch (error) {
+      await Promise.allSettled(copies.map(copy => device.files.deleteCopy(copy)));
+      throw error;
+    }
+  }
+
+  /** Additions run one after another, so a text cannot pass a file that is still being copied. */
+  function queueEntry(
+    fields: EntryFields,
+    files: LocalFile[],
+    purpose: UploadPurpose
+  ): Promise<void> {
+    const addition = previousAddition.then(() => addEntry(fields, files, purpose));
+    previousAddition = addition.catch(() => undefined);
+    return addition;
+  }
+
+  async function discard(clientId: string): Promise<void> {
+    sender.abort(clientId);
+    const entry = repository.find(clientId);
+    if (entry) await repository.remove(entry);
+  }
+
+  return {
+    queueMessage(message, file) {
+      const isImage = message.type === 'image' || message.type === 'gif';
+      const files = file ? [file] : [];
+      return queueEntry({ ...message, kind: 'message' }, files, isImage ? 'chat_image' : 'file');
+    },
+    queueSubmission: (submission, files) =>
+      queueEntry({ ...submission, kind: 'submission' }, files, 'file'),
+    async retry(clientId) {
+      const entry = repository.find(clientId);
+      if (entry) await repository.update({ ...entry, error: undefined });
+    },
+    discard,
+    async discardAll() {
+      await repository.restore();
+      await Promise.all(repository.list().map(entry => discard(entry.clientId)));
+    },
+  };
+}

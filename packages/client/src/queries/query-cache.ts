@@ -1,0 +1,47 @@
+/** An in-memory cache for server data that a screen loads on demand and no room's sync covers. */
+import { createApi, fakeBaseQuery } from '@reduxjs/toolkit/query/react';
+import type { ErrorPayload } from '@halaqa/contract';
+import { toApiError } from '../api/api-errors';
+
+/** Names what a query depends on. It loads again when one of its tags is invalidated. */
+export const queryTags = {
+  /** Carried by every query, and invalidated on each connection. */
+  all: 'all',
+  submissions: (assignmentId: string): string => `submissions:${assignmentId}`,
+};
+
+interface LoadArguments {
+  cacheKey: string;
+  tags: string[];
+  load: () => Promise<unknown>;
+}
+
+export const queryCache = createApi({
+  reducerPath: 'queries',
+  baseQuery: fakeBaseQuery<ErrorPayload>(),
+  tagTypes: ['tag'],
+  refetchOnMountOrArgChange: true,
+  endpoints: build => ({
+    load: build.query<unknown, LoadArguments>({
+      serializeQueryArgs: ({ queryArgs }) => queryArgs.cacheKey,
+      providesTags: (_data, _error, { tags }) => describeTags([queryTags.all, ...tags]),
+      queryFn: ({ load }) =>
+        load().then(
+          data => ({ data }),
+          (error: unknown) => ({ error: toApiError(error).toPayload() })
+        ),
+    }),
+  }),
+});
+
+function describeTags(tags: string[]): { type: 'tag'; id: string }[] {
+  return tags.map(id => ({ type: 'tag', id }));
+}
+
+export function invalidateQueries(
+  ...tags: string[]
+): ReturnType<typeof queryCache.util.invalidateTags> {
+  return queryCache.util.invalidateTags(describeTags(tags));
+}
+
+export const { useLoadQuery } = queryCache;

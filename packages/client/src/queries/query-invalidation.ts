@@ -1,0 +1,13 @@
+/** Reloads on-demand queries when an event, or a time without events, may have outdated them. */
+import type { AccountContext } from '../context';
+import { invalidateQueries, queryTags } from './query-cache';
+
+export function startQueryInvalidation({ store, connection }: AccountContext): void {
+  connection.on('connect', () => store.dispatch(invalidateQueries(queryTags.all)));
+  connection.on('submission:updated', ({ assignmentId }) =>
+    store.dispatch(invalidateQueries(queryTags.submissions(assignmentId)))
+  );
+  connection.on('assignment:updated', ({ id }) =>
+    store.dispatch(invalidateQueries(queryTags.submissions(id)))
+  );
+}
