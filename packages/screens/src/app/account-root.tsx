@@ -1,0 +1,37 @@
+/** The part of the app behind sign-in. */
+import { useEffect, type ReactNode } from 'react';
+import { Provider } from 'react-redux';
+import { selectConnectionStatus, selectUser, type Account } from '@halaqa/client';
+import { AccountNavigator } from '../navigation/account-navigator';
+import { useConnectionTriggers } from './connection-triggers';
+import { AccountContext, useAccount, useAccountSelector, usePreferences } from './contexts';
+
+/** Reports the language chosen on this device, which the server uses for mail. */
+function useLanguageSync(): void {
+  const account = useAccount();
+  const { chosenLanguage } = usePreferences();
+  const isOnline = useAccountSelector(selectConnectionStatus) === 'online';
+  const accountLanguage = useAccountSelector(state => selectUser(state).language);
+  useEffect(() => {
+    if (!isOnline || !chosenLanguage || chosenLanguage === accountLanguage) return;
+    // A failure is retried on the next connection.
+    account.profile.update({ language: chosenLanguage }).catch(() => undefined);
+  }, [account, accountLanguage, chosenLanguage, isOnline]);
+}
+
+function AccountEffects(): null {
+  useConnectionTriggers();
+  useLanguageSync();
+  return null;
+}
+
+export function AccountRoot({ account }: { account: Account }): ReactNode {
+  return (
+    <AccountContext value={account}>
+      <Provider store={account.store}>
+        <AccountEffects />
+        <AccountNavigator />
+      </Provider>
+    </AccountContext>
+  );
+}

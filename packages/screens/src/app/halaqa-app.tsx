@@ -1,0 +1,69 @@
+/** The root of the app. */
+import { useEffect, useState, useSyncExternalStore, type ReactNode } from 'react';
+import { StatusBar } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { selectUser, startClient, type Client } from '@halaqa/client';
+import type { Device } from '../device/device';
+import { LanguageProvider } from '../i18n/language-provider';
+import { SignedOutNavigator } from '../navigation/signed-out-navigator';
+import { createStyles, DirectionView, ToastProvider, useTheme } from '../ui';
+import { AccountRoot } from './account-root';
+import { ClientContext, DeviceContext, PreferencesContext, usePreferences } from './contexts';
+import { useStoredPreferences } from './preferences';
+
+export interface HalaqaAppProps {
+  device: Device;
+}
+
+function useStartedClient(device: Device, serverUrl: string | undefined): Client | null {
+  const [client, setClient] = useState<Client | null>(null);
+  useEffect(() => {
+    if (serverUrl === undefined) return undefined;
+    const starting = startClient({ device, serverUrl });
+    void starting.then(setClient);
+    return () => void starting.then(started => started.stop());
+  }, [device, serverUrl]);
+  return client;
+}
+
+function ClientRoot({ client }: { client: Client }): ReactNode {
+  const styles = useStyles();
+  const { chosenLanguage } = usePreferences();
+  const account = useSyncExternalStore(client.subscribe, client.getAccount);
+  const user = account && selectUser(account.store.getState());
+  return (
+    <ClientContext value={client}>
+      <LanguageProvider preferredLanguage={chosenLanguage ?? user?.language}>
+        <DirectionView style={styles.root}>
+          <ToastProvider>
+            {account ? <AccountRoot key={user?.id} account={account} /> : <SignedOutNavigator />}
+          </ToastProvider>
+        </DirectionView>
+      </LanguageProvider>
+    </ClientContext>
+  );
+}
+
+export function HalaqaApp({ device }: HalaqaAppProps): ReactNode {
+  const styles = useStyles();
+  const { isDark } = useTheme();
+  const preferences = useStoredPreferences(device);
+  const client = useStartedClient(device, preferences?.serverUrl);
+  return (
+    <GestureHandlerRootView style={styles.root}>
+      <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
+      <SafeAreaProvider>
+        <DeviceContext value={device}>
+          <PreferencesContext value={preferences}>
+            {client && <ClientRoot client={client} />}
+          </PreferencesContext>
+        </DeviceContext>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  root: { flex: 1, backgroundColor: colors.background },
+}));

@@ -1,0 +1,42 @@
+/** The platform features that the screens use. Each app's entry point hands in its own. */
+import type { ComponentType, ReactNode } from 'react';
+import type { StyleProp, ViewStyle } from 'react-native';
+import type { ClientDevice, LocalFile } from '@halaqa/client';
+import type { Language, WallClockTime } from '@halaqa/contract';
+
+export interface ServerAddressPolicy {
+  /** Empty if the build names no server, in which case Welcome asks for one. */
+  defaultUrl: string;
+  isEditable: boolean;
+  allowsCleartext: boolean;
+}
+
+export interface PlatformLocale {
+  /** Tells the platform the interface language and its layout direction. */
+  apply(language: Language): void;
+  /** Reloads the app if the platform needs that to complete a change of direction. */
+  reloadIfNeeded(language: Language): Promise<void>;
+}
+
+export interface DateTimeInputProps {
+  label: string;
+  /** In the device's time zone. */
+  value: WallClockTime;
+  onChange: (value: WallClockTime) => void;
+}
+
+export interface KeyboardSpacerProps {
+  style?: StyleProp<ViewStyle>;
+  children?: ReactNode;
+}
+
+export interface Device extends ClientDevice {
+  server: ServerAddressPolicy;
+  locale: PlatformLocale;
+  /** Resolves with no files if the user cancels. */
+  pickDocuments(options: { multiple: boolean }): Promise<LocalFile[]>;
+  copyText(text: string): Promise<void>;
+  DateTimeInput: ComponentType<DateTimeInputProps>;
+  /** A full-screen view that keeps its children above the on-screen keyboard. */
+  KeyboardSpacer: ComponentType<KeyboardSpacerProps>;
+}

@@ -1,0 +1,121 @@
+import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
+import MessagesSquare from 'lucide-react-native/icons/messages-square';
+import Server from 'lucide-react-native/icons/server';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { responsiveHeight } from 'react-native-responsive-dimensions';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { useDevice, usePreferences } from '../../app/contexts';
+import { useAppNavigation } from '../../navigation/routes';
+import {
+  AppText,
+  Button,
+  Card,
+  Column,
+  createStyles,
+  IconAvatar,
+  Logo,
+  Row,
+  ScreenScroll,
+  type IconSource,
+} from '../../ui';
+import { LanguageSwitch } from './language-switch';
+import { ServerAddressSheet } from './server-address-sheet';
+
+const LOGO_HEIGHT_PERCENT = 12;
+
+function BenefitCard({
+  icon,
+  title,
+  text,
+}: {
+  icon: IconSource;
+  title: string;
+  text: string;
+}): ReactNode {
+  return (
+    <Card>
+      <Row gap="md">
+        <IconAvatar icon={icon} />
+        <Column fill>
+          <AppText variant="bodyStrong">{title}</AppText>
+          <AppText variant="detail" color="secondaryText">
+            {text}
+          </AppText>
+        </Column>
+      </Row>
+    </Card>
+  );
+}
+
+export function WelcomeScreen(): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const navigation = useAppNavigation();
+  const { server } = useDevice();
+  const { serverUrl } = usePreferences();
+  const [isEditingServer, setIsEditingServer] = useState(false);
+  return (
+    <SafeAreaView style={styles.screen}>
+      <ScreenScroll>
+        <Column gap="xl" style={styles.page}>
+          <Column style={styles.language}>
+            <LanguageSwitch />
+          </Column>
+          <Column gap="xs" style={styles.hero}>
+            <Logo size={responsiveHeight(LOGO_HEIGHT_PERCENT)} />
+            <AppText role="heading" variant="display" align="center">
+              {t('common.appName')}
+            </AppText>
+            <AppText color="secondaryText" align="center">
+              {t('welcome.tagline')}
+            </AppText>
+          </Column>
+          <Column gap="md">
+            <BenefitCard
+              icon={MessagesSquare}
+              title={t('welcome.chatTitle')}
+              text={t('welcome.chatText')}
+            />
+            <BenefitCard
+              icon={ClipboardCheck}
+              title={t('welcome.workTitle')}
+              text={t('welcome.workText')}
+            />
+          </Column>
+          <Column gap="xs">
+            {serverUrl !== '' && (
+              <>
+                <Button
+                  label={t('accounts.createAccount')}
+                  onPress={() => navigation.navigate('SignUp')}
+                />
+                <Button
+                  variant="plain"
+                  label={t('accounts.signIn')}
+                  onPress={() => navigation.navigate('SignIn')}
+                />
+              </>
+            )}
+            {server.isEditable && (
+              <Button
+                icon={Server}
+                variant={serverUrl ? 'plain' : 'primary'}
+                label={serverUrl ? new URL(serverUrl).host : t('welcome.chooseServer')}
+                onPress={() => setIsEditingServer(true)}
+              />
+            )}
+          </Column>
+        </Column>
+      </ScreenScroll>
+      {isEditingServer && <ServerAddressSheet onClose={() => setIsEditingServer(false)} />}
+    </SafeAreaView>
+  );
+}
+
+const useStyles = createStyles(({ sizes }) => ({
+  screen: { flex: 1 },
+  page: { flexGrow: 1, width: '100%', maxWidth: sizes.dialogWidth, alignSelf: 'center' },
+  language: { alignSelf: 'flex-end', minWidth: 180 },
+  hero: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
+}));

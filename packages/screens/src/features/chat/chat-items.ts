@@ -1,0 +1,68 @@
+/** Turns the history and the outbox into the rows of the chat. */
+import type { MessageEntry } from '@halaqa/client';
+import type { Message } from '@halaqa/contract';
+
+/** Messages further apart than this are not grouped under one name. */
+const MAX_RUN_GAP_MS = 5 * 60_000;
+
+export type ChatSource =
+  { message: Message; entry?: undefined } | { message?: undefined; entry: MessageEntry };
+
+interface ChatItemBase {
+  /** The same before and after the server's ack, so the row keeps its state. */
+  key: string;
+  senderId: string;
+  createdAt: string;
+}
+
+export type ChatItem = ChatSource &
+  ChatItemBase & { isOwn: boolean; startsDay: boolean; startsRun: boolean };
+
+type UngroupedItem = ChatSource & ChatItemBase;
+
+/** Alerts and system messages span the chat's width and belong to no run. */
+export function isBanner({ message }: ChatSource): boolean {
+  return message?.type === 'alert' || message?.type === 'system';
+}
+
+function groupItem(
+  item: UngroupedItem,
+  previous: UngroupedItem | undefined,
+  userId: string
+): ChatItem {
+  const isOwn = item.senderId === userId;
+  if (!previous) return { ...item, isOwn, startsDay: true, startsRun: true };
+  const time = new Date(item.createdAt);
+  const previousTime = new Date(previous.createdAt);
+  const startsDay = time.toDateString() !== previousTime.toDateString();
+  const startsRun =
+    startsDay ||
+    isBanner(previous) ||
+    previous.senderId !== item.senderId ||
+    time.getTime() - previousTime.getTime() > MAX_RUN_GAP_MS;
+  return { ...item, isOwn, startsDay, startsRun };
+}
+
+export function buildChatItems(
+  messages: Message[],
+  entries: MessageEntry[],
+  userId: string
+): ChatItem[] {
+  const delivered = messages.map(message => ({
+    key: `${message.senderId}:${message.clientId}`,
+    senderId: message.senderId,
+    createdAt: message.createdAt,
+    message,
+  }));
+  const queued = entries
+    .map(entry => ({
+      key: `${userId}:${entry.clientId}`,
+      senderId: userId,
+      createdAt: entry.queuedAt,
+      entry,
+    }))
+    // After a lost ack, a message is in the history while its entry is still queued.
+    .filter(item => !delivered.some(({ key }) => key === item.key));
+  const items: UngroupedItem[] = [...delivered, ...queued];
+  return items.map((item, index) => groupItem(item, items[index - 1], userId));
+}

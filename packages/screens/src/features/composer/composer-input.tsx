@@ -1,0 +1,58 @@
+/** The composer's text field. It grows with its text, up to four lines. */
+import type { ReactNode } from 'react';
+import { View, type TextInputKeyPressEvent } from 'react-native';
+import {
+  AppText,
+  BareTextInput,
+  createStyles,
+  useIsWideLayout,
+  type BareTextInputProps,
+} from '../../ui';
+
+const MAX_VISIBLE_LINES = 4;
+
+interface ComposerInputProps extends BareTextInputProps {
+  value: string;
+  onEnter: () => void;
+}
+
+/** Only a browser's key events have `shiftKey`; on a phone, Enter always breaks the line. */
+function isSendShortcut({ nativeEvent }: TextInputKeyPressEvent): boolean {
+  const { key, shiftKey, isComposing } = nativeEvent as Partial<KeyboardEvent>;
+  return key === 'Enter' && shiftKey === false && !isComposing;
+}
+
+export function ComposerInput({ onEnter, ...props }: ComposerInputProps): ReactNode {
+  const styles = useStyles();
+  const isWide = useIsWideLayout();
+
+  function handleKeyPress(event: TextInputKeyPressEvent): void {
+    if (!isWide || !isSendShortcut(event)) return;
+    event.preventDefault();
+    onEnter();
+  }
+
+  return (
+    <View style={styles.box}>
+      {/* An invisible copy of the text gives the field the same height on every platform. */}
+      <AppText aria-hidden numberOfLines={MAX_VISIBLE_LINES} style={styles.sizer}>
+        {`${props.value}\u00A0`}
+      </AppText>
+      <BareTextInput {...props} multiline onKeyPress={handleKeyPress} style={styles.input} />
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors, spacing, radii, typography }) => ({
+  box: { flex: 1, borderRadius: radii.composer, backgroundColor: colors.mutedSurface },
+  sizer: { marginHorizontal: spacing.lg, marginVertical: spacing.md, opacity: 0 },
+  input: {
+    position: 'absolute',
+    width: '100%',
+    height: '100%',
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+    borderRadius: radii.composer,
+    lineHeight: typography.body.lineHeight,
+  },
+}));

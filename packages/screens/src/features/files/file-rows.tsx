@@ -1,0 +1,98 @@
+/** Rows that show one file: chosen, uploading, or stored on the server. */
+import Download from 'lucide-react-native/icons/download';
+import FileText from 'lucide-react-native/icons/file-text';
+import Image from 'lucide-react-native/icons/image';
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { selectUploadProgress, type DownloadState, type OutboxFile } from '@halaqa/client';
+import { attachmentEndpoints, type Attachment } from '@halaqa/contract';
+import { useAccount, useAccountSelector, useDevice } from '../../app/contexts';
+import { useFormatters } from '../../i18n/formatters';
+import { AppText, Column, IconAvatar, IconButton, ListRow, ProgressBar, UserText } from '../../ui';
+import { useDownload } from './use-download';
+
+interface FileRowProps {
+  file: Pick<Attachment, 'fileName' | 'mimeType' | 'sizeBytes'>;
+  trailing?: ReactNode;
+  /** Shown under the size, such as a progress bar. */
+  children?: ReactNode;
+}
+
+export function FileRow({ file, trailing, children }: FileRowProps): ReactNode {
+  const { formatBytes } = useFormatters();
+  return (
+    <ListRow
+      leading={<IconAvatar icon={file.mimeType.startsWith('image/') ? Image : FileText} />}
+      title={<UserText text={file.fileName} variant="label" numberOfLines={2} />}
+      description={
+        <Column gap="xs">
+          <AppText variant="caption" color="secondaryText">
+            {formatBytes(file.sizeBytes)}
+          </AppText>
+          {children}
+        </Column>
+      }
+      trailing={trailing}
+    />
+  );
+}
+
+export function UploadRow({ file }: { file: OutboxFile }): ReactNode {
+  const { t } = useTranslation();
+  const fraction = useAccountSelector(state => selectUploadProgress(state, file));
+  return (
+    <FileRow file={file}>
+      <ProgressBar fraction={fraction} label={t('files.uploading')} />
+    </FileRow>
+  );
+}
+
+export function DownloadProgress({ state }: { state: DownloadState }): ReactNode {
+  const { t } = useTranslation();
+  if (state.status === 'running') {
+    return (
+      <ProgressBar
+        fraction={state.receivedBytes / state.sizeBytes}
+        label={t('files.downloading')}
+      />
+    );
+  }
+  return (
+    <AppText variant="caption" color="secondaryText">
+      {t('files.waitingToDownload')}
+    </AppText>
+  );
+}
+
+interface AttachmentRowProps {
+  attachment: Attachment;
+  /** The name to save the file under, if it differs from the attachment's own. */
+  downloadName?: string;
+}
+
+export function AttachmentRow({
+  attachment,
+  downloadName = attachment.fileName,
+}: AttachmentRowProps): ReactNode {
+  const { t } = useTranslation();
+  const url = useAccount().api.buildUrl(attachmentEndpoints.downloadAttachment, {
+    params: { attachmentId: attachment.id },
+    query: { tz: useDevice().getTimeZone() },
+  });
+  const download = useDownload(url, downloadName);
+  const button = download.state ? (
+    <IconButton icon={X} label={t('files.cancelDownload')} onPress={download.cancel} />
+  ) : (
+    <IconButton
+      icon={Download}
+      label={t('files.download', { name: attachment.fileName })}
+      onPress={download.start}
+    />
+  );
+  return (
+    <FileRow file={attachment} trailing={button}>
+      {download.state && <DownloadProgress state={download.state} />}
+    </FileRow>
+  );
+}

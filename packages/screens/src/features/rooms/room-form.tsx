@@ -1,0 +1,55 @@
+/** The fields of a room. */
+import type { ReactNode } from 'react';
+import { Controller } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import type * as z from 'zod';
+import { RoomCreateSchema, VISIBILITIES } from '@halaqa/contract';
+import { useSchemaForm } from '../../hooks/use-schema-form';
+import { UnsavedChangesGuard } from '../../navigation/unsaved-changes-guard';
+import { FormTextField, INPUT_PRESETS, ScreenScroll, SelectField, SubmitButton } from '../../ui';
+
+export type RoomValues = z.input<typeof RoomCreateSchema>;
+
+interface RoomFormProps {
+  defaultValues: RoomValues;
+  submitLabel: string;
+  onSubmit: (values: RoomValues) => Promise<void>;
+}
+
+export function RoomForm({ defaultValues, submitLabel, onSubmit }: RoomFormProps): ReactNode {
+  const { t } = useTranslation();
+  const form = useSchemaForm({ schema: RoomCreateSchema, defaultValues, onSubmit });
+  return (
+    <ScreenScroll>
+      <FormTextField
+        form={form}
+        name="title"
+        nextName="description"
+        label={t('rooms.titleField')}
+      />
+      <FormTextField form={form} name="description" multiline label={t('rooms.descriptionField')} />
+      <Controller
+        control={form.control}
+        name="visibility"
+        render={({ field }) => (
+          <SelectField
+            label={t('rooms.visibilityField')}
+            hint={t(`rooms.visibilityHints.${field.value}`)}
+            choices={VISIBILITIES.map(value => ({ value, label: t(`rooms.visibility.${value}`) }))}
+            value={field.value}
+            onChange={field.onChange}
+          />
+        )}
+      />
+      <FormTextField
+        {...INPUT_PRESETS.url}
+        form={form}
+        name="courseLink"
+        label={t('rooms.courseLinkField')}
+        hint={t('rooms.courseLinkHint')}
+      />
+      <SubmitButton form={form} label={submitLabel} />
+      <UnsavedChangesGuard hasChanges={form.formState.isDirty} />
+    </ScreenScroll>
+  );
+}

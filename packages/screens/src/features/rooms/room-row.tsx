@@ -1,0 +1,78 @@
+/** One of the user's rooms: title, teacher, last message, its time, and the unread count. */
+import { memo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { CachedRoom } from '@halaqa/client';
+import { useFormatters } from '../../i18n/formatters';
+import { useAppNavigation } from '../../navigation/routes';
+import {
+  AppText,
+  Avatar,
+  Column,
+  CountBadge,
+  createStyles,
+  Row,
+  Tag,
+  Touchable,
+  UserText,
+} from '../../ui';
+import { summarizeMessage } from '../chat/message-summary';
+
+export const RoomRow = memo(function RoomRow({
+  room: { summary, content },
+}: {
+  room: CachedRoom;
+}): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const navigation = useAppNavigation();
+  const { formatRecency } = useFormatters();
+  const { id, title, ownerAlias, joinCode, unreadCount, lastMessageAt } = summary;
+  const lastMessage = content?.messages.at(-1);
+  const emptyPreview = lastMessageAt ? '…' : t('chat.empty');
+  return (
+    <Touchable onPress={() => navigation.navigate('RoomChat', { roomId: id })} style={styles.row}>
+      <Avatar id={id} name={title} size="large" />
+      <Column fill>
+        <Row>
+          <UserText text={title} variant="bodyStrong" numberOfLines={1} style={styles.fill} />
+          {lastMessageAt !== null && (
+            <AppText variant="caption" color={unreadCount > 0 ? 'primary' : 'secondaryText'}>
+              {formatRecency(lastMessageAt)}
+            </AppText>
+          )}
+        </Row>
+        <Row>
+          <UserText text={ownerAlias} variant="detail" numberOfLines={1} style={styles.shrink} />
+          {joinCode ? <Tag label={joinCode} tone="secondaryText" /> : null}
+        </Row>
+        <Row>
+          <UserText
+            text={lastMessage ? summarizeMessage(t, lastMessage) : emptyPreview}
+            variant="detail"
+            color="secondaryText"
+            numberOfLines={1}
+            style={styles.fill}
+          />
+          {unreadCount > 0 && (
+            <CountBadge
+              count={unreadCount}
+              label={t('rooms.unreadCount', { count: unreadCount })}
+            />
+          )}
+        </Row>
+      </Column>
+    </Touchable>
+  );
+});
+
+const useStyles = createStyles(({ spacing }) => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+  },
+  fill: { flex: 1 },
+  shrink: { flexShrink: 1 },
+}));

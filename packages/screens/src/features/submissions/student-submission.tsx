@@ -1,0 +1,97 @@
+/** A student's side of an assignment: the receipt, what is being sent, or the form. */
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { selectSubmissionEntry, type SubmissionEntry } from '@halaqa/client';
+import { findSubmittingRestriction, type Assignment, type Submission } from '@halaqa/contract';
+import { useAccount, useAccountSelector } from '../../app/contexts';
+import { useAction } from '../../hooks/use-action';
+import { useFormatters } from '../../i18n/formatters';
+import { Button, Column, IconAvatar, ListRow, Notice, Section } from '../../ui';
+import { useIsPastDeadline } from '../assignments/assignment-status';
+import { FailedEntryActions } from '../chat/failed-entry-actions';
+import { AttachmentRow, UploadRow } from '../files/file-rows';
+import { useParticipation } from '../rooms/room-gate';
+import { SubmissionForm } from './submission-form';
+
+function Receipt({ submission }: { submission: Submission }): ReactNode {
+  const { t } = useTranslation();
+  const { formatDeadline } = useFormatters();
+  const { submittedAt, version, attachments } = submission;
+  return (
+    <Section title={t('submissions.receipt')}>
+      <ListRow
+        leading={<IconAvatar icon={CircleCheck} tone="success" />}
+        title={t('submissions.received')}
+        description={t('submissions.timeAndVersion', {
+          time: formatDeadline(submittedAt),
+          version,
+        })}
+      />
+      {attachments.map(attachment => (
+        <AttachmentRow key={attachment.id} attachment={attachment} />
+      ))}
+    </Section>
+  );
+}
+
+function QueuedSubmission({ entry }: { entry: SubmissionEntry }): ReactNode {
+  const { t } = useTranslation();
+  const { outbox } = useAccount();
+  const cancel = useAction(() => outbox.discard(entry.clientId));
+  return (
+    <Column gap="md">
+      <Section title={entry.error ? t('chat.sendStates.failed') : t('chat.sendStates.pending')}>
+        {entry.files.map(file => (
+          <UploadRow key={file.uri} file={file} />
+        ))}
+      </Section>
+      {entry.error ? (
+        <FailedEntryActions clientId={entry.clientId} error={entry.error} />
+      ) : (
+        <>
+          <Notice text={t('submissions.pendingHint')} />
+          <Button variant="plain" label={t('common.cancel')} onPress={cancel.run} />
+        </>
+      )}
+    </Column>
+  );
+}
+
+function SubmissionControls({ assignment }: { assignment: Assignment }): ReactNode {
+  const { t } = useTranslation();
+  const entry = useAccountSelector(state => selectSubmissionEntry(state, assignment.id));
+  const restriction = findSubmittingRestriction(useParticipation());
+  const isPastDeadline = useIsPastDeadline(assignment);
+  const [isResubmitting, setIsResubmitting] = useState(false);
+
+  if (entry) return <QueuedSubmission entry={entry} />;
+  if (restriction) {
+    return (
+      <Notice
+        tone="warning"
+        text={t('submissions.blocked', { reason: t(`restrictions.${restriction}`) })}
+      />
+    );
+  }
+  if (!assignment.mySubmission || isResubmitting) {
+    return <SubmissionForm assignment={assignment} onClose={() => setIsResubmitting(false)} />;
+  }
+  if (isPastDeadline) return <Notice text={t('errors.resubmission_closed')} />;
+  return (
+    <Button
+      variant="secondary"
+      label={t('submissions.resubmit')}
+      onPress={() => setIsResubmitting(true)}
+    />
+  );
+}
+
+export function StudentSubmission({ assignment }: { assignment: Assignment }): ReactNode {
+  return (
+    <>
+      {assignment.mySubmission && <Receipt submission={assignment.mySubmission} />}
+      <SubmissionControls assignment={assignment} />
+    </>
+  );
+}

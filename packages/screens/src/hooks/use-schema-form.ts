@@ -1,0 +1,76 @@
+/** A form that validates with a schema of the contract and shows the server's field errors. */
+import { useState } from 'react';
+import {
+  useForm,
+  type DefaultValues,
+  type FieldErrors as FormErrors,
+  type FieldValues,
+  type Path,
+  type UseFormReturn,
+} from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import type * as z from 'zod';
+import { ApiError, parseInput, type ApiErrorCode } from '@halaqa/contract';
+import { translateError, translateFieldError } from '../i18n/error-texts';
+
+interface SchemaFormOptions<Values extends FieldValues> {
+  schema: z.ZodType<unknown, Values>;
+  defaultValues: DefaultValues<Values>;
+  /** Receives the values as typed. The server applies the same schema to them. */
+  onSubmit: (values: Values) => Promise<unknown>;
+  /** The field beside which to show an error that names none, such as `wrong_code`. */
+  fieldByErrorCode?: Partial<Record<ApiErrorCode, Path<Values>>>;
+}
+
+export interface SchemaForm<Values extends FieldValues> extends UseFormReturn<Values> {
+  submit: () => void;
+  isSubmitting: boolean;
+  /** The last failure that belongs to no field. */
+  errorText: string | undefined;
+}
+
+export function useSchemaForm<Values extends FieldValues>(
+  options: SchemaFormOptions<Values>
+): SchemaForm<Values> {
+  const { t } = useTranslation();
+  const [errorText, setErrorText] = useState<string>();
+
+  function describeFieldErrors(error: unknown): [string, { type: string; message: string }][] {
+    if (!(error instanceof ApiError)) return [];
+    const codeField = options.fieldByErrorCode?.[error.code];
+    if (codeField) return [[codeField, { type: error.code, message: translateError(t, error) }]];
+    return Object.entries(error.fields ?? {}).map(([name, fieldError]) => [
+      name,
+      { type: fieldError.reason, message: translateFieldError(t, fieldError) },
+    ]);
+  }
+
+  const form = useForm<Values>({
+    defaultValues: options.defaultValues,
+    resolver(values) {
+      try {
+        parseInput(options.schema, values);
+        return { values, errors: {} };
+      } catch (error) {
+        const errors = Object.fromEntries(describeFieldErrors(error)) as FormErrors<Values>;
+        return { values: {}, errors };
+      }
+    },
+  });
+
+  const submit = form.handleSubmit(async values => {
+    setErrorText(undefined);
+    try {
+      await options.onSubmit(values);
+    } catch (error) {
+      const fieldErrors = describeFieldErrors(error).filter(([name]) => name in values);
+      for (const [name, fieldError] of fieldErrors) {
+        form.setError(name as Path<Values>, fieldError, { shouldFocus: true });
+      }
+      if (fieldErrors.length === 0) setErrorText(translateError(t, error));
+    }
+  });
+
+  const { isSubmitting } = form.formState;
+  return { ...form, submit: () => void submit(), isSubmitting, errorText };
+}

@@ -1,0 +1,12 @@
+export { HalaqaApp, type HalaqaAppProps } from './app/halaqa-app';
+export type * from './device/device';
+export { useFormatters } from './i18n/formatters';
+export {
+  AppText,
+  createStyles,
+  FONT_FAMILIES,
+  Icon,
+  Touchable,
+  useFieldStyles,
+  useTheme,
+} from './ui';

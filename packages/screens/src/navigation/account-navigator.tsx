@@ -1,0 +1,45 @@
+/** The screens behind sign-in, and the links that open them. */
+import type { LinkingOptions } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ComponentType, ReactNode } from 'react';
+import { ConnectionBanner } from '../features/connection/connection-banner';
+import { ScreenBannerContext } from '../ui';
+import { ACCOUNT_SCREENS, type StackRouteName } from './account-screens';
+import { HomeTabs, TAB_PATHS } from './home-tabs';
+import { NavigationRoot } from './navigation-root';
+import type { AccountRoutes } from './routes';
+
+const Stack = createNativeStackNavigator<AccountRoutes>();
+const ROUTE_NAMES = Object.keys(ACCOUNT_SCREENS) as StackRouteName[];
+const BANNER = <ConnectionBanner />;
+
+const LINKING: LinkingOptions<AccountRoutes> = {
+  prefixes: ['halaqa://'],
+  config: {
+    path: 'app',
+    initialRouteName: 'Home',
+    screens: {
+      Home: { screens: TAB_PATHS },
+      ...Object.fromEntries(ROUTE_NAMES.map(name => [name, ACCOUNT_SCREENS[name].path])),
+    },
+  },
+};
+
+export function AccountNavigator(): ReactNode {
+  return (
+    <ScreenBannerContext value={BANNER}>
+      <NavigationRoot linking={LINKING}>
+        <Stack.Navigator screenOptions={{ headerShown: false }}>
+          <Stack.Screen name="Home" component={HomeTabs} />
+          {ROUTE_NAMES.map(name => (
+            <Stack.Screen
+              key={name}
+              name={name}
+              component={ACCOUNT_SCREENS[name].component as ComponentType}
+            />
+          ))}
+        </Stack.Navigator>
+      </NavigationRoot>
+    </ScreenBannerContext>
+  );
+}

@@ -1,0 +1,36 @@
+/** The component and the address of each route behind sign-in. */
+import type { ComponentType } from 'react';
+import { AssignmentDetailScreen } from '../features/assignments/assignment-detail-screen';
+import {
+  CreateAssignmentScreen,
+  EditAssignmentScreen,
+} from '../features/assignments/assignment-form-screens';
+import { AssignmentsScreen } from '../features/assignments/assignments-screen';
+import { RoomChatScreen } from '../features/chat/room-chat-screen';
+import { RoomInfoScreen } from '../features/room-info/room-info-screen';
+import { CreateRoomScreen } from '../features/rooms/create-room-screen';
+import { JoinByCodeScreen } from '../features/rooms/join-by-code-screen';
+import type { AccountRoutes, RouteProps } from './routes';
+
+export type StackRouteName = Exclude<keyof AccountRoutes, 'Home'>;
+
+export const ACCOUNT_SCREENS: {
+  [Name in StackRouteName]: { path: string; component: ComponentType<RouteProps<Name>> };
+} = {
+  CreateRoom: { path: 'new-room', component: CreateRoomScreen },
+  JoinByCode: { path: 'join', component: JoinByCodeScreen },
+  RoomInfo: { path: 'rooms/:roomId/info', component: RoomInfoScreen },
+
+  RoomChat: { path: 'rooms/:roomId', component: RoomChatScreen },
+
+  Assignments: { path: 'rooms/:roomId/assignments', component: AssignmentsScreen },
+  CreateAssignment: { path: 'rooms/:roomId/new-assignment', component: CreateAssignmentScreen },
+  AssignmentDetail: {
+    path: 'rooms/:roomId/assignments/:assignmentId',
+    component: AssignmentDetailScreen,
+  },
+  EditAssignment: {
+    path: 'rooms/:roomId/assignments/:assignmentId/edit',
+    component: EditAssignmentScreen,
+  },
+};

@@ -1,0 +1,46 @@
+/** Every route and its parameters. */
+import { useNavigation, type NavigatorScreenParams } from '@react-navigation/native';
+import type {
+  NativeStackNavigationProp,
+  NativeStackScreenProps,
+} from '@react-navigation/native-stack';
+
+type RoomParams = { roomId: string };
+type AssignmentParams = RoomParams & { assignmentId: string };
+
+export type TabRoutes = {
+  Rooms: undefined;
+  Profile: undefined;
+};
+
+export type AccountRoutes = {
+  Home: NavigatorScreenParams<TabRoutes> | undefined;
+
+  CreateRoom: undefined;
+  JoinByCode: undefined;
+  RoomInfo: RoomParams;
+
+  RoomChat: RoomParams;
+
+  Assignments: RoomParams;
+  CreateAssignment: RoomParams;
+  AssignmentDetail: AssignmentParams;
+  EditAssignment: AssignmentParams;
+};
+
+export type SignedOutRoutes = {
+  Welcome: undefined;
+  SignIn: undefined;
+  SignUp: undefined;
+};
+
+type Routes = AccountRoutes & SignedOutRoutes;
+
+export type RouteProps<Name extends keyof Routes> = Pick<
+  NativeStackScreenProps<Routes, Name>,
+  'route'
+>;
+
+export function useAppNavigation(): NativeStackNavigationProp<Routes> {
+  return useNavigation();
+}

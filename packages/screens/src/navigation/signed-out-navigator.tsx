@@ -1,0 +1,22 @@
+/** The screens before sign-in. They leave the address alone, so a link opens after sign-in. */
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactNode } from 'react';
+import { SignInScreen } from '../features/accounts/sign-in-screen';
+import { SignUpScreen } from '../features/accounts/sign-up-screen';
+import { WelcomeScreen } from '../features/accounts/welcome-screen';
+import { NavigationRoot } from './navigation-root';
+import type { SignedOutRoutes } from './routes';
+
+const Stack = createNativeStackNavigator<SignedOutRoutes>();
+
+export function SignedOutNavigator(): ReactNode {
+  return (
+    <NavigationRoot>
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="Welcome" component={WelcomeScreen} />
+        <Stack.Screen name="SignIn" component={SignInScreen} />
+        <Stack.Screen name="SignUp" component={SignUpScreen} />
+      </Stack.Navigator>
+    </NavigationRoot>
+  );
+}

@@ -1,0 +1,18 @@
+/** Props that react-native-web adds, and that React Native ignores. */
+import 'react-native';
+
+declare module 'react-native' {
+  interface ViewProps {
+    dir?: 'ltr' | 'rtl' | 'auto';
+  }
+  interface TextProps {
+    dir?: 'ltr' | 'rtl' | 'auto';
+  }
+  interface TextInputProps {
+    'aria-invalid'?: boolean;
+    rows?: number;
+  }
+  interface PressableStateCallbackType {
+    hovered?: boolean;
+  }
+}

@@ -1,0 +1,57 @@
+/** Switches between a few views or values that sit side by side. */
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { AppText } from './app-text';
+import type { ChoiceProps } from './choice-row';
+import { createStyles } from './theme';
+import { Touchable } from './touchable';
+
+export function SegmentedControl<Value extends string>({
+  label,
+  choices,
+  value,
+  onChange,
+}: ChoiceProps<Value>): ReactNode {
+  const styles = useStyles();
+  return (
+    <View role="tablist" aria-label={label} style={styles.track}>
+      {choices.map(choice => {
+        const isSelected = choice.value === value;
+        return (
+          <Touchable
+            key={choice.value}
+            role="tab"
+            aria-selected={isSelected}
+            onPress={() => onChange(choice.value)}
+            style={[styles.segment, isSelected && styles.selected]}
+          >
+            <AppText
+              variant="label"
+              align="center"
+              color={isSelected ? 'primary' : 'secondaryText'}
+            >
+              {choice.label}
+            </AppText>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors, spacing, radii, sizes }) => ({
+  track: {
+    flexDirection: 'row',
+    padding: spacing.xxs,
+    borderRadius: radii.control + spacing.xxs,
+    backgroundColor: colors.mutedSurface,
+  },
+  segment: {
+    flex: 1,
+    minHeight: sizes.touchTarget,
+    justifyContent: 'center',
+    paddingHorizontal: spacing.sm,
+    borderRadius: radii.control,
+  },
+  selected: { backgroundColor: colors.surface },
+}));

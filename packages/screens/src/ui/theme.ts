@@ -1,0 +1,116 @@
+/** Colours by role, the size scales, and the way components get their styles. */
+import { StyleSheet, useColorScheme, useWindowDimensions } from 'react-native';
+
+const LIGHT_COLORS = {
+  primary: '#006B7A',
+  onPrimary: '#FFFFFF',
+  danger: '#B00020',
+  dangerFill: '#B00020',
+  success: '#17693A',
+  warning: '#825000',
+  violet: '#6941B5',
+  blue: '#2456B3',
+  background: '#FAFAFA',
+  surface: '#FFFFFF',
+  mutedSurface: '#E8E8E8',
+  text: '#1A1A2E',
+  secondaryText: '#555B6E',
+  divider: '#E1E3E8',
+  outline: '#868C9C',
+  scrim: '#0B0B1899',
+};
+
+export type Colors = typeof LIGHT_COLORS;
+export type ColorRole = keyof Colors;
+/** The colours that tint tags, notices and avatars. Violet and blue only tell people apart. */
+export type Tone =
+  'primary' | 'danger' | 'success' | 'warning' | 'violet' | 'blue' | 'secondaryText';
+
+const DARK_COLORS: Colors = {
+  primary: '#00D9FF',
+  onPrimary: '#1A1A2E',
+  // As text, dangerFill would stay below 4.5:1 on the surface colours.
+  danger: '#EE94A3',
+  dangerFill: '#CF6679',
+  success: '#5BD79A',
+  warning: '#F5BD5C',
+  violet: '#C3ABFF',
+  blue: '#8FB8FF',
+  background: '#1A1A2E',
+  surface: '#16213E',
+  mutedSurface: '#2D3250',
+  text: '#F1F4FA',
+  secondaryText: '#AEB6CC',
+  divider: '#2D3250',
+  outline: '#6F7898',
+  scrim: '#05050CB3',
+};
+
+export const FONT_FAMILIES = {
+  regular: 'IBMPlexSansArabic-Regular',
+  semibold: 'IBMPlexSansArabic-SemiBold',
+};
+
+/** Line heights leave room for Arabic ascenders and vowel marks. */
+const TYPOGRAPHY = {
+  display: { fontFamily: FONT_FAMILIES.semibold, fontSize: 32, lineHeight: 48 },
+  title: { fontFamily: FONT_FAMILIES.semibold, fontSize: 22, lineHeight: 34 },
+  heading: { fontFamily: FONT_FAMILIES.semibold, fontSize: 17, lineHeight: 26 },
+  bodyStrong: { fontFamily: FONT_FAMILIES.semibold, fontSize: 16, lineHeight: 24 },
+  body: { fontFamily: FONT_FAMILIES.regular, fontSize: 16, lineHeight: 24 },
+  label: { fontFamily: FONT_FAMILIES.semibold, fontSize: 14, lineHeight: 22 },
+  detail: { fontFamily: FONT_FAMILIES.regular, fontSize: 14, lineHeight: 22 },
+  captionStrong: { fontFamily: FONT_FAMILIES.semibold, fontSize: 12, lineHeight: 18 },
+  caption: { fontFamily: FONT_FAMILIES.regular, fontSize: 12, lineHeight: 18 },
+};
+export type TextVariant = keyof typeof TYPOGRAPHY;
+
+const SCALES = {
+  typography: TYPOGRAPHY,
+  spacing: { xxs: 2, xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 },
+  radii: { control: 10, pill: 14, card: 16, composer: 24, full: 999 },
+  sizes: {
+    touchTarget: 44,
+    control: 48,
+    header: 56,
+    messageWidth: 280,
+    dialogWidth: 440,
+    contentWidth: 640,
+  },
+};
+
+export interface Theme extends Readonly<typeof SCALES> {
+  isDark: boolean;
+  colors: Colors;
+}
+
+export const LIGHT_THEME: Theme = { ...SCALES, isDark: false, colors: LIGHT_COLORS };
+export const DARK_THEME: Theme = { ...SCALES, isDark: true, colors: DARK_COLORS };
+
+const WIDE_LAYOUT_MIN_WIDTH = 900;
+
+export function useTheme(): Theme {
+  return useColorScheme() === 'dark' ? DARK_THEME : LIGHT_THEME;
+}
+
+export function useIsWideLayout(): boolean {
+  return useWindowDimensions().width >= WIDE_LAYOUT_MIN_WIDTH;
+}
+
+/** Returns a six-digit hex colour at 12% opacity. */
+export function getWashColor(color: string): string {
+  return `${color}1F`;
+}
+
+/** Returns a hook that gives the styles for the current theme, built once per theme. */
+export function createStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
+  build: (theme: Theme) => Styles & StyleSheet.NamedStyles<Record<string, unknown>>
+): () => Styles {
+  const stylesByTheme = new Map<Theme, Styles>();
+  return function useStyles() {
+    const theme = useTheme();
+    const styles = stylesByTheme.get(theme) ?? StyleSheet.create(build(theme));
+    stylesByTheme.set(theme, styles);
+    return styles;
+  };
+}
