@@ -1,0 +1,44 @@
+/** The outbox's private copies, in IndexedDB, and downloads, which the browser streams itself. */
+import { createStore, del, get, set } from 'idb-keyval';
+import { v4 as createUuid } from 'uuid';
+import type { DeviceFiles, LocalFile } from '@halaqa/client';
+
+const COPY_URI_PREFIX = 'outbox:';
+const copyStore = createStore('halaqa-outbox-files', 'files');
+
+export function describeBrowserFile(file: File): LocalFile {
+  return {
+    uri: URL.createObjectURL(file),
+    fileName: file.name,
+    mimeType: file.type || 'application/octet-stream',
+    sizeBytes: file.size,
+  };
+}
+
+async function readBytes({ uri }: LocalFile): Promise<ArrayBuffer> {
+  if (!uri.startsWith(COPY_URI_PREFIX)) return (await fetch(uri)).arrayBuffer();
+  const bytes = await get<ArrayBuffer>(uri, copyStore);
+  if (!bytes) throw new Error(`File ${uri} does not exist`);
+  return bytes;
+}
+
+export const browserFiles: DeviceFiles = {
+  async storeCopy(file) {
+    const uri = COPY_URI_PREFIX + createUuid();
+    // Bytes are stored because a stored File may only refer to the original on disk.
+    await set(uri, await readBytes(file), copyStore);
+    return { ...file, uri };
+  },
+  deleteCopy: file => del(file.uri, copyStore),
+  readUploadPart: async file => new Blob([await readBytes(file)], { type: file.mimeType }),
+  download({ url, fileName }) {
+    // The download cookie authorizes this request, so no token appears in the address.
+    const link = document.createElement('a');
+    link.href = url;
+    link.download = fileName;
+    link.click();
+    return Promise.resolve();
+  },
+  // Downloads belong to the user's own folder; the app keeps no copies.
+  deleteDownloads: () => Promise.resolve(),
+};

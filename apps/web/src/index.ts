@@ -1,0 +1,1 @@
+export { renderBrowserApp } from './browser-app';

@@ -1,0 +1,4 @@
+/** The release entry point. */
+import { renderBrowserApp } from './browser-app';
+
+renderBrowserApp();
