@@ -1,0 +1,29 @@
+/** The device interface, implemented with native libraries. */
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import Clipboard from '@react-native-clipboard/clipboard';
+import { getTimeZone } from 'react-native-localize';
+import type { Device } from '@halaqa/screens';
+import { DateTimeInput } from './date-time-input';
+import { pickDocuments } from './document-picker';
+import { phoneFiles } from './files';
+import { KeyboardSpacer } from './keyboard-spacer';
+import { phoneLocale } from './locale';
+import { tokenVault } from './token-vault';
+
+export const phoneDevice: Device = {
+  server: {
+    // Replaced with its value when the bundle is built.
+    defaultUrl: String(process.env.EXPO_PUBLIC_SERVER_URL ?? ''),
+    isEditable: true,
+    allowsCleartext: __DEV__,
+  },
+  tokenVault,
+  storage: AsyncStorage,
+  files: phoneFiles,
+  locale: phoneLocale,
+  getTimeZone,
+  pickDocuments,
+  copyText: text => Promise.resolve(Clipboard.setString(text)),
+  DateTimeInput,
+  KeyboardSpacer,
+};

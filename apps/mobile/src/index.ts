@@ -1,0 +1,1 @@
+export { registerPhoneApp } from './phone-app';

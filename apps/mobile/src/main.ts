@@ -1,0 +1,4 @@
+/** The release entry point. */
+import { registerPhoneApp } from './phone-app';
+
+registerPhoneApp();
