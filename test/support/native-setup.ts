@@ -1,0 +1,10 @@
+/** Replaces the native modules that vitest-native's presets do not cover. */
+import { vi } from 'vitest';
+
+vi.mock('react-native-localize', () => ({
+  findBestLanguageTag: () => ({ languageTag: 'en', isRTL: false }),
+  getTimeZone: () => 'UTC',
+}));
+
+// The package fails to load under vitest-native. The browser journeys use the real one.
+vi.mock('react-native-element-dropdown', () => ({ Dropdown: 'Dropdown' }));
