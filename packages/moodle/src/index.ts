@@ -1,0 +1,13 @@
+export * from './announcements';
+export * from './assignments';
+export * from './contents';
+export * from './courses';
+export * from './errors';
+export type { MoodleFile } from './fields';
+export * from './file-types';
+export * from './files';
+export * from './grades';
+export * from './participants';
+export * from './sign-in';
+export * from './submissions';
+export type { MoodleSession, MoodleSite } from './transport';
