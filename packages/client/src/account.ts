@@ -1,6 +1,7 @@
 /** Assembles everything that runs for one signed-in account. Each account has its own store. */
 import type { User } from '@halaqa/contract';
 import { createApi, type Api } from './api/api';
+import { startClockSync } from './clock/server-clock';
 import { openConnection, type Connection } from './connection/connection';
 import type { AccountContext } from './context';
 import type { ClientDevice } from './device';
@@ -57,6 +58,7 @@ export async function openAccount(options: AccountOptions): Promise<Account> {
 
   persistCache(context);
   startQueryInvalidation(context);
+  startClockSync(context);
   const markRead = startReadPositionSync(context);
   const profile = startProfileSync(context);
   const rooms = startRoomSync(context);

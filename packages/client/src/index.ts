@@ -3,6 +3,7 @@ export { createApi, type Api, type CallArguments } from './api/api';
 export { isTransientError, toApiError } from './api/api-errors';
 export { uploadFile } from './api/upload';
 export { startClient, type Client, type ClientOptions } from './client';
+export { selectClockOffsetMs } from './clock/server-clock';
 export { selectConnectionStatus, type ConnectionStatus } from './connection/connection-slice';
 export type * from './device';
 export { selectDownload, type DownloadState } from './downloads/downloads-slice';

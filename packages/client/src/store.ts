@@ -6,6 +6,7 @@ import {
   type ListenerMiddlewareInstance,
   type Store,
 } from '@reduxjs/toolkit';
+import { clockSlice } from './clock/server-clock';
 import { connectionSlice } from './connection/connection-slice';
 import { downloadsSlice } from './downloads/downloads-slice';
 import { outboxSlice } from './outbox/outbox-slice';
@@ -14,6 +15,7 @@ import { queryCache } from './queries/query-cache';
 import { roomsSlice } from './rooms/rooms-slice';
 
 const reducer = combineSlices(
+  clockSlice,
   connectionSlice,
   downloadsSlice,
   outboxSlice,

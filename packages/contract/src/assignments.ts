@@ -2,8 +2,15 @@
 import * as z from 'zod';
 import { AttachmentSchema } from './attachments';
 import { createListSchema, defineEndpoints } from './endpoint';
-import { createNameSchema, createTextSchema, InstantSchema } from './fields';
+import {
+  createNameSchema,
+  createTextSchema,
+  IdSchema,
+  InstantSchema,
+  reportFieldError,
+} from './fields';
 import { LIMITS } from './limits';
+import { createPointsSchema, MarkSchema } from './marks';
 import { CourseLinkSchema } from './rooms';
 import { SubmissionSchema } from './submissions';
 
@@ -28,17 +35,31 @@ export const AssignmentSchema = AssignmentDetailsSchema.extend({
   handouts: z.array(AttachmentSchema),
   submittedCount: z.number().optional(),
   studentCount: z.number().optional(),
+  /** The students whose latest version has no mark. */
+  unmarkedCount: z.number().optional(),
   mySubmission: SubmissionSchema.nullish(),
+  /** The student's mark, once it is returned. */
+  myMark: MarkSchema.nullish(),
   /** The student's own deadline, which an extension may have moved. */
   myDeadline: z.string().optional(),
 });
 export type Assignment = z.infer<typeof AssignmentSchema>;
 
+export const DeadlineSchema = InstantSchema.transform(text => new Date(text));
+
 export const AssignmentCreateSchema = z.object({
   title: createNameSchema(LIMITS.assignmentTitleLength),
   instructions: createTextSchema(LIMITS.instructionsLength).optional(),
-  deadline: InstantSchema.transform(text => new Date(text)),
+  deadline: DeadlineSchema,
   courseLink: CourseLinkSchema,
+  maxPoints: createPointsSchema()
+    .refine(points => points !== 0, reportFieldError({ reason: 'not_positive' }))
+    .optional(),
+  handoutIds: z
+    .array(IdSchema)
+    .max(LIMITS.maxHandoutFiles)
+    .refine(ids => new Set(ids).size === ids.length)
+    .optional(),
 });
 export type AssignmentCreate = z.infer<typeof AssignmentCreateSchema>;
 
@@ -77,5 +98,16 @@ export const assignmentEndpoints = defineEndpoints({
     summary: 'Edit an assignment',
     body: AssignmentUpdateSchema,
     response: AssignmentSchema,
+  },
+  deleteAssignment: {
+    method: 'DELETE',
+    path: '/assignments/:assignmentId',
+    summary: 'Delete an assignment with its submissions and marks',
+  },
+  getServerTime: {
+    method: 'GET',
+    path: '/time',
+    summary: 'Get the time on the clock that decides lateness',
+    response: z.object({ now: z.string() }),
   },
 });

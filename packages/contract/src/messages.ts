@@ -24,7 +24,13 @@ export const ALERT_PRESETS = [
 ] as const;
 export type AlertPreset = (typeof ALERT_PRESETS)[number];
 
-export const SYSTEM_KEYS = ['suspended', 'unsuspended'] as const;
+export const SYSTEM_KEYS = [
+  'suspended',
+  'unsuspended',
+  'assignment_posted',
+  'deadline_moved',
+  'submission_reminder',
+] as const;
 export type SystemKey = (typeof SYSTEM_KEYS)[number];
 
 export const MESSAGE_STATES = ['sent', 'deleted'] as const;

@@ -17,14 +17,18 @@ export const SubmissionSchema = z.object({
 export type Submission = z.infer<typeof SubmissionSchema>;
 
 /** A submission as the room's owner sees it. */
-export const NamedSubmissionSchema = SubmissionSchema.extend({
+export const SubmissionVersionSchema = SubmissionSchema.extend({
+  /** When the first file of this version began to arrive. */
+  uploadStartedAt: z.string(),
+});
+export type SubmissionVersion = z.infer<typeof SubmissionVersionSchema>;
+
+export const NamedSubmissionSchema = SubmissionVersionSchema.extend({
   fullName: z.string(),
   /** The full name with its namesake number. */
   displayName: z.string(),
   /** The name part of this student's download names. */
   fileStem: z.string(),
-  /** When the first file of this version began to arrive. */
-  uploadStartedAt: z.string(),
 });
 export type NamedSubmission = z.infer<typeof NamedSubmissionSchema>;
 

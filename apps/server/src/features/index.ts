@@ -4,10 +4,13 @@ import { assignmentsFeature } from './assignments/routes';
 import { attachmentsFeature } from './attachments/routes';
 import { changesFeature } from './changes/routes';
 import type { Feature } from './feature';
+import { gradebookFeature } from './gradebook/routes';
 import { healthFeature } from './health/routes';
+import { marksFeature } from './marks/routes';
 import { membersFeature } from './members/routes';
 import { messagesFeature } from './messages/routes';
 import { roomsFeature } from './rooms/routes';
+import { rosterFeature } from './roster/routes';
 import { submissionsFeature } from './submissions/routes';
 
 export const FEATURES: Feature[] = [
@@ -15,9 +18,12 @@ export const FEATURES: Feature[] = [
   assignmentsFeature,
   attachmentsFeature,
   changesFeature,
+  gradebookFeature,
   healthFeature,
+  marksFeature,
   membersFeature,
   messagesFeature,
   roomsFeature,
+  rosterFeature,
   submissionsFeature,
 ];

@@ -10,6 +10,7 @@ const RATE_LIMITS = {
   mailsPerMailbox: { points: 5, duration: 15 * MINUTE_SEC },
   joinAttemptsPerUser: { points: 20, duration: 15 * MINUTE_SEC },
   messagesPerUser: { points: 120, duration: MINUTE_SEC },
+  remindersPerAssignment: { points: 3, duration: 15 * MINUTE_SEC },
   uploadBytesPerUser: { points: 2 ** 30, duration: HOUR_SEC },
   credentialRequestsPerAddress: { points: 5000, duration: 5 * MINUTE_SEC },
 };

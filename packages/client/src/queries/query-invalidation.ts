@@ -7,6 +7,9 @@ export function startQueryInvalidation({ store, connection }: AccountContext): v
   connection.on('submission:updated', ({ assignmentId }) =>
     store.dispatch(invalidateQueries(queryTags.submissions(assignmentId)))
   );
+  connection.on('member:updated', ({ roomId }) =>
+    store.dispatch(invalidateQueries(queryTags.students(roomId)))
+  );
   connection.on('assignment:updated', ({ id }) =>
     store.dispatch(invalidateQueries(queryTags.submissions(id)))
   );

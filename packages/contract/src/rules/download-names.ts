@@ -88,6 +88,10 @@ export function buildSafeFileName(fileName: string): string {
   return [truncateToBytes(name, MAX_STEM_BYTES), extractExtension(name)].filter(Boolean).join('.');
 }
 
+export function buildGradebookName(title: string): string {
+  return `${buildFileStem(title, 'Gradebook')}.csv`;
+}
+
 export function buildZipName(assignmentTitle: string): string {
   return `${buildFileStem(assignmentTitle, 'Submissions')}.zip`;
 }

@@ -3,6 +3,8 @@ import { and, eq, inArray, type SQL } from 'drizzle-orm';
 import { ApiError, type Assignment, type AssignmentDetails } from '@halaqa/contract';
 import type { Executor } from '../../db/database';
 import { loadAttachmentLookup, presentAttachment } from '../attachments/attachment-queries';
+import { findMarks, isReturnedTo } from '../marks/mark-queries';
+import { marks } from '../marks/tables';
 import { memberships } from '../members/tables';
 import { rooms } from '../rooms/tables';
 import { countSubmissions } from '../submissions/submission-counts';
@@ -45,6 +47,7 @@ export async function listAssignments(
     .innerJoin(assignments, and(eq(assignments.roomId, rooms.id), isAssignmentVisibleTo(userId)))
     .where(and(eq(memberships.userId, userId), eq(memberships.enrollment, 'joined'), condition))
     .orderBy(assignments.deadline, assignments.id);
+  if (rows.length === 0) return [];
 
   const ownedIds = rows.filter(row => row.ownerId === userId).map(row => row.assignment.id);
   const assignedIds = rows.filter(row => row.role === 'student').map(row => row.assignment.id);
@@ -52,6 +55,10 @@ export async function listAssignments(
   const ownSubmissions = await findLatestSubmissions(
     executor,
     and(inArray(submissions.assignmentId, assignedIds), eq(submissions.studentId, userId))
+  );
+  const ownMarks = await findMarks(
+    executor,
+    and(inArray(marks.assignmentId, assignedIds), isReturnedTo(userId))
   );
   const handoutIds = rows.flatMap(row => row.assignment.handoutIds);
   const getAttachment = await loadAttachmentLookup(executor, handoutIds);
@@ -65,6 +72,7 @@ export async function listAssignments(
       ...details,
       myDeadline: studentDeadline.toISOString(),
       mySubmission: submission ? presentSubmission(submission) : null,
+      myMark: ownMarks.find(({ assignmentId }) => assignmentId === assignment.id)?.mark ?? null,
     };
   });
 }

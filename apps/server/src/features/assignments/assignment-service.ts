@@ -4,11 +4,14 @@ import type { Assignment, AssignmentCreate, AssignmentUpdate } from '@halaqa/con
 import type { ServerContext } from '../../context';
 import { takeSingleRow } from '../../db/database';
 import { audiences } from '../../realtime/audiences';
+import { assertMarksWithinMaximum } from '../marks/mark-queries';
 import { assertCanPublish } from '../rooms/room-access';
 import { changeRoom, takeNextRev, type Change } from '../rooms/room-change';
 import type { RoomRow } from '../rooms/tables';
 import { changeAssignment } from './assignment-access';
+import { postAssignmentCard } from './assignment-cards';
 import { getAssignment, presentAssignmentDetails } from './assignment-queries';
+import { replaceHandouts } from './handouts';
 import { assignments, type AssignmentRow } from './tables';
 
 type AssignmentValues = Omit<
@@ -42,6 +45,7 @@ export async function insertAssignment(
       .returning()
   );
   change.afterCommit(() => announceAssignment(context, assignment));
+  await postAssignmentCard(change, room, assignment);
   return assignment;
 }
 
@@ -62,6 +66,7 @@ export async function saveAssignment(
       .returning()
   );
   change.afterCommit(() => announceAssignment(context, assignment));
+  await postAssignmentCard(change, room, assignment, previous);
   return assignment;
 }
 
@@ -73,8 +78,9 @@ export function createAssignment(
 ): Promise<Assignment> {
   return changeRoom(context, userId, roomId, async (change, access) => {
     assertCanPublish(access);
-    const { id } = await insertAssignment(change, access.room, input);
-    return getAssignment(change.tx, userId, id);
+    const assignment = await insertAssignment(change, access.room, input);
+    await replaceHandouts(change.tx, userId, assignment, []);
+    return getAssignment(change.tx, userId, assignment.id);
   });
 }
 
@@ -86,7 +92,9 @@ export function updateAssignment(
 ): Promise<Assignment> {
   return changeAssignment(context, userId, assignmentId, async (change, access) => {
     assertCanPublish(access);
-    await saveAssignment(change, access.room, access.assignment, update);
+    const assignment = await saveAssignment(change, access.room, access.assignment, update);
+    await assertMarksWithinMaximum(change.tx, assignment);
+    await replaceHandouts(change.tx, userId, assignment, access.assignment.handoutIds);
     return getAssignment(change.tx, userId, assignmentId);
   });
 }

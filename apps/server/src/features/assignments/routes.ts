@@ -4,6 +4,7 @@ import { defineRoute } from '../../http/route';
 import type { Feature } from '../feature';
 import { requireMember } from '../rooms/room-access';
 import { requireAssignment } from './assignment-access';
+import { deleteAssignment } from './assignment-deletion';
 import { getAssignment, listAssignments } from './assignment-queries';
 import { createAssignment, updateAssignment } from './assignment-service';
 import { assignments } from './tables';
@@ -26,6 +27,12 @@ export const assignmentsFeature: Feature = {
     }),
     defineRoute(assignmentEndpoints.updateAssignment, (context, { caller, params, body }) =>
       updateAssignment(context, caller.id, params.assignmentId, body)
+    ),
+    defineRoute(assignmentEndpoints.deleteAssignment, (context, { caller, params }) =>
+      deleteAssignment(context, caller.id, params.assignmentId)
+    ),
+    defineRoute(assignmentEndpoints.getServerTime, ({ clock }) =>
+      Promise.resolve({ now: clock.now().toISOString() })
     ),
   ],
 };

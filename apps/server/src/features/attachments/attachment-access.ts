@@ -3,6 +3,7 @@ import { eq } from 'drizzle-orm';
 import { ApiError } from '@halaqa/contract';
 import type { Executor } from '../../db/database';
 import { requireAssignment } from '../assignments/assignment-access';
+import { isFeedbackReturnedTo } from '../marks/mark-queries';
 import { requireMember } from '../rooms/room-access';
 import { findDownloadName } from '../submissions/submission-files';
 import { attachments, type AttachmentRow } from './tables';
@@ -27,6 +28,11 @@ export async function requireReadableAttachment(
   if (attachment.usage === 'handout' && attachment.assignmentId) {
     await requireAssignment(executor, userId, attachment.assignmentId);
     return attachment;
+  }
+  if (attachment.usage === 'feedback' && attachment.assignmentId) {
+    const { assignment } = await requireAssignment(executor, userId, attachment.assignmentId);
+    if (await isFeedbackReturnedTo(executor, userId, assignment.id, attachmentId))
+      return attachment;
   }
   if (attachment.usage === 'submission' && access?.isOwner) {
     const fileName = await findDownloadName(executor, access.room.id, attachment, timeZone);

@@ -26,3 +26,4 @@ export const marks = pgTable(
   },
   table => [primaryKey({ columns: [table.assignmentId, table.studentId, table.state] })]
 );
+export type MarkRow = typeof marks.$inferSelect;

@@ -2,20 +2,18 @@
 import { and, arrayContains, eq } from 'drizzle-orm';
 import {
   ApiError,
-  assignStudentLabels,
   buildDownloadName,
   type NamedSubmission,
   type StudentLabel,
 } from '@halaqa/contract';
 import type { Executor } from '../../db/database';
-import { users } from '../accounts/tables';
 import type { AssignmentRow } from '../assignments/tables';
 import type { AttachmentRow } from '../attachments/tables';
-import { memberships } from '../members/tables';
+import { listRoomStudents } from '../roster/room-students';
 import {
   findLatestSubmissions,
   findSubmissions,
-  presentSubmission,
+  presentSubmissionVersion,
   type SubmissionRecord,
 } from './submission-queries';
 import { submissions } from './tables';
@@ -30,16 +28,11 @@ async function attachStudentNames(
   roomId: string,
   records: SubmissionRecord[]
 ): Promise<NamedSubmissionRecord[]> {
-  const students = await executor
-    .select({ userId: users.id, fullName: users.fullName })
-    .from(memberships)
-    .innerJoin(users, eq(users.id, memberships.userId))
-    .where(and(eq(memberships.roomId, roomId), eq(memberships.role, 'student')))
-    .orderBy(memberships.joinedRev);
+  const students = await listRoomStudents(executor, roomId);
   const recordsByStudent = new Map(records.map(record => [record.studentId, record]));
-  return assignStudentLabels(students).flatMap(({ userId, ...names }) => {
-    const record = recordsByStudent.get(userId);
-    return record ? [{ ...record, ...names }] : [];
+  return students.flatMap(({ studentId, fullName, displayName, fileStem }) => {
+    const record = recordsByStudent.get(studentId);
+    return record ? [{ ...record, fullName, displayName, fileStem }] : [];
   });
 }
 
@@ -56,8 +49,7 @@ export async function listNamedSubmissions(
 
 export function presentNamedSubmission(record: NamedSubmissionRecord): NamedSubmission {
   const { fullName, displayName, fileStem } = record;
-  const uploadStartedAt = record.uploadStartedAt.toISOString();
-  return { ...presentSubmission(record), fullName, displayName, fileStem, uploadStartedAt };
+  return { ...presentSubmissionVersion(record), fullName, displayName, fileStem };
 }
 
 /** Returns the record's files, each under its download name. */

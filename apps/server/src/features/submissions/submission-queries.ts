@@ -1,7 +1,7 @@
 /** Reads submissions with their files and their lateness. */
 import { and, desc, eq, gt, notExists, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
-import { isLate, type Submission } from '@halaqa/contract';
+import { isLate, type Submission, type SubmissionVersion } from '@halaqa/contract';
 import type { Executor } from '../../db/database';
 import { selectStudentDeadline } from '../assignments/student-deadline';
 import { assignments } from '../assignments/tables';
@@ -25,6 +25,10 @@ export function presentSubmission(record: SubmissionRecord): Submission {
     late: isLate(record.submittedAt, record.deadline),
     version: record.version,
   };
+}
+
+export function presentSubmissionVersion(record: SubmissionRecord): SubmissionVersion {
+  return { ...presentSubmission(record), uploadStartedAt: record.uploadStartedAt.toISOString() };
 }
 
 /** Returns every matching version, the highest first. */

@@ -3,10 +3,10 @@ import { and, eq } from 'drizzle-orm';
 import { ApiError, isLate, type Submission, type SubmissionCreate } from '@halaqa/contract';
 import type { ServerContext } from '../../context';
 import { takeSingleRow } from '../../db/database';
-import { audiences } from '../../realtime/audiences';
 import { changeAssignment } from '../assignments/assignment-access';
 import { claimUploads, lockUploads } from '../attachments/attachment-lifecycle';
 import { assertCanSubmit } from '../rooms/room-access';
+import { announceSubmissionChange } from './submission-events';
 import { findSubmissions, presentSubmission } from './submission-queries';
 import { submissions } from './tables';
 
@@ -54,11 +54,7 @@ export function createSubmission(
         .returning()
     );
 
-    change.afterCommit(() =>
-      context.io
-        .to([room.ownerId, studentId].map(audiences.user))
-        .emit('submission:updated', { roomId: room.id, assignmentId })
-    );
+    announceSubmissionChange(change, access, [studentId]);
     return presentSubmission(takeSingleRow(await findSubmissions(tx, eq(submissions.id, id))));
   });
 }

@@ -1,0 +1,87 @@
+/** Writes the gradebook: one row per student and assignment, in the teacher's language. */
+import { stringify } from 'csv-stringify/sync';
+import { DateTime } from 'luxon';
+import {
+  getCurrentMark,
+  getMarkingStatus,
+  type Language,
+  type RosterEntry,
+} from '@halaqa/contract';
+import { getTranslator } from '@halaqa/locales';
+import type { Executor } from '../../db/database';
+import type { AssignmentRow } from '../assignments/tables';
+import { listRoomStudents } from '../roster/room-students';
+import { listRoster } from '../roster/roster-queries';
+
+const COLUMNS = [
+  'name',
+  'email',
+  'assignment',
+  'status',
+  'time',
+  'late',
+  'mark',
+  'maxPoints',
+  'markStatus',
+  'comment',
+] as const;
+
+type GradebookRow = Record<(typeof COLUMNS)[number], string | number | null | undefined>;
+
+export interface GradebookFormat {
+  language: Language;
+  timeZone: string;
+}
+
+function buildRow(
+  assignment: AssignmentRow,
+  entry: RosterEntry,
+  { language, timeZone }: GradebookFormat
+): Omit<GradebookRow, 'email'> {
+  const t = getTranslator(language);
+  const [latest] = entry.versions;
+  const mark = getCurrentMark(entry);
+  const markingStatus = getMarkingStatus(entry);
+  const submittedAt = latest && DateTime.fromISO(latest.submittedAt, { zone: timeZone });
+  return {
+    name: entry.displayName,
+    assignment: assignment.title,
+    status: latest ? t('submissions.submitted') : t('roster.statuses.missing'),
+    time: submittedAt?.toFormat('yyyy-MM-dd HH:mm:ss', { locale: 'en-US' }),
+    late: latest && (latest.late ? t('gradebook.yes') : t('gradebook.no')),
+    mark: mark?.points,
+    maxPoints: assignment.maxPoints,
+    markStatus: markingStatus && t(`marks.statuses.${markingStatus}`),
+    comment: mark?.comment,
+  };
+}
+
+export async function buildGradebookCsv(
+  executor: Executor,
+  roomId: string,
+  assignments: AssignmentRow[],
+  format: GradebookFormat
+): Promise<Buffer> {
+  const t = getTranslator(format.language);
+  const students = await listRoomStudents(executor, roomId);
+  const emailsById = new Map(students.map(student => [student.studentId, student.email]));
+  const rows: GradebookRow[] = [];
+  for (const assignment of assignments) {
+    for (const entry of await listRoster(executor, assignment, students)) {
+      rows.push({ ...buildRow(assignment, entry, format), email: emailsById.get(entry.studentId) });
+    }
+  }
+  const csv = stringify(rows, {
+    columns: COLUMNS.map(key => ({
+      key,
+      header: t(`gradebook.columns.${key}`, { timeZone: format.timeZone }),
+    })),
+    header: true,
+    // Excel reads a CSV as UTF-8 only if it starts with a byte order mark.
+    bom: true,
+    escape_formulas: true,
+    quoted_string: true,
+    record_delimiter: 'windows',
+  });
+  return Buffer.from(csv);
+}
