@@ -77,6 +77,18 @@ export type ChallengeAnswer = z.infer<typeof ChallengeAnswerSchema>;
 export const SignInSchema = z.object({ email: EmailSchema, password: CurrentPasswordSchema });
 export type SignIn = z.infer<typeof SignInSchema>;
 
+export const PasswordResetRequestSchema = z.object({
+  email: EmailSchema,
+  /** The language of the mail. */
+  language: z.enum(LANGUAGES).default('en'),
+});
+export type PasswordResetRequest = z.infer<typeof PasswordResetRequestSchema>;
+
+export const PasswordResetSchema = ChallengeAnswerSchema.extend({ password: NewPasswordSchema });
+export type PasswordReset = z.infer<typeof PasswordResetSchema>;
+
+export const AccountDeletionSchema = z.object({ password: CurrentPasswordSchema });
+
 const RefreshTokenSchema = z.object({ refreshToken: z.string().min(1) });
 
 export const ProfileUpdateSchema = z
@@ -114,6 +126,22 @@ export const accountEndpoints = defineEndpoints({
     body: SignInSchema,
     response: TokensSchema,
   },
+  requestPasswordReset: {
+    method: 'POST',
+    path: '/auth/password/forgot',
+    summary: 'Mail a password reset code, if the address has an account',
+    auth: 'none',
+    body: PasswordResetRequestSchema,
+    response: ChallengeSchema,
+  },
+  resetPassword: {
+    method: 'POST',
+    path: '/auth/password/reset',
+    summary: 'Set a new password with the mailed code, and end every other session',
+    auth: 'none',
+    body: PasswordResetSchema,
+    response: TokensSchema,
+  },
   refreshTokens: {
     method: 'POST',
     path: '/auth/refresh',
@@ -141,5 +169,11 @@ export const accountEndpoints = defineEndpoints({
     summary: "Update the caller's profile",
     body: ProfileUpdateSchema,
     response: UserSchema,
+  },
+  deleteAccount: {
+    method: 'DELETE',
+    path: '/me',
+    summary: "Delete the caller's account, which must own no room",
+    body: AccountDeletionSchema,
   },
 });

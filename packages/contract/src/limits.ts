@@ -5,6 +5,7 @@ export const LIMITS = {
   aliasLength: { min: 2, max: 30 },
   roomTitleLength: { min: 3, max: 60 },
   roomDescriptionLength: { min: 0, max: 500 },
+  ticketMessageLength: { min: 1, max: 4000 },
   messageLength: { min: 0, max: 4000 },
   alertNoteLength: { min: 0, max: 140 },
   assignmentTitleLength: { min: 1, max: 120 },

@@ -71,7 +71,10 @@ export const RoomCreateSchema = z.object({
 });
 export type RoomCreate = z.infer<typeof RoomCreateSchema>;
 
-export const RoomUpdateSchema = RoomCreateSchema.extend({ teacherOnly: z.boolean() }).partial();
+export const RoomUpdateSchema = RoomCreateSchema.extend({
+  teacherOnly: z.boolean(),
+  archived: z.boolean(),
+}).partial();
 export type RoomUpdate = z.infer<typeof RoomUpdateSchema>;
 
 export const JoinByCodeSchema = z.object({

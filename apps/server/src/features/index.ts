@@ -9,6 +9,7 @@ import { membersFeature } from './members/routes';
 import { messagesFeature } from './messages/routes';
 import { roomsFeature } from './rooms/routes';
 import { submissionsFeature } from './submissions/routes';
+import { supportFeature } from './support/routes';
 
 export const FEATURES: Feature[] = [
   accountsFeature,
@@ -20,4 +21,5 @@ export const FEATURES: Feature[] = [
   messagesFeature,
   roomsFeature,
   submissionsFeature,
+  supportFeature,
 ];

@@ -12,4 +12,5 @@ export * from './members';
 export * from './profile';
 export * from './rooms';
 export * from './submissions';
+export * from './support';
 export * from './system-messages';

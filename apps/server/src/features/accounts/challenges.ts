@@ -31,10 +31,12 @@ export const mailChallengeJob: Job<{ challengeId: string }> = {
     const { db, mailer } = context;
     const [challenge] = await db.select().from(challenges).where(eq(challenges.id, challengeId));
     if (!challenge) return;
-    const { email, language } = challenge;
+    const { email, language, purpose } = challenge;
     const t = getTranslator(language);
 
-    if ((await db.$count(users, eq(users.email, email))) > 0) {
+    const [user] = await db.select().from(users).where(eq(users.email, email));
+    if (purpose === 'password_reset' && (!user || user.disabledAt)) return;
+    if (purpose === 'sign_up' && user) {
       const subject = t('mail.accountExists.subject');
       await mailer.send({
         to: email,
@@ -56,8 +58,8 @@ export const mailChallengeJob: Job<{ challengeId: string }> = {
     await mailer.send({
       to: email,
       language,
-      subject: t('mail.signUpCode.subject'),
-      paragraphs: [t('mail.signUpCode.body'), code, t('mail.codeExpiry')],
+      subject: t(`mail.codes.${purpose}.subject`),
+      paragraphs: [t(`mail.codes.${purpose}.body`), code, t('mail.codeExpiry')],
     });
   },
 };

@@ -4,6 +4,7 @@ import type { ProfileUpdate, User } from '@halaqa/contract';
 import type { ServerContext } from '../../context';
 import { takeSingleRow } from '../../db/database';
 import { changeMemberIdentity } from '../members/member-identity';
+import { runChange } from '../rooms/room-change';
 import { users, type UserRow } from './tables';
 
 export function presentUser(user: UserRow): User {
@@ -20,7 +21,7 @@ export async function updateProfile(
 ): Promise<UserRow> {
   if (Object.keys(update).length === 0) return user;
   if (update.alias !== undefined && update.alias !== user.alias) {
-    return changeMemberIdentity(context, user.id, update);
+    return runChange(context, change => changeMemberIdentity(change, user.id, update));
   }
   return takeSingleRow(
     await context.db.update(users).set(update).where(eq(users.id, user.id)).returning()

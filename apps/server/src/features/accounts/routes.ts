@@ -3,9 +3,11 @@ import type { ServerContext } from '../../context';
 import { getClientAddress } from '../../http/client-address';
 import { defineRoute, type HttpContext } from '../../http/route';
 import type { Feature } from '../feature';
+import { deleteAccount } from './account-deletion';
 import { clearDownloadCookie, setDownloadCookie } from './authentication';
 import { mailChallengeJob } from './challenges';
 import { expireCredentialsJob } from './expiry-job';
+import { completePasswordReset, startPasswordReset } from './password-reset';
 import { verifyCredentials } from './passwords';
 import { presentUser, updateProfile } from './profile';
 import { refreshSession, signOut, startSession, type IssuedSession } from './sessions';
@@ -38,6 +40,15 @@ export const accountsFeature: Feature = {
       const user = await verifyCredentials(context, body);
       return deliverSession(context, http, await startSession(context, user));
     }),
+    defineRoute(accountEndpoints.requestPasswordReset, async (context, { body, http }) => {
+      await limitByAddress(context, http);
+      return startPasswordReset(context, body);
+    }),
+    defineRoute(accountEndpoints.resetPassword, async (context, { body, http }) => {
+      await limitByAddress(context, http);
+      const user = await completePasswordReset(context, body);
+      return deliverSession(context, http, await startSession(context, user));
+    }),
     defineRoute(accountEndpoints.refreshTokens, async (context, { body, http }) =>
       deliverSession(context, http, await refreshSession(context, body.refreshToken))
     ),
@@ -51,5 +62,9 @@ export const accountsFeature: Feature = {
     defineRoute(accountEndpoints.updateProfile, async (context, { caller, body }) =>
       presentUser(await updateProfile(context, caller, body))
     ),
+    defineRoute(accountEndpoints.deleteAccount, async (context, { caller, body, http }) => {
+      await deleteAccount(context, { email: presentUser(caller).email, password: body.password });
+      clearDownloadCookie(http);
+    }),
   ],
 };

@@ -1,13 +1,12 @@
-/** Joining and leaving rooms. */
+/** Adds users to a room and takes them out of it. */
 import { and, eq, type SQL } from 'drizzle-orm';
-import { ApiError, type Room } from '@halaqa/contract';
+import { ApiError } from '@halaqa/contract';
 import type { ServerContext } from '../../context';
 import { takeSingleRow } from '../../db/database';
 import { subscribeUser, unsubscribeUser } from '../../realtime/audiences';
 import type { UserRow } from '../accounts/tables';
-import { changeRoom, lockRoom, runChange, takeNextRev, type Change } from '../rooms/room-change';
-import { getMemberRoom } from '../rooms/room-queries';
-import { rooms, type RoomRow } from '../rooms/tables';
+import { changeRoom, takeNextRev, type Change } from '../rooms/room-change';
+import type { RoomRow } from '../rooms/tables';
 import { emitMemberToRoom } from './member-views';
 import { memberships, type MembershipRow } from './tables';
 
@@ -59,51 +58,6 @@ export async function unenrollMember(
     emitMemberToRoom(context.io, room, { membership, user });
   });
   return membership;
-}
-
-/** `assertReachable` checks, under the room's lock, that the user's way in is still valid. */
-function joinRoom(
-  context: ServerContext,
-  user: UserRow,
-  roomId: string,
-  assertReachable: (room: RoomRow) => void
-): Promise<Room> {
-  return runChange(context, async change => {
-    const { tx } = change;
-    const room = await lockRoom(tx, roomId);
-    assertReachable(room);
-    if (room.status === 'deleted') throw new ApiError('room_deleted');
-    const [membership] = await tx
-      .select()
-      .from(memberships)
-      .where(matchMembership(roomId, user.id));
-    if (membership?.enrollment === 'removed') throw new ApiError('removed');
-    if (membership?.enrollment !== 'joined') {
-      if (room.archived) throw new ApiError('read_only');
-      await enrollMember(change, room, user);
-    }
-    return getMemberRoom(tx, user.id, roomId);
-  });
-}
-
-export async function joinByCode(
-  context: ServerContext,
-  user: UserRow,
-  code: string
-): Promise<Room> {
-  await context.rateLimits.consume('joinAttemptsPerUser', user.id);
-  const [match] = await context.db.select().from(rooms).where(eq(rooms.joinCode, code));
-  if (!match) throw new ApiError('code_not_found');
-  await context.rateLimits.refund('joinAttemptsPerUser', user.id);
-  return joinRoom(context, user, match.id, room => {
-    if (room.joinCode !== code) throw new ApiError('code_not_found');
-  });
-}
-
-export function joinOpenRoom(context: ServerContext, user: UserRow, roomId: string): Promise<Room> {
-  return joinRoom(context, user, roomId, room => {
-    if (room.visibility !== 'open') throw new ApiError('not_found');
-  });
 }
 
 export function leaveRoom(context: ServerContext, user: UserRow, roomId: string): Promise<void> {

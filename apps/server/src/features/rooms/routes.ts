@@ -1,10 +1,10 @@
-import { roomEndpoints, RoomReferenceSchema } from '@halaqa/contract';
+import { invitationEndpoints, roomEndpoints, RoomReferenceSchema } from '@halaqa/contract';
 import { readSnapshot } from '../../db/database';
 import { defineRoute } from '../../http/route';
 import { audiences } from '../../realtime/audiences';
 import { defineSocketRoute } from '../../realtime/socket-route';
 import type { Feature } from '../feature';
-import { joinByCode, joinOpenRoom } from '../members/enrollment';
+import { joinByCode, joinOpenRoom, previewInvitation } from '../members/joining';
 import { requireMember } from './room-access';
 import { deleteRoom, purgeRoomJob } from './room-deletion';
 import { getMemberRoom, listMemberRooms, listOpenRooms } from './room-queries';
@@ -34,6 +34,9 @@ export const roomsFeature: Feature = {
     ),
     defineRoute(roomEndpoints.regenerateJoinCode, (context, { caller, params }) =>
       regenerateJoinCode(context, caller.id, params.roomId)
+    ),
+    defineRoute(invitationEndpoints.previewInvitation, (context, { caller, query }) =>
+      previewInvitation(context, caller.id, query.key)
     ),
     defineRoute(roomEndpoints.joinByCode, (context, { caller, body }) =>
       joinByCode(context, caller, body.code)

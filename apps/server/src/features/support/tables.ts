@@ -1,9 +1,10 @@
 import { pgEnum, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { TICKET_CATEGORIES } from '@halaqa/contract';
 import { defineIdColumn, defineInstantColumn } from '../../db/columns';
 import { users } from '../accounts/tables';
 import { attachments } from '../attachments/tables';
 
-export const ticketCategoryEnum = pgEnum('ticket_category', ['bug', 'feedback']);
+export const ticketCategoryEnum = pgEnum('ticket_category', TICKET_CATEGORIES);
 
 export const supportTickets = pgTable('support_tickets', {
   id: defineIdColumn(),

@@ -1,0 +1,3 @@
+export const support = {
+  categories: { bug: 'خلل في التطبيق', feedback: 'ملاحظة أو اقتراح' },
+};
