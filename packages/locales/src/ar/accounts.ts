@@ -32,4 +32,13 @@ export const accounts = {
   verify: 'تأكيد',
   resendCode: 'إرسال رمز جديد',
   changeEmail: 'استخدام بريد آخر',
+  forgotPassword: 'نسيت كلمة المرور؟',
+  resetPassword: 'إعادة تعيين كلمة المرور',
+  resetIntro: 'اكتب البريد الإلكتروني لحسابك لنرسل إليك رمزًا.',
+  sendCode: 'إرسال الرمز',
+  resetCodeSent:
+    'إن كان للبريد {{email, isolate}} حساب فقد أرسلنا إليه رمزًا من ستة أرقام، صالحًا لعشر دقائق.',
+  newPassword: 'كلمة المرور الجديدة',
+  newPasswordHint: '8 أحرف على الأقل. سيُسجَّل خروجك من أجهزتك الأخرى.',
+  savePassword: 'حفظ وتسجيل الدخول',
 };

@@ -32,4 +32,13 @@ export const accounts = {
   verify: 'Verify',
   resendCode: 'Send a new code',
   changeEmail: 'Use another address',
+  forgotPassword: 'Forgot your password?',
+  resetPassword: 'Reset password',
+  resetIntro: "Enter your account's e-mail address, and we will send you a code.",
+  sendCode: 'Send code',
+  resetCodeSent:
+    'If {{email, isolate}} has an account, we sent it a six-digit code. It works for 10 minutes.',
+  newPassword: 'New password',
+  newPasswordHint: 'At least 8 characters. Your other devices will be signed out.',
+  savePassword: 'Save and sign in',
 };

@@ -39,4 +39,48 @@ export const rooms = {
   info: 'Room info',
   removedHint: 'Only its teacher can let you back in.',
   backToRooms: 'Back to my rooms',
+  edit: 'Edit room',
+  saved: 'Room saved',
+  archived: 'Archived',
+  archivedRooms: 'Archived rooms',
+  opening: {
+    title: 'Open this room to everyone?',
+    confirm: 'Open the room',
+    message:
+      'Anyone with an account can then join and read all its earlier messages. Its code stops working.',
+  },
+  regeneration: {
+    label: 'Regenerate',
+    title: 'Regenerate the code?',
+    message: 'The old code, its link and its QR code stop working. Current members stay.',
+  },
+  archive: {
+    archiving: {
+      label: 'Archive room',
+      title: 'Archive this room?',
+      message:
+        'It becomes read-only and nobody new can join. Messages, files and submitted work are kept, and you can restore it at any time.',
+    },
+    restoring: {
+      label: 'Restore room',
+      title: 'Restore this room?',
+      message: 'Members can send and submit again, and new people can join.',
+    },
+  },
+  leaving: {
+    label: 'Leave room',
+    title: 'Leave this room?',
+    open: 'Your messages and submitted work stay. You can join again from Open rooms.',
+    closed: 'Your messages and submitted work stay. You will need the code to join again.',
+    archived: 'Your messages and submitted work stay. You cannot join again while it is archived.',
+  },
+  deletion: {
+    label: 'Delete room',
+    title: 'Delete {{title, isolate}}?',
+    message:
+      'All its messages, files and assignments are deleted for everyone. This cannot be undone.',
+    submissions_one: '1 submission will be deleted. Download it first:',
+    submissions_other: '{{count}} submissions will be deleted. Download them first:',
+    done: 'The room was deleted',
+  },
 };

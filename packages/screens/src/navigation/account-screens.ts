@@ -7,8 +7,11 @@ import {
 } from '../features/assignments/assignment-form-screens';
 import { AssignmentsScreen } from '../features/assignments/assignments-screen';
 import { RoomChatScreen } from '../features/chat/room-chat-screen';
+import { MembersScreen } from '../features/members/members-screen';
+import { DeleteAccountScreen } from '../features/profile/delete-account-screen';
 import { RoomInfoScreen } from '../features/room-info/room-info-screen';
 import { CreateRoomScreen } from '../features/rooms/create-room-screen';
+import { EditRoomScreen } from '../features/rooms/edit-room-screen';
 import { JoinByCodeScreen } from '../features/rooms/join-by-code-screen';
 import type { AccountRoutes, RouteProps } from './routes';
 
@@ -18,8 +21,11 @@ export const ACCOUNT_SCREENS: {
   [Name in StackRouteName]: { path: string; component: ComponentType<RouteProps<Name>> };
 } = {
   CreateRoom: { path: 'new-room', component: CreateRoomScreen },
+  EditRoom: { path: 'rooms/:roomId/edit', component: EditRoomScreen },
   JoinByCode: { path: 'join', component: JoinByCodeScreen },
   RoomInfo: { path: 'rooms/:roomId/info', component: RoomInfoScreen },
+  Members: { path: 'rooms/:roomId/members', component: MembersScreen },
+  DeleteAccount: { path: 'profile/delete', component: DeleteAccountScreen },
 
   RoomChat: { path: 'rooms/:roomId', component: RoomChatScreen },
 

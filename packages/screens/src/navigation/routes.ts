@@ -17,8 +17,11 @@ export type AccountRoutes = {
   Home: NavigatorScreenParams<TabRoutes> | undefined;
 
   CreateRoom: undefined;
+  EditRoom: RoomParams;
   JoinByCode: undefined;
   RoomInfo: RoomParams;
+  Members: RoomParams;
+  DeleteAccount: undefined;
 
   RoomChat: RoomParams;
 
@@ -32,6 +35,7 @@ export type SignedOutRoutes = {
   Welcome: undefined;
   SignIn: undefined;
   SignUp: undefined;
+  ResetPassword: { email: string };
 };
 
 type Routes = AccountRoutes & SignedOutRoutes;

@@ -1,6 +1,7 @@
 /** The screens before sign-in. They leave the address alone, so a link opens after sign-in. */
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
+import { ResetPasswordScreen } from '../features/accounts/reset-password-screen';
 import { SignInScreen } from '../features/accounts/sign-in-screen';
 import { SignUpScreen } from '../features/accounts/sign-up-screen';
 import { WelcomeScreen } from '../features/accounts/welcome-screen';
@@ -16,6 +17,7 @@ export function SignedOutNavigator(): ReactNode {
         <Stack.Screen name="Welcome" component={WelcomeScreen} />
         <Stack.Screen name="SignIn" component={SignInScreen} />
         <Stack.Screen name="SignUp" component={SignUpScreen} />
+        <Stack.Screen name="ResetPassword" component={ResetPasswordScreen} />
       </Stack.Navigator>
     </NavigationRoot>
   );

@@ -3,11 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { accountEndpoints, SignInSchema } from '@halaqa/contract';
 import { useClient } from '../../app/contexts';
 import { useSchemaForm } from '../../hooks/use-schema-form';
-import { FormTextField, INPUT_PRESETS, Screen, ScreenScroll, SubmitButton } from '../../ui';
+import { useAppNavigation } from '../../navigation/routes';
+import { Button, FormTextField, INPUT_PRESETS, Screen, ScreenScroll, SubmitButton } from '../../ui';
 
 export function SignInScreen(): ReactNode {
   const { t } = useTranslation();
   const client = useClient();
+  const navigation = useAppNavigation();
   const form = useSchemaForm({
     schema: SignInSchema,
     defaultValues: { email: '', password: '' },
@@ -33,6 +35,11 @@ export function SignInScreen(): ReactNode {
           label={t('accounts.password')}
         />
         <SubmitButton form={form} label={t('accounts.signIn')} />
+        <Button
+          variant="plain"
+          label={t('accounts.forgotPassword')}
+          onPress={() => navigation.navigate('ResetPassword', { email: form.getValues('email') })}
+        />
       </ScreenScroll>
     </Screen>
   );

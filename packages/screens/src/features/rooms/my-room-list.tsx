@@ -1,7 +1,7 @@
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList } from 'react-native';
+import { SectionList } from 'react-native';
 import {
   selectConnectionStatus,
   selectIsRoomListLoaded,
@@ -10,7 +10,8 @@ import {
 } from '@halaqa/client';
 import { useAccount, useAccountSelector } from '../../app/contexts';
 import { useAppNavigation } from '../../navigation/routes';
-import { Button, EmptyState, ErrorState, LoadingState } from '../../ui';
+import { Button, createStyles, EmptyState, ErrorState, LoadingState } from '../../ui';
+import { ArchivedRoomsToggle } from './archived-rooms-toggle';
 import { RoomRow } from './room-row';
 
 interface MyRoomListProps {
@@ -46,16 +47,35 @@ function NoRooms({ onBrowse }: MyRoomListProps): ReactNode {
   );
 }
 
-const FILL_HEIGHT = { flexGrow: 1 };
-
 export function MyRoomList({ onBrowse }: MyRoomListProps): ReactNode {
+  const styles = useStyles();
+  const rooms = useAccountSelector(selectRoomList);
+  const [showsArchived, setShowsArchived] = useState(false);
+  const activeRooms = rooms.filter(room => !room.summary.archived);
+  const archivedRooms = rooms.filter(room => room.summary.archived);
   return (
-    <FlatList
-      data={useAccountSelector(selectRoomList)}
+    <SectionList
+      sections={[
+        { key: 'active', data: activeRooms },
+        { key: 'archived', data: showsArchived ? archivedRooms : [] },
+      ]}
       keyExtractor={room => room.summary.id}
       renderItem={({ item }) => <RoomRow room={item} />}
-      ListEmptyComponent={<NoRooms onBrowse={onBrowse} />}
-      contentContainerStyle={FILL_HEIGHT}
+      renderSectionHeader={({ section }) =>
+        section.key === 'archived' && archivedRooms.length > 0 ? (
+          <ArchivedRoomsToggle
+            roomCount={archivedRooms.length}
+            isExpanded={showsArchived}
+            onToggle={() => setShowsArchived(!showsArchived)}
+          />
+        ) : null
+      }
+      stickySectionHeadersEnabled={false}
+      ListHeaderComponent={activeRooms.length === 0 ? <NoRooms onBrowse={onBrowse} /> : null}
+      ListHeaderComponentStyle={styles.fillHeight}
+      contentContainerStyle={styles.fillHeight}
     />
   );
 }
+
+const useStyles = createStyles(() => ({ fillHeight: { flexGrow: 1 } }));

@@ -14,9 +14,16 @@ interface RoomFormProps {
   defaultValues: RoomValues;
   submitLabel: string;
   onSubmit: (values: RoomValues) => Promise<void>;
+  /** Shown below the form. */
+  children?: ReactNode;
 }
 
-export function RoomForm({ defaultValues, submitLabel, onSubmit }: RoomFormProps): ReactNode {
+export function RoomForm({
+  defaultValues,
+  submitLabel,
+  onSubmit,
+  children,
+}: RoomFormProps): ReactNode {
   const { t } = useTranslation();
   const form = useSchemaForm({ schema: RoomCreateSchema, defaultValues, onSubmit });
   return (
@@ -49,6 +56,7 @@ export function RoomForm({ defaultValues, submitLabel, onSubmit }: RoomFormProps
         hint={t('rooms.courseLinkHint')}
       />
       <SubmitButton form={form} label={submitLabel} />
+      {children}
       <UnsavedChangesGuard hasChanges={form.formState.isDirty} />
     </ScreenScroll>
   );
