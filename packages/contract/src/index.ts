@@ -17,6 +17,7 @@ export * from './rules/alias-tags';
 export * from './rules/deadlines';
 export * from './rules/download-names';
 export * from './rules/join-code';
+export * from './rules/photos';
 export * from './rules/posting';
 export * from './submissions';
 export * from './support';
