@@ -12,6 +12,7 @@ import { messagesFeature } from './messages/routes';
 import { roomsFeature } from './rooms/routes';
 import { rosterFeature } from './roster/routes';
 import { submissionsFeature } from './submissions/routes';
+import { supportFeature } from './support/routes';
 
 export const FEATURES: Feature[] = [
   accountsFeature,
@@ -26,4 +27,5 @@ export const FEATURES: Feature[] = [
   roomsFeature,
   rosterFeature,
   submissionsFeature,
+  supportFeature,
 ];

@@ -15,4 +15,5 @@ export * from './profile';
 export * from './rooms';
 export * from './roster';
 export * from './submissions';
+export * from './support';
 export * from './system-messages';
