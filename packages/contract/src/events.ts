@@ -33,6 +33,8 @@ export interface ServerEvents {
   'room:counter': (event: RoomReference & { rev: number }) => void;
   /** The user's own read position, for their other devices. */
   'room:read': (event: RoomReference & { seq: number }) => void;
+  /** The user's Moodle connection, or a sync, hand-in or mark of theirs, has changed. */
+  'moodle:updated': () => void;
   'notification:new': (notification: AppNotification) => void;
   'assignment:updated': (assignment: AssignmentDetails) => void;
   'submission:updated': (event: RoomReference & { assignmentId: string }) => void;

@@ -7,6 +7,7 @@ import { toApiError } from '../api/api-errors';
 export const queryTags = {
   /** Carried by every query, and invalidated on each connection. */
   all: 'all',
+  moodle: 'moodle',
   students: (roomId: string): string => `students:${roomId}`,
   submissions: (assignmentId: string): string => `submissions:${assignmentId}`,
 };

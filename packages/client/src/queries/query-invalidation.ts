@@ -4,6 +4,7 @@ import { invalidateQueries, queryTags } from './query-cache';
 
 export function startQueryInvalidation({ store, connection }: AccountContext): void {
   connection.on('connect', () => store.dispatch(invalidateQueries(queryTags.all)));
+  connection.on('moodle:updated', () => store.dispatch(invalidateQueries(queryTags.moodle)));
   connection.on('submission:updated', ({ assignmentId }) =>
     store.dispatch(invalidateQueries(queryTags.submissions(assignmentId)))
   );
