@@ -135,6 +135,67 @@ CREATE TABLE "messages" (
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "moodle_accounts" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"moodle_user_id" integer NOT NULL,
+	"username" text NOT NULL,
+	"encrypted_token" text,
+	CONSTRAINT "moodle_accounts_moodle_user_id_unique" UNIQUE("moodle_user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "moodle_announcements" (
+	"room_id" uuid NOT NULL,
+	"course_id" integer NOT NULL,
+	"discussion_id" integer NOT NULL,
+	"message_id" uuid,
+	CONSTRAINT "moodle_announcements_room_id_discussion_id_pk" PRIMARY KEY("room_id","discussion_id")
+);
+--> statement-breakpoint
+CREATE TABLE "moodle_hand_ins" (
+	"assignment_id" uuid NOT NULL,
+	"student_id" uuid NOT NULL,
+	"state" text NOT NULL,
+	"reason" text,
+	"request_count" integer DEFAULT 1 NOT NULL,
+	"is_statement_accepted" boolean DEFAULT false NOT NULL,
+	"sent_version" integer,
+	"final_version" integer,
+	"replaceable_files" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"other_files" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	CONSTRAINT "moodle_hand_ins_assignment_id_student_id_pk" PRIMARY KEY("assignment_id","student_id")
+);
+--> statement-breakpoint
+CREATE TABLE "moodle_imports" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"room_id" uuid NOT NULL,
+	"course_id" integer NOT NULL,
+	"moodle_assignment_id" integer NOT NULL,
+	"assignment_id" uuid,
+	"is_available" boolean NOT NULL,
+	"snapshot" jsonb NOT NULL,
+	"handouts" jsonb NOT NULL,
+	CONSTRAINT "moodle_imports_assignment_id_unique" UNIQUE("assignment_id")
+);
+--> statement-breakpoint
+CREATE TABLE "moodle_links" (
+	"room_id" uuid PRIMARY KEY NOT NULL,
+	"course_id" integer NOT NULL,
+	"course_name" text NOT NULL,
+	"is_syncing" boolean DEFAULT false NOT NULL,
+	"synced_at" timestamp (3) with time zone,
+	"problem" text
+);
+--> statement-breakpoint
+CREATE TABLE "moodle_mark_transfers" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"assignment_id" uuid NOT NULL,
+	"student_id" uuid NOT NULL,
+	"state" text NOT NULL,
+	"points" double precision,
+	"moodle_points" double precision,
+	"sent_comment" text
+);
+--> statement-breakpoint
 CREATE TABLE "push_registrations" (
 	"session_id" uuid PRIMARY KEY NOT NULL,
 	"device_id" text NOT NULL,
@@ -195,6 +256,15 @@ ALTER TABLE "memberships" ADD CONSTRAINT "memberships_user_id_users_id_fk" FOREI
 ALTER TABLE "messages" ADD CONSTRAINT "messages_room_id_rooms_id_fk" FOREIGN KEY ("room_id") REFERENCES "public"."rooms"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "messages" ADD CONSTRAINT "messages_sender_id_users_id_fk" FOREIGN KEY ("sender_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "messages" ADD CONSTRAINT "messages_attachment_id_attachments_id_fk" FOREIGN KEY ("attachment_id") REFERENCES "public"."attachments"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "moodle_accounts" ADD CONSTRAINT "moodle_accounts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "moodle_announcements" ADD CONSTRAINT "moodle_announcements_room_id_rooms_id_fk" FOREIGN KEY ("room_id") REFERENCES "public"."rooms"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "moodle_hand_ins" ADD CONSTRAINT "moodle_hand_ins_assignment_id_assignments_id_fk" FOREIGN KEY ("assignment_id") REFERENCES "public"."assignments"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "moodle_hand_ins" ADD CONSTRAINT "moodle_hand_ins_student_id_users_id_fk" FOREIGN KEY ("student_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "moodle_imports" ADD CONSTRAINT "moodle_imports_room_id_rooms_id_fk" FOREIGN KEY ("room_id") REFERENCES "public"."rooms"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "moodle_imports" ADD CONSTRAINT "moodle_imports_assignment_id_assignments_id_fk" FOREIGN KEY ("assignment_id") REFERENCES "public"."assignments"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "moodle_links" ADD CONSTRAINT "moodle_links_room_id_rooms_id_fk" FOREIGN KEY ("room_id") REFERENCES "public"."rooms"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "moodle_mark_transfers" ADD CONSTRAINT "moodle_mark_transfers_assignment_id_assignments_id_fk" FOREIGN KEY ("assignment_id") REFERENCES "public"."assignments"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "moodle_mark_transfers" ADD CONSTRAINT "moodle_mark_transfers_student_id_users_id_fk" FOREIGN KEY ("student_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "push_registrations" ADD CONSTRAINT "push_registrations_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "rooms" ADD CONSTRAINT "rooms_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "submissions" ADD CONSTRAINT "submissions_assignment_id_assignments_id_fk" FOREIGN KEY ("assignment_id") REFERENCES "public"."assignments"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -211,6 +281,10 @@ CREATE INDEX "messages_room_id_rev_index" ON "messages" USING btree ("room_id","
 CREATE UNIQUE INDEX "messages_room_id_client_id_sender_id_index" ON "messages" USING btree ("room_id","client_id","sender_id");--> statement-breakpoint
 CREATE INDEX "messages_pinned_index" ON "messages" USING btree ("room_id") WHERE pinned;--> statement-breakpoint
 CREATE UNIQUE INDEX "messages_attachment_id_index" ON "messages" USING btree ("attachment_id") WHERE attachment_id is not null;--> statement-breakpoint
+CREATE INDEX "moodle_hand_ins_waiting_index" ON "moodle_hand_ins" USING btree ("student_id") WHERE state = 'waiting';--> statement-breakpoint
+CREATE UNIQUE INDEX "moodle_imports_room_id_moodle_assignment_id_index" ON "moodle_imports" USING btree ("room_id","moodle_assignment_id");--> statement-breakpoint
+CREATE INDEX "moodle_links_course_id_index" ON "moodle_links" USING btree ("course_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "moodle_mark_transfers_assignment_id_student_id_index" ON "moodle_mark_transfers" USING btree ("assignment_id","student_id");--> statement-breakpoint
 CREATE INDEX "rooms_owner_id_index" ON "rooms" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "rooms_open_search_index" ON "rooms" USING gin ("search_text" gin_trgm_ops) WHERE visibility = 'open';--> statement-breakpoint
 CREATE UNIQUE INDEX "submissions_assignment_id_student_id_version_index" ON "submissions" USING btree ("assignment_id","student_id","version");--> statement-breakpoint
