@@ -7,6 +7,8 @@ const KEY_PURPOSES = [
   'refreshSuccessor',
   'downloadCookie',
   'challengeCode',
+  'moodleToken',
+  'moodlePassport',
 ] as const;
 
 export type Keys = Record<(typeof KEY_PURPOSES)[number], Uint8Array>;

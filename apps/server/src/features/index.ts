@@ -9,6 +9,7 @@ import { healthFeature } from './health/routes';
 import { marksFeature } from './marks/routes';
 import { membersFeature } from './members/routes';
 import { messagesFeature } from './messages/routes';
+import { moodleFeature } from './moodle/routes';
 import { roomsFeature } from './rooms/routes';
 import { rosterFeature } from './roster/routes';
 import { submissionsFeature } from './submissions/routes';
@@ -24,6 +25,7 @@ export const FEATURES: Feature[] = [
   marksFeature,
   membersFeature,
   messagesFeature,
+  moodleFeature,
   roomsFeature,
   rosterFeature,
   submissionsFeature,

@@ -16,13 +16,17 @@ export interface EnqueueOptions {
   delayMs?: number;
   /** Replaces a waiting job that has the same key. */
   key?: string;
+  /** Jobs with the same queue name run one at a time. */
+  queueName?: string;
+  /** Jobs with a lower number run first. */
+  priority?: number;
 }
 
 export async function enqueueJob<Payload>(
   executor: Executor,
   job: Job<Payload>,
   payload: Payload,
-  { delayMs = 0, key }: EnqueueOptions = {}
+  { delayMs = 0, key, queueName, priority = 0 }: EnqueueOptions = {}
 ): Promise<void> {
   await executor.execute(sql`
     select from graphile_worker.add_job(
@@ -30,6 +34,8 @@ export async function enqueueJob<Payload>(
       payload := ${JSON.stringify(payload)}::json,
       run_at := now() + ${delayMs} * interval '1 millisecond',
       max_attempts := ${job.maxAttempts ?? null},
+      queue_name := ${queueName ?? null},
+      priority := ${priority},
       job_key := ${key ?? null}
     )`);
 }

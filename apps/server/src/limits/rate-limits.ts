@@ -9,6 +9,7 @@ const RATE_LIMITS = {
   passwordAttemptsPerMailbox: { points: 10, duration: 15 * MINUTE_SEC },
   mailsPerMailbox: { points: 5, duration: 15 * MINUTE_SEC },
   joinAttemptsPerUser: { points: 20, duration: 15 * MINUTE_SEC },
+  moodleSignInsPerUser: { points: 10, duration: 15 * MINUTE_SEC },
   ticketsPerUser: { points: 10, duration: HOUR_SEC },
   messagesPerUser: { points: 120, duration: MINUTE_SEC },
   remindersPerAssignment: { points: 3, duration: 15 * MINUTE_SEC },

@@ -4,6 +4,7 @@ import { ApiError, type SignIn } from '@halaqa/contract';
 import type { ServerContext } from '../../context';
 import type { Executor } from '../../db/database';
 import { changeMemberIdentity } from '../members/member-identity';
+import { deleteMoodleAccount } from '../moodle/moodle-deletion';
 import { runChange } from '../rooms/room-change';
 import { rooms } from '../rooms/tables';
 import { submissions } from '../submissions/tables';
@@ -31,6 +32,7 @@ async function erasePersonalData(tx: Executor, user: UserRow): Promise<void> {
     .set({ email: null, passwordHash: null, pushEnabled: false, fullName })
     .where(eq(users.id, user.id));
   await deleteUserTickets(tx, user.id);
+  await deleteMoodleAccount(tx, user.id);
 }
 
 export async function deleteAccount(context: ServerContext, credentials: SignIn): Promise<void> {

@@ -5,6 +5,7 @@ import type { ServerContext } from '../../context';
 import { takeSingleRow } from '../../db/database';
 import { changeAssignment } from '../assignments/assignment-access';
 import { claimUploads, lockUploads } from '../attachments/attachment-lifecycle';
+import { queueHandIn } from '../moodle/hand-in-job';
 import { assertCanSubmit } from '../rooms/room-access';
 import { announceSubmissionChange } from './submission-events';
 import { findSubmissions, presentSubmission } from './submission-queries';
@@ -54,6 +55,7 @@ export function createSubmission(
         .returning()
     );
 
+    await queueHandIn(change, { assignmentId, studentId });
     announceSubmissionChange(change, access, [studentId]);
     return presentSubmission(takeSingleRow(await findSubmissions(tx, eq(submissions.id, id))));
   });
