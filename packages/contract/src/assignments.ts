@@ -45,6 +45,11 @@ export const AssignmentSchema = AssignmentDetailsSchema.extend({
 });
 export type Assignment = z.infer<typeof AssignmentSchema>;
 
+/** The deadline that applies to the reader. */
+export function getOwnDeadline({ myDeadline, deadline }: Assignment): Date {
+  return new Date(myDeadline ?? deadline);
+}
+
 export const DeadlineSchema = InstantSchema.transform(text => new Date(text));
 
 export const AssignmentCreateSchema = z.object({

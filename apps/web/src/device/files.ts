@@ -1,7 +1,8 @@
-/** The outbox's private copies, in IndexedDB, and downloads, which the browser streams itself. */
+/** The outbox's private copies, in IndexedDB. */
 import { createStore, del, get, set } from 'idb-keyval';
 import { v4 as createUuid } from 'uuid';
 import type { DeviceFiles, LocalFile } from '@halaqa/client';
+import { downloadFile } from './download';
 
 const COPY_URI_PREFIX = 'outbox:';
 const copyStore = createStore('halaqa-outbox-files', 'files');
@@ -31,14 +32,7 @@ export const browserFiles: DeviceFiles = {
   },
   deleteCopy: file => del(file.uri, copyStore),
   readUploadPart: async file => new Blob([await readBytes(file)], { type: file.mimeType }),
-  download({ url, fileName }) {
-    // The download cookie authorizes this request, so no token appears in the address.
-    const link = document.createElement('a');
-    link.href = url;
-    link.download = fileName;
-    link.click();
-    return Promise.resolve();
-  },
+  download: downloadFile,
   // Downloads belong to the user's own folder; the app keeps no copies.
   deleteDownloads: () => Promise.resolve(),
 };

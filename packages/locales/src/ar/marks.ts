@@ -23,7 +23,7 @@ export const marks = {
   returned_few: 'أُرسلت {{count}} درجات',
   returned_many: 'أُرسلت {{count}} درجة',
   returned_other: 'أُرسلت {{count}} درجة',
-  resubmittedNotice: 'أُعيد التسليم بعد التصحيح: هذه الدرجة للنسخة {{version}}.',
+  resubmittedNotice: 'سُلِّمت النسخة {{version}} بعد وضع هذه الدرجة.',
   feedback: 'تقييم الأستاذ',
   feedbackTag: 'ملاحظات',
   previous: 'الطالب السابق',

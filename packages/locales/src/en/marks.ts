@@ -19,7 +19,7 @@ export const marks = {
   returnMessage: 'Each student is notified, and sees only their own mark, comment and file.',
   returned_one: 'Mark returned',
   returned_other: '{{count}} marks returned',
-  resubmittedNotice: 'Resubmitted after marking: this mark is for version {{version}}.',
+  resubmittedNotice: 'Version {{version}} was submitted after this mark was given.',
   feedback: 'Your teacher’s feedback',
   feedbackTag: 'Feedback',
   previous: 'Previous student',

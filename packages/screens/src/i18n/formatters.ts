@@ -14,7 +14,7 @@ export interface Formatters {
   /** "Today", "Yesterday", "Tomorrow" or the date. */
   formatDay: (instant: string) => string;
   formatDateTime: (instant: string) => string;
-  /** Includes the time zone. */
+  /** Includes the time zone. Never says "Tomorrow", which a wrong device clock would falsify. */
   formatDeadline: (instant: string) => string;
   /** The shortest form that is clear in a list: the time today, otherwise the day. */
   formatRecency: (instant: string) => string;
@@ -59,7 +59,8 @@ function createFormatters(language: Language): Formatters {
     formatDeadline(instant) {
       const time = parseInstant(instant);
       const zone = time.offset === 0 ? 'GMT' : `GMT${time.toFormat('Z')}`;
-      return t('time.withZone', { time: formatDateTime(instant), zone });
+      const parts = { day: formatDate(instant), time: formatTime(instant) };
+      return t('time.withZone', { time: t('time.dayAndTime', parts), zone });
     },
     formatRecency: instant =>
       countDaysFromToday(parseInstant(instant)) === 0 ? formatTime(instant) : formatDay(instant),

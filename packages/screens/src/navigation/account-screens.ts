@@ -7,6 +7,7 @@ import {
 } from '../features/assignments/assignment-form-screens';
 import { AssignmentsScreen } from '../features/assignments/assignments-screen';
 import { RoomChatScreen } from '../features/chat/room-chat-screen';
+import { MarkingScreen } from '../features/marks/marking-screen';
 import { RoomInfoScreen } from '../features/room-info/room-info-screen';
 import { CreateRoomScreen } from '../features/rooms/create-room-screen';
 import { JoinByCodeScreen } from '../features/rooms/join-by-code-screen';
@@ -32,5 +33,9 @@ export const ACCOUNT_SCREENS: {
   EditAssignment: {
     path: 'rooms/:roomId/assignments/:assignmentId/edit',
     component: EditAssignmentScreen,
+  },
+  Marking: {
+    path: 'rooms/:roomId/assignments/:assignmentId/students/:studentId',
+    component: MarkingScreen,
   },
 };

@@ -3,11 +3,13 @@ import {
   createBottomTabNavigator,
   type BottomTabNavigationOptions,
 } from '@react-navigation/bottom-tabs';
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { DueScreen } from '../features/due/due-screen';
 import { ProfileScreen } from '../features/profile/profile-screen';
 import { RoomsScreen } from '../features/rooms/rooms-screen';
 import { Icon, useTheme, type IconSource } from '../ui';
@@ -15,7 +17,11 @@ import type { TabRoutes } from './routes';
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
 
-export const TAB_PATHS: Record<keyof TabRoutes, string> = { Rooms: '', Profile: 'profile' };
+export const TAB_PATHS: Record<keyof TabRoutes, string> = {
+  Rooms: '',
+  Due: 'due',
+  Profile: 'profile',
+};
 
 function describeTab(title: string, icon: IconSource): BottomTabNavigationOptions {
   return {
@@ -45,6 +51,11 @@ export function HomeTabs(): ReactNode {
         name="Rooms"
         component={RoomsScreen}
         options={describeTab(t('rooms.title'), MessagesSquare)}
+      />
+      <Tabs.Screen
+        name="Due"
+        component={DueScreen}
+        options={describeTab(t('due.title'), CalendarCheck)}
       />
       <Tabs.Screen
         name="Profile"

@@ -4,12 +4,14 @@ import type {
   NativeStackNavigationProp,
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
+import type { RosterFilter } from '../features/roster/roster-filters';
 
 type RoomParams = { roomId: string };
 type AssignmentParams = RoomParams & { assignmentId: string };
 
 export type TabRoutes = {
   Rooms: undefined;
+  Due: undefined;
   Profile: undefined;
 };
 
@@ -26,6 +28,7 @@ export type AccountRoutes = {
   CreateAssignment: RoomParams;
   AssignmentDetail: AssignmentParams;
   EditAssignment: AssignmentParams;
+  Marking: AssignmentParams & { studentId: string; filter?: RosterFilter };
 };
 
 export type SignedOutRoutes = {

@@ -9,7 +9,7 @@ import { TextField, type TextFieldProps } from './text-field';
 
 interface FormTextFieldProps<Values extends FieldValues> extends TextFieldProps {
   form: SchemaForm<Values>;
-  name: FieldPathByValue<Values, string | null | undefined>;
+  name: FieldPathByValue<Values, string | number | null | undefined>;
   /** The field that Enter moves to. Without it, Enter submits a single-line field's form. */
   nextName?: FieldPathByValue<Values, string | null | undefined>;
 }

@@ -1,18 +1,20 @@
-/** An assignment, with the submissions for its teacher and the hand-in for a student. */
-import Pencil from 'lucide-react-native/icons/pencil';
+/** An assignment, with the roster for its teacher and the hand-in for a student. */
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Assignment } from '@halaqa/contract';
-import { useAppNavigation, type RouteProps } from '../../navigation/routes';
-import { Card, IconButton, Screen, ScreenScroll, Section, UserText } from '../../ui';
+import type { RouteProps } from '../../navigation/routes';
+import { AppText, Card, Screen, ScreenScroll, Section, UserText } from '../../ui';
+import { AttachmentRow } from '../files/file-rows';
 import { CourseLinkRow } from '../rooms/course-link-row';
 import { useParticipation, useRoomSelector } from '../rooms/room-gate';
+import { Roster } from '../roster/roster';
 import { StudentSubmission } from '../submissions/student-submission';
-import { SubmissionTable } from '../submissions/submission-table';
+import { AssignmentActions } from './assignment-actions';
 import { AssignmentGate } from './assignment-gate';
 import { AssignmentStatus } from './assignment-status';
 
 function AssignmentOverview({ assignment }: { assignment: Assignment }): ReactNode {
+  const { t } = useTranslation();
   return (
     <>
       <Card>
@@ -20,8 +22,20 @@ function AssignmentOverview({ assignment }: { assignment: Assignment }): ReactNo
         {assignment.instructions !== '' && (
           <UserText isParagraph selectable text={assignment.instructions} />
         )}
+        {assignment.maxPoints !== null && (
+          <AppText variant="detail" color="secondaryText">
+            {t('assignments.maxPoints', { maxPoints: assignment.maxPoints })}
+          </AppText>
+        )}
         <AssignmentStatus assignment={assignment} />
       </Card>
+      {assignment.handouts.length > 0 && (
+        <Section title={t('assignments.handouts')}>
+          {assignment.handouts.map(handout => (
+            <AttachmentRow key={handout.id} attachment={handout} />
+          ))}
+        </Section>
+      )}
       {assignment.courseLink !== null && (
         <Section>
           <CourseLinkRow url={assignment.courseLink} />
@@ -33,27 +47,17 @@ function AssignmentOverview({ assignment }: { assignment: Assignment }): ReactNo
 
 function AssignmentDetail({ assignment }: { assignment: Assignment }): ReactNode {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
   const roomTitle = useRoomSelector(room => room.title);
-  const { isOwner } = useParticipation();
-  const params = { roomId: assignment.roomId, assignmentId: assignment.id };
+  const { isOwner, archived } = useParticipation();
   const overview = <AssignmentOverview assignment={assignment} />;
   return (
     <Screen
       title={t('assignments.assignment')}
       subtitle={roomTitle}
-      actions={
-        isOwner && (
-          <IconButton
-            icon={Pencil}
-            label={t('assignments.edit')}
-            onPress={() => navigation.navigate('EditAssignment', params)}
-          />
-        )
-      }
+      actions={isOwner && !archived && <AssignmentActions assignment={assignment} />}
     >
       {isOwner ? (
-        <SubmissionTable assignment={assignment} header={overview} />
+        <Roster assignment={assignment} overview={overview} />
       ) : (
         <ScreenScroll>
           {overview}

@@ -9,10 +9,12 @@ import { Screen } from '../../ui';
 import { RoomGate } from '../rooms/room-gate';
 import { AssignmentForm, type AssignmentValues } from './assignment-form';
 import { AssignmentGate } from './assignment-gate';
+import { useServerTime } from './use-server-time';
 
-function createDefaultValues(): AssignmentValues {
-  const deadline = DateTime.now().plus({ weeks: 1 }).endOf('day').toJSDate().toISOString();
-  return { title: '', instructions: '', deadline, courseLink: '' };
+function createDefaultValues(now: Date): AssignmentValues {
+  const nextWeek = DateTime.fromJSDate(now).plus({ weeks: 1 });
+  const deadline = nextWeek.endOf('day').toJSDate().toISOString();
+  return { title: '', instructions: '', deadline, courseLink: '', maxPoints: '' };
 }
 
 export function CreateAssignmentScreen({ route }: RouteProps<'CreateAssignment'>): ReactNode {
@@ -20,7 +22,8 @@ export function CreateAssignmentScreen({ route }: RouteProps<'CreateAssignment'>
   const navigation = useAppNavigation();
   const { api, rooms } = useAccount();
   const { roomId } = route.params;
-  const [defaultValues] = useState(createDefaultValues);
+  const now = useServerTime();
+  const [defaultValues] = useState(() => createDefaultValues(now));
 
   async function createAssignment(body: AssignmentValues): Promise<void> {
     const assignment = await api.call(assignmentEndpoints.createAssignment, {
@@ -58,10 +61,17 @@ export function EditAssignmentScreen({
 
   return (
     <AssignmentGate {...params}>
-      {({ title, instructions, deadline, courseLink }) => (
+      {({ title, instructions, deadline, courseLink, maxPoints, handouts }) => (
         <Screen title={t('assignments.edit')}>
           <AssignmentForm
-            defaultValues={{ title, instructions, deadline, courseLink: courseLink ?? '' }}
+            defaultValues={{
+              title,
+              instructions,
+              deadline,
+              courseLink: courseLink ?? '',
+              maxPoints: String(maxPoints ?? ''),
+            }}
+            savedHandouts={handouts}
             submitLabel={t('common.save')}
             onSubmit={saveAssignment}
           />

@@ -3,9 +3,14 @@ import type { ComponentType, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SYSTEM_KEYS, type Message, type SystemKey } from '@halaqa/contract';
 import { Notice } from '../../ui';
+import { AssignmentMessage } from '../assignments/assignment-message';
 import { summarizeMessage } from './message-summary';
 
-const SYSTEM_CARDS: Partial<Record<SystemKey, ComponentType<{ message: Message }>>> = {};
+const SYSTEM_CARDS: Partial<Record<SystemKey, ComponentType<{ message: Message }>>> = {
+  assignment_posted: AssignmentMessage,
+  deadline_moved: AssignmentMessage,
+  submission_reminder: AssignmentMessage,
+};
 
 export function SystemMessage({ message }: { message: Message }): ReactNode {
   const { t } = useTranslation();

@@ -11,6 +11,7 @@ import { Button, Column, IconAvatar, ListRow, Notice, Section } from '../../ui';
 import { useIsPastDeadline } from '../assignments/assignment-status';
 import { FailedEntryActions } from '../chat/failed-entry-actions';
 import { AttachmentRow, UploadRow } from '../files/file-rows';
+import { MarkSummary, ResubmissionNotice } from '../marks/mark-summary';
 import { useParticipation } from '../rooms/room-gate';
 import { SubmissionForm } from './submission-form';
 
@@ -74,10 +75,12 @@ function SubmissionControls({ assignment }: { assignment: Assignment }): ReactNo
       />
     );
   }
+  if (assignment.mySubmission && isPastDeadline) {
+    return <Notice text={t('errors.resubmission_closed')} />;
+  }
   if (!assignment.mySubmission || isResubmitting) {
     return <SubmissionForm assignment={assignment} onClose={() => setIsResubmitting(false)} />;
   }
-  if (isPastDeadline) return <Notice text={t('errors.resubmission_closed')} />;
   return (
     <Button
       variant="secondary"
@@ -88,9 +91,13 @@ function SubmissionControls({ assignment }: { assignment: Assignment }): ReactNo
 }
 
 export function StudentSubmission({ assignment }: { assignment: Assignment }): ReactNode {
+  const { t } = useTranslation();
+  const { mySubmission, myMark, maxPoints } = assignment;
   return (
     <>
-      {assignment.mySubmission && <Receipt submission={assignment.mySubmission} />}
+      {myMark && <MarkSummary title={t('marks.feedback')} mark={myMark} maxPoints={maxPoints} />}
+      <ResubmissionNotice mark={myMark} latest={mySubmission} />
+      {mySubmission && <Receipt submission={mySubmission} />}
       <SubmissionControls assignment={assignment} />
     </>
   );

@@ -1,21 +1,49 @@
-/** Lets a student choose files and queue them as a submission. */
+/** Lets a student choose files or photos and queue them as a submission. */
+import Camera from 'lucide-react-native/icons/camera';
+import Images from 'lucide-react-native/icons/images';
 import Paperclip from 'lucide-react-native/icons/paperclip';
-import X from 'lucide-react-native/icons/x';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { findFileError, type LocalFile } from '@halaqa/client';
-import { LIMITS, type Assignment, type Attachment } from '@halaqa/contract';
-import { useAccount, useDevice } from '../../app/contexts';
+import { LIMITS, type Assignment } from '@halaqa/contract';
+import { useAccount } from '../../app/contexts';
+import type { PhotoPickOptions } from '../../device/device';
 import { useAction } from '../../hooks/use-action';
-import { useLanguage } from '../../i18n/language';
 import { UnsavedChangesGuard } from '../../navigation/unsaved-changes-guard';
-import { AppText, Button, Column, IconButton, Notice, Section } from '../../ui';
+import { AppText, Button, Column, Notice, Row } from '../../ui';
 import { useIsPastDeadline } from '../assignments/assignment-status';
-import { describeFileRefusal } from '../files/file-refusal';
-import { FileRow } from '../files/file-rows';
+import { FileSelectionList } from '../assignments/file-selection-list';
+import { useFileSelection, type FileSelection } from '../assignments/use-file-selection';
+import { usePhotoPicker } from '../files/use-photo-picker';
 
-/** A newly picked file, or one kept from the previous version. */
-type ChosenFile = LocalFile | Attachment;
+const PHOTO_SOURCES = [
+  { source: 'camera', icon: Camera },
+  { source: 'library', icon: Images },
+] as const;
+
+function PhotoButtons({ selection }: { selection: FileSelection }): ReactNode {
+  const { t } = useTranslation();
+  const { pickPhotos, permissionSheet } = usePhotoPicker();
+  const limit = LIMITS.maxSubmissionFiles - selection.files.length;
+  const pick = useAction(async (source: PhotoPickOptions['source']) =>
+    selection.addFiles(await pickPhotos({ source, limit }))
+  );
+  return (
+    <Row>
+      {PHOTO_SOURCES.map(({ source, icon }) => (
+        <Column key={source} fill>
+          <Button
+            icon={icon}
+            variant="secondary"
+            label={t(`submissions.photoSources.${source}`)}
+            disabled={!selection.canAdd || pick.isPending}
+            onPress={() => pick.run(source)}
+          />
+        </Column>
+      ))}
+      {permissionSheet}
+    </Row>
+  );
+}
 
 interface SubmissionFormProps {
   assignment: Assignment;
@@ -24,30 +52,17 @@ interface SubmissionFormProps {
 
 export function SubmissionForm({ assignment, onClose }: SubmissionFormProps): ReactNode {
   const { t } = useTranslation();
-  const language = useLanguage();
-  const device = useDevice();
   const { outbox } = useAccount();
+  const { roomId, mySubmission } = assignment;
   const isPastDeadline = useIsPastDeadline(assignment);
-  const [files, setFiles] = useState<ChosenFile[]>(assignment.mySubmission?.attachments ?? []);
-  const [refusals, setRefusals] = useState<string[]>([]);
-  const newFiles = files.filter(file => 'uri' in file);
-
-  const pickFiles = useAction(async () => {
-    const picked = await device.pickDocuments({ multiple: true });
-    const combined = [...files, ...picked.filter(file => !findFileError(file))];
-    const reasons = picked.flatMap(file => describeFileRefusal(language, file) ?? []);
-    const surplus = combined.slice(LIMITS.maxSubmissionFiles);
-    setRefusals([
-      ...reasons,
-      ...surplus.map(file => t('submissions.tooManyFiles', { name: file.fileName })),
-    ]);
-    setFiles(combined.slice(0, LIMITS.maxSubmissionFiles));
-  });
+  const selection = useFileSelection(mySubmission?.attachments ?? [], LIMITS.maxSubmissionFiles);
+  const { files, hasChanges } = selection;
 
   const submit = useAction(async () => {
     const keptAttachmentIds = files.flatMap(file => ('id' in file ? file.id : []));
+    const newFiles = files.filter(file => 'uri' in file);
     await outbox.queueSubmission(
-      { roomId: assignment.roomId, assignmentId: assignment.id, keptAttachmentIds },
+      { roomId, assignmentId: assignment.id, keptAttachmentIds },
       newFiles
     );
     onClose();
@@ -55,43 +70,31 @@ export function SubmissionForm({ assignment, onClose }: SubmissionFormProps): Re
 
   return (
     <Column gap="md">
-      {files.length > 0 && (
-        <Section title={t('submissions.yourFiles')}>
-          {files.map(file => (
-            <FileRow
-              key={'id' in file ? file.id : file.uri}
-              file={file}
-              trailing={
-                <IconButton
-                  icon={X}
-                  color="secondaryText"
-                  label={t('files.remove', { name: file.fileName })}
-                  onPress={() => setFiles(files.filter(other => other !== file))}
-                />
-              }
-            />
-          ))}
-        </Section>
-      )}
-      {refusals.length > 0 && <Notice tone="danger" text={refusals.join('\n')} />}
+      <FileSelectionList selection={selection} title={t('submissions.yourFiles')} />
       {isPastDeadline && <Notice tone="warning" text={t('submissions.lateWarning')} />}
-      <Button
-        icon={Paperclip}
-        variant={files.length === 0 ? 'primary' : 'secondary'}
-        label={t('submissions.addFiles')}
-        disabled={files.length >= LIMITS.maxSubmissionFiles}
-        onPress={pickFiles.run}
-      />
+      <Column gap="sm">
+        <Button
+          icon={Paperclip}
+          variant={files.length === 0 ? 'primary' : 'secondary'}
+          label={t('submissions.addFiles')}
+          disabled={!selection.canAdd}
+          onPress={selection.pickDocuments}
+        />
+        <PhotoButtons selection={selection} />
+      </Column>
       {files.length > 0 && (
-        <Button label={t('submissions.submit')} isPending={submit.isPending} onPress={submit.run} />
+        <Button
+          label={t('submissions.submit')}
+          disabled={!hasChanges}
+          isPending={submit.isPending}
+          onPress={submit.run}
+        />
       )}
-      {assignment.mySubmission && (
-        <Button variant="plain" label={t('common.cancel')} onPress={onClose} />
-      )}
+      {mySubmission && <Button variant="plain" label={t('common.cancel')} onPress={onClose} />}
       <AppText variant="caption" color="secondaryText" align="center">
         {t('submissions.limits')}
       </AppText>
-      <UnsavedChangesGuard hasChanges={newFiles.length > 0} />
+      <UnsavedChangesGuard hasChanges={hasChanges} />
     </Column>
   );
 }

@@ -1,0 +1,82 @@
+/** The roster on a phone: one virtualized list under the assignment's details. */
+import { memo, type ReactElement, type ReactNode } from 'react';
+import { FlatList } from 'react-native';
+import type { RosterEntry } from '@halaqa/contract';
+import { useFormatters } from '../../i18n/formatters';
+import {
+  AppText,
+  Avatar,
+  Column,
+  createStyles,
+  ListRow,
+  Section,
+  useContentStyle,
+  UserText,
+} from '../../ui';
+import { MarkTag, SubmissionTags } from './roster-tags';
+
+export interface RosterRowProps {
+  entry: RosterEntry;
+  maxPoints: number | null;
+  onOpen: (studentId: string) => void;
+}
+
+export interface RosterViewProps extends Omit<RosterRowProps, 'entry'> {
+  entries: RosterEntry[];
+  /** Shown while `entries` is empty. */
+  placeholder: ReactElement;
+}
+
+const RosterRow = memo(function RosterRow({ entry, maxPoints, onOpen }: RosterRowProps): ReactNode {
+  const { formatDateTime } = useFormatters();
+  const { studentId, displayName } = entry;
+  const [latest] = entry.versions;
+  return (
+    <Section>
+      <ListRow
+        hasChevron
+        leading={<Avatar id={studentId} name={displayName} />}
+        title={<UserText text={displayName} variant="bodyStrong" />}
+        description={
+          <Column gap="xs">
+            {latest && (
+              <AppText variant="caption" color="secondaryText">
+                {formatDateTime(latest.submittedAt)}
+              </AppText>
+            )}
+            <SubmissionTags entry={entry}>
+              <MarkTag entry={entry} maxPoints={maxPoints} />
+            </SubmissionTags>
+          </Column>
+        }
+        onPress={() => onOpen(studentId)}
+      />
+    </Section>
+  );
+});
+
+export function RosterList({
+  entries,
+  placeholder,
+  header,
+  ...rowProps
+}: RosterViewProps & { header: ReactElement }): ReactNode {
+  const styles = useStyles();
+  return (
+    <FlatList
+      data={entries}
+      keyExtractor={entry => entry.studentId}
+      renderItem={({ item }) => <RosterRow entry={item} {...rowProps} />}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[useContentStyle(), styles.content]}
+      ListHeaderComponent={header}
+      ListHeaderComponentStyle={styles.header}
+      ListEmptyComponent={placeholder}
+    />
+  );
+}
+
+const useStyles = createStyles(({ spacing }) => ({
+  content: { gap: spacing.sm },
+  header: { gap: spacing.lg, marginBottom: spacing.xs },
+}));
