@@ -9,6 +9,7 @@ import { AssignmentsScreen } from '../features/assignments/assignments-screen';
 import { RoomChatScreen } from '../features/chat/room-chat-screen';
 import { MembersScreen } from '../features/members/members-screen';
 import { DeleteAccountScreen } from '../features/profile/delete-account-screen';
+import { MarkingScreen } from '../features/marks/marking-screen';
 import { RoomInfoScreen } from '../features/room-info/room-info-screen';
 import { CreateRoomScreen } from '../features/rooms/create-room-screen';
 import { EditRoomScreen } from '../features/rooms/edit-room-screen';
@@ -38,5 +39,9 @@ export const ACCOUNT_SCREENS: {
   EditAssignment: {
     path: 'rooms/:roomId/assignments/:assignmentId/edit',
     component: EditAssignmentScreen,
+  },
+  Marking: {
+    path: 'rooms/:roomId/assignments/:assignmentId/students/:studentId',
+    component: MarkingScreen,
   },
 };
