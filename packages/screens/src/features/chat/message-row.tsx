@@ -1,6 +1,5 @@
 /** One row of the chat: a day separator if needed, then a banner or a sender's message. */
 import { memo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { shallowEqual } from 'react-redux';
 import { useFormatters } from '../../i18n/formatters';
@@ -10,7 +9,6 @@ import {
   Column,
   createStyles,
   getIdentityTone,
-  Notice,
   Tag,
   useIsWideLayout,
 } from '../../ui';
@@ -18,7 +16,7 @@ import { MemberName, useMemberAlias } from '../members/member-name';
 import { isBanner, type ChatItem } from './chat-items';
 import { FailedEntryActions } from './failed-entry-actions';
 import { MessageCard } from './message-card';
-import { summarizeMessage } from './message-summary';
+import { SystemMessage } from './system-message';
 
 function SenderAvatar({ userId }: { userId: string }): ReactNode {
   return <Avatar id={userId} name={useMemberAlias(userId)} size="small" />;
@@ -49,7 +47,6 @@ function SenderMessage({ item }: { item: ChatItem }): ReactNode {
 
 export const MessageRow = memo(
   function MessageRow({ item }: { item: ChatItem }): ReactNode {
-    const { t } = useTranslation();
     const styles = useStyles();
     const { formatDay } = useFormatters();
     return (
@@ -63,10 +60,7 @@ export const MessageRow = memo(
           </View>
         )}
         {item.message && isBanner(item) ? (
-          <Notice
-            tone={item.message.type === 'alert' ? 'warning' : 'primary'}
-            text={summarizeMessage(t, item.message)}
-          />
+          <SystemMessage message={item.message} />
         ) : (
           <SenderMessage item={item} />
         )}
