@@ -26,6 +26,8 @@ export interface ServerEvents {
   'message:new': (message: Message) => void;
   'alert:new': (message: Message) => void;
   'message:updated': (message: Message) => void;
+  /** Sent to the room's owner, who then fetches the reports again. */
+  'report:updated': (event: RoomReference) => void;
   'member:updated': (member: RoomReference & Member) => void;
   'room:updated': (room: RoomDetails) => void;
   'room:deleted': (event: RoomReference) => void;

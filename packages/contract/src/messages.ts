@@ -46,6 +46,8 @@ export const MessageSchema = z.object({
   systemParams: z.record(z.string(), z.string()).optional(),
   attachment: AttachmentSchema.nullable(),
   replyToId: z.string().nullable(),
+  /** Present while the message is marked as a question. `voteCount` counts "Me too". */
+  question: z.object({ voteCount: z.number(), answerId: z.string().nullable() }).optional(),
   pinned: z.boolean(),
   state: z.enum(MESSAGE_STATES),
   createdAt: z.string(),
@@ -93,6 +95,12 @@ export const messageEndpoints = defineEndpoints({
     summary: 'List the messages nearest before or after a seq, oldest first',
     query: HistoryQuerySchema,
     response: createListSchema(MessageSchema),
+  },
+  getMessage: {
+    method: 'GET',
+    path: '/messages/:messageId',
+    summary: 'Get one message, such as the original of a reply',
+    response: MessageSchema,
   },
   markRead: {
     method: 'POST',

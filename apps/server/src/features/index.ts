@@ -7,7 +7,10 @@ import type { Feature } from './feature';
 import { healthFeature } from './health/routes';
 import { membersFeature } from './members/routes';
 import { messagesFeature } from './messages/routes';
+import { questionsFeature } from './questions/routes';
+import { reportsFeature } from './reports/routes';
 import { roomsFeature } from './rooms/routes';
+import { searchFeature } from './search/routes';
 import { submissionsFeature } from './submissions/routes';
 
 export const FEATURES: Feature[] = [
@@ -18,6 +21,9 @@ export const FEATURES: Feature[] = [
   healthFeature,
   membersFeature,
   messagesFeature,
+  questionsFeature,
+  reportsFeature,
   roomsFeature,
+  searchFeature,
   submissionsFeature,
 ];

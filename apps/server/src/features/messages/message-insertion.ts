@@ -82,6 +82,8 @@ function buildRow(roomId: string, draft: MessageDraft, seq: number, createdAt: D
     visibleTo: draft.visibleTo ?? null,
     attachmentId: draft.attachment?.id ?? null,
     replyToId: draft.replyToId ?? null,
+    voteCount: null,
+    answerId: null,
     pinned: false,
     state: 'sent',
     createdAt,

@@ -36,6 +36,9 @@ export function presentMessage(row: MessageRow, attachment: AttachmentRow | null
     ...(row.systemKey && { systemKey: row.systemKey, systemParams: row.systemParams ?? {} }),
     attachment: attachment && presentAttachment(attachment),
     replyToId: row.replyToId,
+    ...(row.voteCount !== null && {
+      question: { voteCount: row.voteCount, answerId: row.answerId },
+    }),
     pinned: row.pinned,
     state: row.state,
     createdAt: row.createdAt.toISOString(),

@@ -3,9 +3,11 @@ import { defineRoute } from '../../http/route';
 import { defineSocketRoute } from '../../realtime/socket-route';
 import type { Feature } from '../feature';
 import { requireMember } from '../rooms/room-access';
+import { requireReadableMessage } from './message-change';
 import { deleteMessage, pinMessage, unpinMessage } from './message-editing';
 import { sendAlert } from './message-posting';
 import { listHistory } from './message-queries';
+import { toMessageRequest } from './message-request';
 import { advanceReadPosition } from './read-position';
 import { createSendQueue } from './send-queue';
 
@@ -21,14 +23,17 @@ export const messagesFeature: Feature = {
     defineRoute(messageEndpoints.sendAlert, (context, { caller, params, body }) =>
       sendAlert(context, caller.id, params.roomId, body)
     ),
-    defineRoute(messageEndpoints.pinMessage, (context, { caller, params, body }) =>
-      pinMessage(context, caller.id, params.messageId, body.replaceId)
+    defineRoute(messageEndpoints.getMessage, ({ db }, request) =>
+      requireReadableMessage(db, toMessageRequest(request))
     ),
-    defineRoute(messageEndpoints.unpinMessage, (context, { caller, params }) =>
-      unpinMessage(context, caller.id, params.messageId)
+    defineRoute(messageEndpoints.pinMessage, (context, request) =>
+      pinMessage(context, toMessageRequest(request), request.body.replaceId)
     ),
-    defineRoute(messageEndpoints.deleteMessage, (context, { caller, params }) =>
-      deleteMessage(context, caller.id, params.messageId)
+    defineRoute(messageEndpoints.unpinMessage, (context, request) =>
+      unpinMessage(context, toMessageRequest(request))
+    ),
+    defineRoute(messageEndpoints.deleteMessage, (context, request) =>
+      deleteMessage(context, toMessageRequest(request))
     ),
   ],
   createSocketRoutes(context) {

@@ -44,6 +44,9 @@ export const messages = pgTable(
     visibleTo: uuid(),
     attachmentId: uuid().references(() => attachments.id),
     replyToId: uuid(),
+    /** The number of "Me too" votes. Null unless the message is marked as a question. */
+    voteCount: integer(),
+    answerId: uuid(),
     pinned: boolean().notNull(),
     state: messageStateEnum().notNull(),
     createdAt: defineInstantColumn().notNull(),
@@ -55,6 +58,16 @@ export const messages = pgTable(
     index('messages_pinned_index')
       .on(table.roomId)
       .where(sql`pinned`),
+    index('messages_questions_index')
+      .on(table.roomId)
+      .where(sql`vote_count is not null`),
+    index('messages_files_index')
+      .on(table.roomId, table.seq)
+      .where(sql`attachment_id is not null`),
+    // An insert only appends to the pending list. Each search reads all of it, so it is 256 kB.
+    index('messages_search_index')
+      .using('gin', table.searchText.op('gin_trgm_ops'))
+      .with({ gin_pending_list_limit: 256 }),
     uniqueIndex()
       .on(table.attachmentId)
       .where(sql`attachment_id is not null`),

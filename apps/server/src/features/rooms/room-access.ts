@@ -59,7 +59,7 @@ export async function requireOwner(
   return access;
 }
 
-function describeParticipation({ room, membership, isOwner }: RoomAccess): Participation {
+export function describeParticipation({ room, membership, isOwner }: RoomAccess): Participation {
   const { teacherOnly, archived } = room;
   return { status: membership.status, isOwner, teacherOnly, archived };
 }

@@ -1,0 +1,16 @@
+import { searchEndpoints } from '@halaqa/contract';
+import { defineRoute } from '../../http/route';
+import type { Feature } from '../feature';
+import { requireMember } from '../rooms/room-access';
+import { listSharedFiles, searchMessages } from './message-search';
+
+export const searchFeature: Feature = {
+  routes: [
+    defineRoute(searchEndpoints.searchMessages, async ({ db }, { caller, params, query }) =>
+      searchMessages(db, await requireMember(db, caller.id, params.roomId), query)
+    ),
+    defineRoute(searchEndpoints.listSharedFiles, async ({ db }, { caller, params, query }) =>
+      listSharedFiles(db, await requireMember(db, caller.id, params.roomId), query)
+    ),
+  ],
+};
