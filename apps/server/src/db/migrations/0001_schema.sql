@@ -130,6 +130,8 @@ CREATE TABLE "messages" (
 	"visible_to" uuid,
 	"attachment_id" uuid,
 	"reply_to_id" uuid,
+	"vote_count" integer,
+	"answer_id" uuid,
 	"pinned" boolean NOT NULL,
 	"state" "message_state" NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL
@@ -139,6 +141,20 @@ CREATE TABLE "push_registrations" (
 	"session_id" uuid PRIMARY KEY NOT NULL,
 	"device_id" text NOT NULL,
 	"platform" "device_platform" NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "question_votes" (
+	"message_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	CONSTRAINT "question_votes_message_id_user_id_pk" PRIMARY KEY("message_id","user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "message_reports" (
+	"message_id" uuid NOT NULL,
+	"reporter_id" uuid NOT NULL,
+	"room_id" uuid NOT NULL,
+	"dismissed" boolean DEFAULT false NOT NULL,
+	CONSTRAINT "message_reports_message_id_reporter_id_pk" PRIMARY KEY("message_id","reporter_id")
 );
 --> statement-breakpoint
 CREATE TABLE "rooms" (
@@ -196,6 +212,10 @@ ALTER TABLE "messages" ADD CONSTRAINT "messages_room_id_rooms_id_fk" FOREIGN KEY
 ALTER TABLE "messages" ADD CONSTRAINT "messages_sender_id_users_id_fk" FOREIGN KEY ("sender_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "messages" ADD CONSTRAINT "messages_attachment_id_attachments_id_fk" FOREIGN KEY ("attachment_id") REFERENCES "public"."attachments"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "push_registrations" ADD CONSTRAINT "push_registrations_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "question_votes" ADD CONSTRAINT "question_votes_message_id_messages_id_fk" FOREIGN KEY ("message_id") REFERENCES "public"."messages"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "question_votes" ADD CONSTRAINT "question_votes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "message_reports" ADD CONSTRAINT "message_reports_message_id_messages_id_fk" FOREIGN KEY ("message_id") REFERENCES "public"."messages"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "message_reports" ADD CONSTRAINT "message_reports_reporter_id_users_id_fk" FOREIGN KEY ("reporter_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "rooms" ADD CONSTRAINT "rooms_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "submissions" ADD CONSTRAINT "submissions_assignment_id_assignments_id_fk" FOREIGN KEY ("assignment_id") REFERENCES "public"."assignments"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "submissions" ADD CONSTRAINT "submissions_student_id_users_id_fk" FOREIGN KEY ("student_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -210,7 +230,12 @@ CREATE UNIQUE INDEX "messages_room_id_seq_index" ON "messages" USING btree ("roo
 CREATE INDEX "messages_room_id_rev_index" ON "messages" USING btree ("room_id","rev");--> statement-breakpoint
 CREATE UNIQUE INDEX "messages_room_id_client_id_sender_id_index" ON "messages" USING btree ("room_id","client_id","sender_id");--> statement-breakpoint
 CREATE INDEX "messages_pinned_index" ON "messages" USING btree ("room_id") WHERE pinned;--> statement-breakpoint
+CREATE INDEX "messages_questions_index" ON "messages" USING btree ("room_id") WHERE vote_count is not null;--> statement-breakpoint
+CREATE INDEX "messages_files_index" ON "messages" USING btree ("room_id","seq") WHERE attachment_id is not null;--> statement-breakpoint
+CREATE INDEX "messages_search_index" ON "messages" USING gin ("search_text" gin_trgm_ops) WITH (gin_pending_list_limit=256);--> statement-breakpoint
 CREATE UNIQUE INDEX "messages_attachment_id_index" ON "messages" USING btree ("attachment_id") WHERE attachment_id is not null;--> statement-breakpoint
+CREATE INDEX "question_votes_user_id_index" ON "question_votes" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "message_reports_room_id_index" ON "message_reports" USING btree ("room_id");--> statement-breakpoint
 CREATE INDEX "rooms_owner_id_index" ON "rooms" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "rooms_open_search_index" ON "rooms" USING gin ("search_text" gin_trgm_ops) WHERE visibility = 'open';--> statement-breakpoint
 CREATE UNIQUE INDEX "submissions_assignment_id_student_id_version_index" ON "submissions" USING btree ("assignment_id","student_id","version");--> statement-breakpoint
