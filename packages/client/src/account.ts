@@ -8,6 +8,7 @@ import { createDownloads, type Downloads } from './downloads/downloads';
 import { openDrafts, type Drafts } from './drafts/drafts';
 import { openOutbox, type Outbox } from './outbox/outbox';
 import { startProfileSync, type Profile } from './profile/profile';
+import { startMessageInvalidation } from './queries/message-invalidation';
 import { startQueryInvalidation } from './queries/query-invalidation';
 import { startReadPositionSync } from './rooms/read-position';
 import { createRoomHistory, type RoomHistory } from './rooms/room-history';
@@ -57,6 +58,7 @@ export async function openAccount(options: AccountOptions): Promise<Account> {
 
   persistCache(context);
   startQueryInvalidation(context);
+  startMessageInvalidation(context);
   const markRead = startReadPositionSync(context);
   const profile = startProfileSync(context);
   const rooms = startRoomSync(context);

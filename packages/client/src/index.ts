@@ -12,6 +12,7 @@ export * from './outbox/outbox-selectors';
 export { selectUser } from './profile/profile-slice';
 export { invalidateQueries, queryTags, useLoadQuery } from './queries/query-cache';
 export type { CachedRoom, RoomContent, RoomSummary } from './rooms/cached-room';
+export { findCompleteRange, LATEST_SEQ, mergeMessages } from './rooms/message-history';
 export * from './rooms/room-selectors';
 export type { UnavailableReason } from './rooms/rooms-slice';
 export { parseStoredJson } from './storage/stored-json';

@@ -7,6 +7,10 @@ import { toApiError } from '../api/api-errors';
 export const queryTags = {
   /** Carried by every query, and invalidated on each connection. */
   all: 'all',
+  /** Invalidated when one of the room's messages is deleted. */
+  messages: (roomId: string): string => `messages:${roomId}`,
+  reports: (roomId: string): string => `reports:${roomId}`,
+  openQuestionCounts: 'open-question-counts',
   submissions: (assignmentId: string): string => `submissions:${assignmentId}`,
 };
 
