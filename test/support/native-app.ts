@@ -18,6 +18,7 @@ export function createScreenDevice(server: TestServer) {
     pickDocuments: async () => [],
     copyText: async () => {},
     DateTimeInput: View,
+    EdgeFade: View,
     KeyboardSpacer: View,
   };
 }

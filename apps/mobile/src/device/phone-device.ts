@@ -5,6 +5,7 @@ import { getTimeZone } from 'react-native-localize';
 import type { Device } from '@halaqa/screens';
 import { DateTimeInput } from './date-time-input';
 import { pickDocuments } from './document-picker';
+import { EdgeFade } from './edge-fade';
 import { phoneFiles } from './files';
 import { KeyboardSpacer } from './keyboard-spacer';
 import { phoneLocale } from './locale';
@@ -25,5 +26,6 @@ export const phoneDevice: Device = {
   pickDocuments,
   copyText: text => Promise.resolve(Clipboard.setString(text)),
   DateTimeInput,
+  EdgeFade,
   KeyboardSpacer,
 };

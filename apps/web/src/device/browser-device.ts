@@ -4,6 +4,7 @@ import { getTimeZone } from 'react-native-localize';
 import type { Device } from '@halaqa/screens';
 import { DateTimeInput } from './date-time-input';
 import { pickDocuments } from './document-picker';
+import { EdgeFade } from './edge-fade';
 import { browserFiles } from './files';
 import { browserStorage, tokenVault } from './storage';
 
@@ -21,6 +22,7 @@ export const browserDevice: Device = {
   pickDocuments,
   copyText: text => navigator.clipboard.writeText(text),
   DateTimeInput,
+  EdgeFade,
   // The viewport's `interactive-widget` setting makes the browser resize the page itself.
   KeyboardSpacer: View,
 };

@@ -1,4 +1,9 @@
 export const alerts = {
+  send: 'إرسال تنبيه',
+  preset: 'نوع التنبيه',
+  note: 'ملاحظة (اختيارية)',
+  noteHint: 'حتى 140 حرفًا.',
+  byline: 'من الأستاذ · {{time}}',
   presets: {
     quiet_please: 'الهدوء من فضلكم',
     stay_on_topic: 'التزموا بالموضوع',

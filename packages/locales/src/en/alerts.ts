@@ -1,4 +1,9 @@
 export const alerts = {
+  send: 'Send alert',
+  preset: 'Kind of alert',
+  note: 'Note (optional)',
+  noteHint: 'Up to 140 characters.',
+  byline: 'From the teacher · {{time}}',
   presets: {
     quiet_please: 'Quiet please',
     stay_on_topic: 'Stay on topic',

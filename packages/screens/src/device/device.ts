@@ -30,6 +30,11 @@ export interface KeyboardSpacerProps {
   children?: ReactNode;
 }
 
+export interface EdgeFadeProps {
+  fadeWidth: number;
+  children: ReactNode;
+}
+
 export interface Device extends ClientDevice {
   server: ServerAddressPolicy;
   locale: PlatformLocale;
@@ -37,6 +42,8 @@ export interface Device extends ClientDevice {
   pickDocuments(options: { multiple: boolean }): Promise<LocalFile[]>;
   copyText(text: string): Promise<void>;
   DateTimeInput: ComponentType<DateTimeInputProps>;
+  /** Fades its children to transparent at the left and right edges. */
+  EdgeFade: ComponentType<EdgeFadeProps>;
   /** A full-screen view that keeps its children above the on-screen keyboard. */
   KeyboardSpacer: ComponentType<KeyboardSpacerProps>;
 }

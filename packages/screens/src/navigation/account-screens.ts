@@ -7,9 +7,13 @@ import {
 } from '../features/assignments/assignment-form-screens';
 import { AssignmentsScreen } from '../features/assignments/assignments-screen';
 import { RoomChatScreen } from '../features/chat/room-chat-screen';
+import { QuestionsScreen } from '../features/questions/questions-screen';
+import { ReportsScreen } from '../features/reports/reports-screen';
 import { RoomInfoScreen } from '../features/room-info/room-info-screen';
 import { CreateRoomScreen } from '../features/rooms/create-room-screen';
 import { JoinByCodeScreen } from '../features/rooms/join-by-code-screen';
+import { MessageSearchScreen } from '../features/search/message-search-screen';
+import { SharedFilesScreen } from '../features/search/shared-files-screen';
 import type { AccountRoutes, RouteProps } from './routes';
 
 export type StackRouteName = Exclude<keyof AccountRoutes, 'Home'>;
@@ -22,6 +26,10 @@ export const ACCOUNT_SCREENS: {
   RoomInfo: { path: 'rooms/:roomId/info', component: RoomInfoScreen },
 
   RoomChat: { path: 'rooms/:roomId', component: RoomChatScreen },
+  MessageSearch: { path: 'rooms/:roomId/search', component: MessageSearchScreen },
+  SharedFiles: { path: 'rooms/:roomId/files', component: SharedFilesScreen },
+  Questions: { path: 'rooms/:roomId/questions', component: QuestionsScreen },
+  Reports: { path: 'rooms/:roomId/reports', component: ReportsScreen },
 
   Assignments: { path: 'rooms/:roomId/assignments', component: AssignmentsScreen },
   CreateAssignment: { path: 'rooms/:roomId/new-assignment', component: CreateAssignmentScreen },

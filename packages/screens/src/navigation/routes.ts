@@ -20,7 +20,12 @@ export type AccountRoutes = {
   JoinByCode: undefined;
   RoomInfo: RoomParams;
 
-  RoomChat: RoomParams;
+  /** `seq` is a message to jump to. */
+  RoomChat: RoomParams & { seq?: number };
+  MessageSearch: RoomParams;
+  SharedFiles: RoomParams;
+  Questions: RoomParams;
+  Reports: RoomParams;
 
   Assignments: RoomParams;
   CreateAssignment: RoomParams;

@@ -6,6 +6,7 @@ declare module 'react-native' {
     dir?: 'ltr' | 'rtl' | 'auto';
   }
   interface TextProps {
+    href?: string;
     dir?: 'ltr' | 'rtl' | 'auto';
   }
   interface TextInputProps {

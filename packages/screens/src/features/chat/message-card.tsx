@@ -1,14 +1,17 @@
-/** The rounded body of a message: its content, its time and its send state. */
+/** The rounded body of a message: its quote, its content, its time and its send state. */
 import Check from 'lucide-react-native/icons/check';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Clock from 'lucide-react-native/icons/clock';
+import Pin from 'lucide-react-native/icons/pin';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useFormatters } from '../../i18n/formatters';
-import { AppText, createStyles, Icon, Row, UserText } from '../../ui';
+import { AppText, createStyles, Icon, Row } from '../../ui';
 import { MessageAttachment } from '../media/message-attachment';
 import type { ChatItem } from './chat-items';
+import { LinkedText } from './linked-text';
+import { ReplyQuote } from './reply-quote';
 
 const SEND_STATE_ICONS = { pending: Clock, failed: CircleAlert, sent: Check };
 
@@ -22,12 +25,14 @@ function MessageStatus({ item }: { item: ChatItem }): ReactNode {
   const styles = useStyles();
   const { formatTime } = useFormatters();
   const sendState = getSendState(item);
+  const color = item.isOwn ? 'onPrimary' : 'secondaryText';
   return (
     <Row gap="xs" style={styles.status}>
-      <AppText variant="caption" color={item.isOwn ? 'onPrimary' : 'secondaryText'}>
+      {item.message?.pinned && <Icon source={Pin} size="small" color={color} />}
+      <AppText variant="caption" color={color}>
         {sendState === 'sent' ? formatTime(item.createdAt) : t(`chat.sendStates.${sendState}`)}
       </AppText>
-      {item.isOwn && <Icon source={SEND_STATE_ICONS[sendState]} size="small" color="onPrimary" />}
+      {item.isOwn && <Icon source={SEND_STATE_ICONS[sendState]} size="small" color={color} />}
     </Row>
   );
 }
@@ -44,25 +49,41 @@ export function MessageCard({ item }: { item: ChatItem }): ReactNode {
       </View>
     );
   }
-  const { type, text } = item.message ?? item.entry;
+  const { type, text, replyToId } = item.message ?? item.entry;
   return (
     <View style={[styles.card, item.isOwn ? styles.own : styles.other]}>
+      {replyToId ? <ReplyQuote originalId={replyToId} reply={item} /> : null}
       {type !== 'text' && <MessageAttachment item={item} />}
-      {text ? <UserText isParagraph text={text} color={item.isOwn ? 'onPrimary' : 'text'} /> : null}
-      <MessageStatus item={item} />
+      {/* The status shares a short text's line, and wraps below a long one. */}
+      <View style={styles.textAndStatus}>
+        {text ? (
+          <LinkedText text={text} color={item.isOwn ? 'onPrimary' : 'text'} style={styles.text} />
+        ) : null}
+        <MessageStatus item={item} />
+      </View>
     </View>
   );
 }
 
 const useStyles = createStyles(({ colors, spacing, radii }) => ({
-  card: {
-    maxWidth: '100%',
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.sm + spacing.xxs,
-    borderRadius: radii.card,
-  },
+  card: { maxWidth: '100%', padding: spacing.xs, borderRadius: radii.card },
   own: { backgroundColor: colors.primary },
   other: { backgroundColor: colors.mutedSurface },
-  removed: { borderWidth: 1, borderColor: colors.divider },
-  status: { alignSelf: 'flex-end', marginBottom: -spacing.xs },
+  removed: {
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm + spacing.xxs,
+    borderWidth: 1,
+    borderColor: colors.divider,
+  },
+  textAndStatus: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'flex-end',
+    justifyContent: 'flex-end',
+    columnGap: spacing.sm,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.xs + spacing.xxs,
+  },
+  text: { maxWidth: '100%', marginEnd: 'auto' },
+  status: { marginBottom: -spacing.xs },
 }));

@@ -1,21 +1,30 @@
-/** One row of the chat: a day separator if needed, then a banner or a sender's message. */
+/** One row of the chat: its separators if any, then a banner or a sender's message. */
 import { memo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { shallowEqual } from 'react-redux';
+import type { Message } from '@halaqa/contract';
 import { useFormatters } from '../../i18n/formatters';
 import {
+  AppText,
   Avatar,
   AVATAR_SIZES,
   Column,
   createStyles,
   getIdentityTone,
+  getWashColor,
+  Row,
   Tag,
   useIsWideLayout,
 } from '../../ui';
+import { AlertBanner } from '../alerts/alert-banner';
 import { MemberName, useMemberAlias } from '../members/member-name';
+import { QuestionFooter } from '../questions/question-footer';
 import { isBanner, type ChatItem } from './chat-items';
 import { FailedEntryActions } from './failed-entry-actions';
 import { MessageCard } from './message-card';
+import { MessageGestures } from './message-gestures';
+import { MessageMenuButton, RowHoverArea } from './message-menu-button';
 import { SystemMessage } from './system-message';
 
 function SenderAvatar({ userId }: { userId: string }): ReactNode {
@@ -25,7 +34,7 @@ function SenderAvatar({ userId }: { userId: string }): ReactNode {
 function SenderMessage({ item }: { item: ChatItem }): ReactNode {
   const styles = useStyles();
   const isWide = useIsWideLayout();
-  const { senderId, isOwn, startsRun, entry } = item;
+  const { senderId, isOwn, startsRun, message, entry } = item;
   return (
     <View style={[styles.line, isOwn && styles.ownLine]}>
       {!isOwn && (
@@ -36,12 +45,46 @@ function SenderMessage({ item }: { item: ChatItem }): ReactNode {
         style={[styles.message, isWide && styles.wideMessage, isOwn && styles.ownMessage]}
       >
         {!isOwn && startsRun && (
-          <MemberName userId={senderId} variant="label" color={getIdentityTone(senderId)} />
+          <View style={styles.name}>
+            <MemberName userId={senderId} variant="label" color={getIdentityTone(senderId)} />
+          </View>
         )}
         <MessageCard item={item} />
+        {message?.question && <QuestionFooter message={message} />}
         {entry?.error && <FailedEntryActions clientId={entry.clientId} error={entry.error} />}
       </Column>
+      <MessageMenuButton message={message} />
     </View>
+  );
+}
+
+function BannerMessage({ message }: { message: Message }): ReactNode {
+  const styles = useStyles();
+  if (message.type === 'alert') {
+    return (
+      <View style={styles.banner}>
+        <AlertBanner message={message} trailing={<MessageMenuButton message={message} />} />
+      </View>
+    );
+  }
+  return (
+    <View style={styles.banner}>
+      <SystemMessage message={message} />
+    </View>
+  );
+}
+
+function UnreadLine(): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <Row gap="md" style={styles.separator}>
+      <View style={styles.rule} />
+      <AppText variant="captionStrong" color="primary">
+        {t('chat.newMessages')}
+      </AppText>
+      <View style={styles.rule} />
+    </Row>
   );
 }
 
@@ -50,34 +93,46 @@ export const MessageRow = memo(
     const styles = useStyles();
     const { formatDay } = useFormatters();
     return (
-      <View
-        testID="message-row"
-        style={[styles.row, (item.startsRun || isBanner(item)) && styles.runStart]}
-      >
+      <View testID="message-row">
         {item.startsDay && (
-          <View style={styles.day}>
+          <View style={styles.separator}>
             <Tag label={formatDay(item.createdAt)} tone="secondaryText" />
           </View>
         )}
-        {item.message && isBanner(item) ? (
-          <SystemMessage message={item.message} />
-        ) : (
-          <SenderMessage item={item} />
-        )}
+        {item.startsUnread && <UnreadLine />}
+        <RowHoverArea
+          style={[
+            styles.body,
+            (item.startsRun || isBanner(item)) && styles.runStart,
+            item.isHighlighted && styles.highlighted,
+          ]}
+        >
+          <MessageGestures message={item.message}>
+            {item.message && isBanner(item) ? (
+              <BannerMessage message={item.message} />
+            ) : (
+              <SenderMessage item={item} />
+            )}
+          </MessageGestures>
+        </RowHoverArea>
       </View>
     );
   },
   (previous, next) => shallowEqual(previous.item, next.item)
 );
 
-const useStyles = createStyles(({ spacing, sizes }) => ({
-  row: { paddingHorizontal: spacing.md, paddingTop: spacing.xs },
-  runStart: { paddingTop: spacing.md },
-  day: { alignItems: 'center', paddingBottom: spacing.md },
-  line: { flexDirection: 'row', gap: spacing.sm },
-  ownLine: { justifyContent: 'flex-end' },
-  avatar: { width: AVATAR_SIZES.small },
+const useStyles = createStyles(({ colors, spacing, sizes }) => ({
+  separator: { alignItems: 'center', paddingHorizontal: spacing.md, paddingTop: spacing.md },
+  rule: { flex: 1, height: 1, backgroundColor: colors.primary },
+  body: { paddingVertical: spacing.xxs },
+  runStart: { marginTop: spacing.sm },
+  highlighted: { backgroundColor: getWashColor(colors.primary) },
+  banner: { paddingHorizontal: spacing.md },
+  line: { flexDirection: 'row' },
+  ownLine: { flexDirection: 'row-reverse' },
+  avatar: { width: AVATAR_SIZES.small, marginStart: spacing.md, marginEnd: spacing.sm },
+  name: { maxWidth: '100%' },
   message: { flexShrink: 1, maxWidth: sizes.messageWidth, alignItems: 'flex-start' },
   wideMessage: { maxWidth: sizes.dialogWidth },
-  ownMessage: { alignItems: 'flex-end' },
+  ownMessage: { alignItems: 'flex-end', marginEnd: spacing.md },
 }));

@@ -4,16 +4,19 @@ import type { Translator } from '@halaqa/locales';
 
 const MAX_SUMMARY_LENGTH = 200;
 
-function describeMessage(t: Translator, message: Message): string {
+/** Undefined for images and voice notes, whose names are generated. */
+export function getSharedFileName({ type, attachment }: Message): string | undefined {
+  return type === 'file' || type === 'audio' ? attachment?.fileName : undefined;
+}
+
+export function describeMessage(t: Translator, message: Message): string {
   if (message.state === 'deleted') return t('chat.removed');
   if (message.alertPreset) {
     return [t(`alerts.presets.${message.alertPreset}`), message.text].filter(Boolean).join(': ');
   }
   const systemKey = SYSTEM_KEYS.find(key => key === message.systemKey);
   if (systemKey) return t(`systemMessages.${systemKey}`, { replace: message.systemParams });
-  const fileName =
-    message.type === 'file' || message.type === 'audio' ? message.attachment?.fileName : null;
-  return message.text ?? fileName ?? t(`chat.messageTypes.${message.type}`);
+  return message.text ?? getSharedFileName(message) ?? t(`chat.messageTypes.${message.type}`);
 }
 
 export function summarizeMessage(t: Translator, message: Message): string {

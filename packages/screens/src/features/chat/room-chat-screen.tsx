@@ -1,14 +1,26 @@
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
-import Info from 'lucide-react-native/icons/info';
-import { useMemo, type ReactNode } from 'react';
+import { useCallback, useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { isCurrentMember } from '@halaqa/contract';
+import { Keyboard, type TextInput } from 'react-native';
+import { CounterQuerySchema, findPostingRestriction, isCurrentMember } from '@halaqa/contract';
 import { useAppNavigation, type RouteProps } from '../../navigation/routes';
 import { IconButton, Screen } from '../../ui';
 import { Composer } from '../composer/composer';
-import { RoomGate, useRoomContent, useRoomId, useRoomSelector } from '../rooms/room-gate';
-import { MessageList } from './message-list';
-import { useRoomViewing } from './use-room-viewing';
+import { PinnedBar } from '../pins/pinned-bar';
+import { MyVotesProvider } from '../questions/my-votes';
+import {
+  RoomGate,
+  useParticipation,
+  useRoomContent,
+  useRoomId,
+  useRoomSelector,
+} from '../rooms/room-gate';
+import { ChatCommandsContext, type ChatCommands } from './chat-commands';
+import { ChatHistory } from './chat-history';
+import { MessageMenu } from './message-menu';
+import { ReplyBar } from './reply-bar';
+import { RoomMenu } from './room-menu';
+import { TeacherOnlyBar } from './teacher-only';
 
 function useMemberCount(): number {
   const membersById = useRoomContent(content => content.membersById);
@@ -18,19 +30,49 @@ function useMemberCount(): number {
   );
 }
 
-function RoomChat(): ReactNode {
+function RoomChat({ targetSeq }: { targetSeq: number | undefined }): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const roomId = useRoomId();
   const title = useRoomSelector(room => room.title);
   const memberCount = useMemberCount();
-  useRoomViewing();
-  const openInfo = (): void => navigation.navigate('RoomInfo', { roomId });
+  const canPost = !findPostingRestriction(useParticipation());
+
+  const [menuMessageId, setMenuMessageId] = useState<string>();
+  // The menu closes if its message is deleted meanwhile.
+  const menuMessage = useRoomContent(({ messages }) =>
+    menuMessageId
+      ? messages.find(({ id, state }) => id === menuMessageId && state === 'sent')
+      : undefined
+  );
+
+  const inputRef = useRef<TextInput>(null);
+  const [reply, setReply] = useState<{ originalId: string }>();
+  const endReply = useCallback(() => setReply(undefined), []);
+  useEffect(() => {
+    if (reply) inputRef.current?.focus();
+  }, [reply]);
+
+  const commands = useMemo<ChatCommands>(
+    () => ({
+      openMenu(messageId) {
+        Keyboard.dismiss();
+        setMenuMessageId(messageId);
+      },
+      startReply(originalId) {
+        setMenuMessageId(undefined);
+        setReply({ originalId });
+      },
+      jumpTo: seq => navigation.setParams({ seq }),
+    }),
+    [navigation]
+  );
+
   return (
     <Screen
       title={title}
       subtitle={t('members.count', { count: memberCount })}
-      onPressTitle={openInfo}
+      onPressTitle={() => navigation.navigate('RoomInfo', { roomId })}
       actions={
         <>
           <IconButton
@@ -38,12 +80,22 @@ function RoomChat(): ReactNode {
             label={t('assignments.title')}
             onPress={() => navigation.navigate('Assignments', { roomId })}
           />
-          <IconButton icon={Info} label={t('rooms.info')} onPress={openInfo} />
+          <RoomMenu />
         </>
       }
     >
-      <MessageList />
-      <Composer />
+      <ChatCommandsContext value={commands}>
+        <PinnedBar />
+        <MyVotesProvider>
+          <ChatHistory targetSeq={targetSeq} />
+        </MyVotesProvider>
+        {menuMessage && (
+          <MessageMenu message={menuMessage} onClose={() => setMenuMessageId(undefined)} />
+        )}
+      </ChatCommandsContext>
+      <TeacherOnlyBar />
+      {reply && canPost && <ReplyBar originalId={reply.originalId} onCancel={endReply} />}
+      <Composer inputRef={inputRef} replyToId={reply?.originalId} onQueued={endReply} />
     </Screen>
   );
 }
@@ -51,7 +103,8 @@ function RoomChat(): ReactNode {
 export function RoomChatScreen({ route }: RouteProps<'RoomChat'>): ReactNode {
   return (
     <RoomGate roomId={route.params.roomId}>
-      <RoomChat />
+      {/* A parameter that comes from a link is a string. */}
+      <RoomChat targetSeq={CounterQuerySchema.safeParse(route.params.seq).data} />
     </RoomGate>
   );
 }

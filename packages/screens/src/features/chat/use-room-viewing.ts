@@ -1,16 +1,15 @@
-/** While the chat is on screen, tells the server so and marks its messages as read. */
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useIsForeground } from '../../app/connection-triggers';
 import { useAccount } from '../../app/contexts';
-import { useRoomContent, useRoomId } from '../rooms/room-gate';
+import { useRoomId } from '../rooms/room-gate';
 
-export function useRoomViewing(): void {
+/** Returns whether the chat is on screen, and tells the server while it is. */
+export function useRoomViewing(): boolean {
   const account = useAccount();
   const roomId = useRoomId();
   const isFocused = useIsFocused();
   const isViewing = useIsForeground() && isFocused;
-  const latestSeq = useRoomContent(content => content.messages.at(-1)?.seq);
 
   useEffect(() => {
     if (!isViewing) return undefined;
@@ -18,7 +17,5 @@ export function useRoomViewing(): void {
     return () => account.connection.setViewedRoom(null);
   }, [account, roomId, isViewing]);
 
-  useEffect(() => {
-    if (isViewing && latestSeq !== undefined) account.markRead(roomId, latestSeq);
-  }, [account, roomId, isViewing, latestSeq]);
+  return isViewing;
 }

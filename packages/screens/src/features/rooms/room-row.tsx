@@ -16,6 +16,7 @@ import {
   UserText,
 } from '../../ui';
 import { summarizeMessage } from '../chat/message-summary';
+import { OpenQuestionsTag } from '../questions/open-questions-tag';
 
 export const RoomRow = memo(function RoomRow({
   room: { summary, content },
@@ -53,6 +54,7 @@ export const RoomRow = memo(function RoomRow({
             numberOfLines={1}
             style={styles.fill}
           />
+          <OpenQuestionsTag roomId={id} />
           {unreadCount > 0 && (
             <CountBadge
               count={unreadCount}

@@ -1,0 +1,18 @@
+export const reports = {
+  title: 'Reported messages',
+  report: 'Report to the teacher',
+  confirmTitle: 'Report this message?',
+  confirmHint: 'The teacher will review it. Nobody is told who reported it.',
+  confirm: 'Send report',
+  sent: 'Reported to the teacher',
+  waiting: 'Reported messages are waiting',
+  count_one: '1 report',
+  count_other: '{{count}} reports',
+  dismiss: 'Dismiss',
+  suspend: 'Suspend',
+  suspendTitle: 'Suspend {{name, isolate}}?',
+  suspendWarning: 'They can still read, but cannot post or submit work until you lift it.',
+  empty: 'No reported messages',
+  emptyHint: 'When a student reports a message, it appears here.',
+  ownerOnly: 'Only the teacher sees reports',
+};

@@ -1,0 +1,80 @@
+/** The teacher's form for an alert. It stays mounted while closed, so a typed note is kept. */
+import Square from 'lucide-react-native/icons/square';
+import SquareCheck from 'lucide-react-native/icons/square-check';
+import { useRef, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { v4 as createUuid } from 'uuid';
+import { ALERT_PRESETS, AlertSendSchema, messageEndpoints, type AlertSend } from '@halaqa/contract';
+import { useAccount } from '../../app/contexts';
+import { useSchemaForm } from '../../hooks/use-schema-form';
+import { ChoiceRows, FormTextField, ListRow, Sheet, SubmitButton, Touchable } from '../../ui';
+import { useSetTeacherOnly } from '../chat/teacher-only';
+import { useParticipation, useRoomId } from '../rooms/room-gate';
+import { ALERT_ICONS } from './alert-icons';
+
+const AlertFormSchema = AlertSendSchema.omit({ clientId: true });
+
+interface AlertSheetProps {
+  isOpen: boolean;
+  onClose: () => void;
+}
+
+export function AlertSheet({ isOpen, onClose }: AlertSheetProps): ReactNode {
+  const { t } = useTranslation();
+  const { api, rooms } = useAccount();
+  const params = { roomId: useRoomId() };
+  const { teacherOnly } = useParticipation();
+  const setTeacherOnly = useSetTeacherOnly();
+  const [isTeacherOnlyChecked, setIsTeacherOnlyChecked] = useState(false);
+  const lastAttempt = useRef<AlertSend>(null);
+
+  const form = useSchemaForm({
+    schema: AlertFormSchema,
+    defaultValues: { preset: 'quiet_please', note: '' },
+    async onSubmit({ preset, note }) {
+      // A retry of the same alert keeps its clientId, so a lost response cannot post it twice.
+      const previous = lastAttempt.current;
+      const isRetry = previous?.preset === preset && previous.note === note;
+      const body = isRetry ? previous : { clientId: createUuid(), preset, note };
+      lastAttempt.current = body;
+      rooms.receiveMessage(await api.call(messageEndpoints.sendAlert, { params, body }));
+      if (preset === 'quiet_please' && isTeacherOnlyChecked) await setTeacherOnly(true);
+      lastAttempt.current = null;
+      setIsTeacherOnlyChecked(false);
+      form.setValue('note', '');
+      onClose();
+    },
+  });
+  const preset = form.watch('preset');
+
+  if (!isOpen) return null;
+  return (
+    <Sheet title={t('alerts.send')} onClose={onClose}>
+      <ChoiceRows
+        label={t('alerts.preset')}
+        choices={ALERT_PRESETS.map(value => ({
+          value,
+          label: t(`alerts.presets.${value}`),
+          icon: ALERT_ICONS[value],
+        }))}
+        value={preset}
+        onChange={value => form.setValue('preset', value)}
+      />
+      <FormTextField form={form} name="note" label={t('alerts.note')} hint={t('alerts.noteHint')} />
+      {preset === 'quiet_please' && !teacherOnly && (
+        <Touchable
+          role="checkbox"
+          aria-checked={isTeacherOnlyChecked}
+          onPress={() => setIsTeacherOnlyChecked(!isTeacherOnlyChecked)}
+        >
+          <ListRow
+            icon={isTeacherOnlyChecked ? SquareCheck : Square}
+            title={t('teacherOnly.turnOn')}
+            description={t('teacherOnly.hint')}
+          />
+        </Touchable>
+      )}
+      <SubmitButton form={form} label={t('alerts.send')} />
+    </Sheet>
+  );
+}

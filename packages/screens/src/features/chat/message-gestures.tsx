@@ -1,0 +1,88 @@
+/** A long press or a right click opens a message's menu, and a swipe replies to it. */
+import Reply from 'lucide-react-native/icons/reply';
+import { useMemo, useState, type ReactNode } from 'react';
+import { Animated, Platform, View } from 'react-native';
+import { Gesture, GestureDetector, MouseButton } from 'react-native-gesture-handler';
+import { findPostingRestriction, type Message } from '@halaqa/contract';
+import { useDirection } from '../../i18n/language';
+import { createStyles, Icon, useIsWideLayout } from '../../ui';
+import { useParticipation } from '../rooms/room-gate';
+import { useChatCommands } from './chat-commands';
+
+const SWIPE_ACTIVATION_DISTANCE = 16;
+const SWIPE_REPLY_DISTANCE = 48;
+const MAX_SWIPE_DISTANCE = 72;
+const MAX_VERTICAL_DISTANCE = 12;
+/** A horizontal drag on these belongs to the player's seek bar. */
+const PLAYABLE_MIME_TYPE = /^(audio|video)\//;
+
+interface MessageGesturesProps {
+  /** Undefined while the message is in the outbox. */
+  message: Message | undefined;
+  children: ReactNode;
+}
+
+export function MessageGestures({ message, children }: MessageGesturesProps): ReactNode {
+  const styles = useStyles();
+  const { openMenu, startReply } = useChatCommands();
+  // Towards the start side, so that it never competes with the swipe that goes back.
+  const swipeSign = useDirection() === 'rtl' ? 1 : -1;
+  // On a wide window, a drag selects text.
+  const isWide = useIsWideLayout();
+  const canPost = !findPostingRestriction(useParticipation());
+  const [translateX] = useState(() => new Animated.Value(0));
+  const [isReplyArmed, setIsReplyArmed] = useState(false);
+  const messageId = message?.state === 'sent' ? message.id : undefined;
+  const canSwipe =
+    canPost &&
+    !isWide &&
+    message?.type !== 'system' &&
+    !PLAYABLE_MIME_TYPE.test(message?.attachment?.mimeType ?? '');
+
+  const gesture = useMemo(() => {
+    const showMenu = (): void => void (messageId && openMenu(messageId));
+    const swipe = Gesture.Pan()
+      .runOnJS(true)
+      .enabled(canSwipe && messageId !== undefined)
+      .activeOffsetX(swipeSign * SWIPE_ACTIVATION_DISTANCE)
+      .failOffsetY([-MAX_VERTICAL_DISTANCE, MAX_VERTICAL_DISTANCE])
+      .onUpdate(({ translationX }) => {
+        const distance = Math.min(Math.max(swipeSign * translationX, 0), MAX_SWIPE_DISTANCE);
+        translateX.setValue(swipeSign * distance);
+        setIsReplyArmed(distance >= SWIPE_REPLY_DISTANCE);
+      })
+      .onEnd(({ translationX }, isCompleted) => {
+        const isFarEnough = swipeSign * translationX >= SWIPE_REPLY_DISTANCE;
+        if (messageId && isCompleted && isFarEnough) startReply(messageId);
+        setIsReplyArmed(false);
+        const useNativeDriver = Platform.OS !== 'web';
+        Animated.spring(translateX, { toValue: 0, bounciness: 0, useNativeDriver }).start();
+      });
+    const longPress = Gesture.LongPress().runOnJS(true).onStart(showMenu);
+    // `mouseButton` does not filter touches on Android and iOS, where this would take every tap.
+    const rightClick = Gesture.Tap()
+      .runOnJS(true)
+      .enabled(Platform.OS === 'web')
+      .mouseButton(MouseButton.RIGHT)
+      .onStart(showMenu);
+    return Gesture.Race(swipe, longPress, rightClick);
+  }, [canSwipe, messageId, openMenu, startReply, swipeSign, translateX]);
+
+  return (
+    <GestureDetector gesture={gesture} touchAction="pan-y" userSelect={isWide ? 'text' : 'none'}>
+      <View collapsable={false} style={styles.frame}>
+        {isReplyArmed && (
+          <View style={styles.replyHint}>
+            <Icon source={Reply} color="primary" isDirectional />
+          </View>
+        )}
+        <Animated.View style={{ transform: [{ translateX }] }}>{children}</Animated.View>
+      </View>
+    </GestureDetector>
+  );
+}
+
+const useStyles = createStyles(({ spacing }) => ({
+  frame: { overflow: 'hidden' },
+  replyHint: { position: 'absolute', top: 0, bottom: 0, end: spacing.lg, justifyContent: 'center' },
+}));
