@@ -12,6 +12,9 @@ import { messagesFeature } from './messages/routes';
 import { moodleFeature } from './moodle/routes';
 import { roomsFeature } from './rooms/routes';
 import { rosterFeature } from './roster/routes';
+import { questionsFeature } from './questions/routes';
+import { reportsFeature } from './reports/routes';
+import { searchFeature } from './search/routes';
 import { submissionsFeature } from './submissions/routes';
 import { supportFeature } from './support/routes';
 
@@ -28,6 +31,9 @@ export const FEATURES: Feature[] = [
   moodleFeature,
   roomsFeature,
   rosterFeature,
+  questionsFeature,
+  reportsFeature,
+  searchFeature,
   submissionsFeature,
   supportFeature,
 ];

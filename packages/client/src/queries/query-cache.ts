@@ -9,6 +9,10 @@ export const queryTags = {
   all: 'all',
   moodle: 'moodle',
   students: (roomId: string): string => `students:${roomId}`,
+  /** Invalidated when one of the room's messages is deleted. */
+  messages: (roomId: string): string => `messages:${roomId}`,
+  reports: (roomId: string): string => `reports:${roomId}`,
+  openQuestionCounts: 'open-question-counts',
   submissions: (assignmentId: string): string => `submissions:${assignmentId}`,
 };
 

@@ -10,10 +10,14 @@ import { RoomChatScreen } from '../features/chat/room-chat-screen';
 import { MembersScreen } from '../features/members/members-screen';
 import { DeleteAccountScreen } from '../features/profile/delete-account-screen';
 import { MarkingScreen } from '../features/marks/marking-screen';
+import { QuestionsScreen } from '../features/questions/questions-screen';
+import { ReportsScreen } from '../features/reports/reports-screen';
 import { RoomInfoScreen } from '../features/room-info/room-info-screen';
 import { CreateRoomScreen } from '../features/rooms/create-room-screen';
 import { EditRoomScreen } from '../features/rooms/edit-room-screen';
 import { JoinByCodeScreen } from '../features/rooms/join-by-code-screen';
+import { MessageSearchScreen } from '../features/search/message-search-screen';
+import { SharedFilesScreen } from '../features/search/shared-files-screen';
 import type { AccountRoutes, RouteProps } from './routes';
 
 export type StackRouteName = Exclude<keyof AccountRoutes, 'Home'>;
@@ -29,6 +33,10 @@ export const ACCOUNT_SCREENS: {
   DeleteAccount: { path: 'profile/delete', component: DeleteAccountScreen },
 
   RoomChat: { path: 'rooms/:roomId', component: RoomChatScreen },
+  MessageSearch: { path: 'rooms/:roomId/search', component: MessageSearchScreen },
+  SharedFiles: { path: 'rooms/:roomId/files', component: SharedFilesScreen },
+  Questions: { path: 'rooms/:roomId/questions', component: QuestionsScreen },
+  Reports: { path: 'rooms/:roomId/reports', component: ReportsScreen },
 
   Assignments: { path: 'rooms/:roomId/assignments', component: AssignmentsScreen },
   CreateAssignment: { path: 'rooms/:roomId/new-assignment', component: CreateAssignmentScreen },

@@ -25,7 +25,12 @@ export type AccountRoutes = {
   Members: RoomParams;
   DeleteAccount: undefined;
 
-  RoomChat: RoomParams;
+  /** `seq` is a message to jump to. */
+  RoomChat: RoomParams & { seq?: number };
+  MessageSearch: RoomParams;
+  SharedFiles: RoomParams;
+  Questions: RoomParams;
+  Reports: RoomParams;
 
   Assignments: RoomParams;
   CreateAssignment: RoomParams;
