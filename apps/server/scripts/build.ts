@@ -1,6 +1,7 @@
 /** Bundles the server with the workspace packages inlined, and copies its migrations beside it. */
 import { cp, rm } from 'node:fs/promises';
 import { build } from 'esbuild';
+import moodleManifest from '../../../packages/moodle/package.json';
 import manifest from '../package.json';
 
 await rm('dist', { recursive: true, force: true });
@@ -13,6 +14,8 @@ await build({
   target: 'node20',
   sourcemap: true,
   charset: 'utf8',
-  external: Object.keys(manifest.dependencies).filter(name => !name.startsWith('@halaqa/')),
+  external: Object.keys({ ...manifest.dependencies, ...moodleManifest.dependencies }).filter(
+    name => !name.startsWith('@halaqa/')
+  ),
 });
 await cp('src/db/migrations', 'dist/migrations', { recursive: true });

@@ -37,6 +37,7 @@ export interface ServerEvents {
   'room:read': (event: RoomReference & { seq: number }) => void;
   /** The user's Moodle connection, or a sync, hand-in or mark of theirs, has changed. */
   'moodle:updated': () => void;
+  'moodle:marks-sent': (event: { assignmentId: string }) => void;
   'notification:new': (notification: AppNotification) => void;
   'assignment:updated': (assignment: AssignmentDetails) => void;
   'submission:updated': (event: RoomReference & { assignmentId: string }) => void;

@@ -30,6 +30,7 @@ export const SYSTEM_KEYS = [
   'assignment_posted',
   'deadline_moved',
   'submission_reminder',
+  'moodle_announcement',
 ] as const;
 export type SystemKey = (typeof SYSTEM_KEYS)[number];
 

@@ -64,8 +64,8 @@ export const MoodleLinkSchema = z.object({
   isSyncing: z.boolean(),
   syncedAt: z.string().nullable(),
   problem: z.enum(MOODLE_SYNC_PROBLEMS).nullable(),
-  /** The unpublished assignments that may be published. Empty for all but the owner. */
-  publishableIds: z.array(z.string()),
+  /** The assignments that Moodle no longer shows to everyone. Empty for all but the owner. */
+  hiddenAssignmentIds: z.array(z.string()),
   /** The imports that need a deadline to become assignments. Empty for all but the owner. */
   undatedImports: z.array(z.object({ id: z.string(), title: z.string() })),
 });

@@ -20,6 +20,7 @@ export const phoneDevice: Device = {
     isEditable: true,
     allowsCleartext: __DEV__,
   },
+  handlesAppUrlScheme: true,
   tokenVault,
   storage: AsyncStorage,
   files: phoneFiles,

@@ -8,6 +8,7 @@ export const queryTags = {
   /** Carried by every query, and invalidated on each connection. */
   all: 'all',
   moodle: 'moodle',
+  moodleMarks: (assignmentId: string): string => `moodle-marks:${assignmentId}`,
   students: (roomId: string): string => `students:${roomId}`,
   /** Invalidated when one of the room's messages is deleted. */
   messages: (roomId: string): string => `messages:${roomId}`,

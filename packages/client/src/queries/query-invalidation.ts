@@ -5,6 +5,9 @@ import { invalidateQueries, queryTags } from './query-cache';
 export function startQueryInvalidation({ store, connection }: AccountContext): void {
   connection.on('connect', () => store.dispatch(invalidateQueries(queryTags.all)));
   connection.on('moodle:updated', () => store.dispatch(invalidateQueries(queryTags.moodle)));
+  connection.on('moodle:marks-sent', ({ assignmentId }) =>
+    store.dispatch(invalidateQueries(queryTags.moodle, queryTags.moodleMarks(assignmentId)))
+  );
   connection.on('submission:updated', ({ assignmentId }) =>
     store.dispatch(invalidateQueries(queryTags.submissions(assignmentId)))
   );

@@ -11,6 +11,7 @@ export * from './files';
 export * from './mail';
 export * from './marks';
 export * from './members';
+export * from './moodle';
 export * from './profile';
 export * from './questions';
 export * from './reports';

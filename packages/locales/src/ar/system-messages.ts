@@ -4,4 +4,5 @@ export const systemMessages = {
   submission_reminder: 'تذكير بالتسليم: {{title, isolate}}',
   suspended: 'أوقف الأستاذ مشاركتك، ويمكنك مواصلة القراءة. لا يرى هذه الرسالة غيرك.',
   unsuspended: 'يمكنك المشاركة من جديد. لا يرى هذه الرسالة غيرك.',
+  moodle_announcement: 'إعلان من مودل: {{title, isolate}}',
 };

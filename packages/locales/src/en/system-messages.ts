@@ -4,4 +4,5 @@ export const systemMessages = {
   submission_reminder: 'Reminder to submit: {{title, isolate}}',
   suspended: 'The teacher suspended your participation. You can still read. Only you see this.',
   unsuspended: 'You can take part again. Only you see this.',
+  moodle_announcement: 'Moodle announcement: {{title, isolate}}',
 };

@@ -43,6 +43,8 @@ export interface EdgeFadeProps {
 
 export interface Device extends ClientDevice {
   server: ServerAddressPolicy;
+  /** Whether the system opens the app for a `halaqa://` address. */
+  handlesAppUrlScheme?: boolean;
   locale: PlatformLocale;
   /**
    * Resolves with JPEGs or PNGs of at most 2048 px, and unchanged GIFs. An image that the device

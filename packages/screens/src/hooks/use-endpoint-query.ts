@@ -11,13 +11,20 @@ export interface QueryResult<Data> {
   refetch: () => void;
 }
 
+interface QueryOptions {
+  tags?: string[];
+  skip?: boolean;
+  timeoutMs?: number;
+}
+
 export function useEndpointQuery<E extends Endpoint>(
   endpoint: E,
   input: EndpointInput<E>,
-  { tags = [], skip = false }: { tags?: string[]; skip?: boolean } = {}
+  { tags = [], skip = false, timeoutMs }: QueryOptions = {}
 ): QueryResult<EndpointResponse<E>> {
   const { api } = useAccount();
-  const load = (): Promise<unknown> => api.call(endpoint, ...([input] as CallArguments<E>));
+  const load = (): Promise<unknown> =>
+    api.call(endpoint, ...([input, { timeout: timeoutMs }] as CallArguments<E>));
   const query = useLoadQuery({ cacheKey: api.buildUrl(endpoint, input), tags, load }, { skip });
   return {
     data: query.currentData as EndpointResponse<E> | undefined,

@@ -8,6 +8,10 @@ import {
 import { AssignmentsScreen } from '../features/assignments/assignments-screen';
 import { RoomChatScreen } from '../features/chat/room-chat-screen';
 import { MembersScreen } from '../features/members/members-screen';
+import { ConnectMoodleScreen } from '../features/moodle/connect-moodle-screen';
+import { HandInsScreen } from '../features/moodle/hand-ins-screen';
+import { MaterialsScreen } from '../features/moodle/materials-screen';
+import { MoodleMarksScreen } from '../features/moodle/moodle-marks-screen';
 import { DeleteAccountScreen } from '../features/profile/delete-account-screen';
 import { MarkingScreen } from '../features/marks/marking-screen';
 import { QuestionsScreen } from '../features/questions/questions-screen';
@@ -37,6 +41,17 @@ export const ACCOUNT_SCREENS: {
   SharedFiles: { path: 'rooms/:roomId/files', component: SharedFilesScreen },
   Questions: { path: 'rooms/:roomId/questions', component: QuestionsScreen },
   Reports: { path: 'rooms/:roomId/reports', component: ReportsScreen },
+
+  ConnectMoodle: { path: 'profile/moodle', component: ConnectMoodleScreen },
+  MoodleMaterials: { path: 'rooms/:roomId/materials', component: MaterialsScreen },
+  MoodleHandIns: {
+    path: 'rooms/:roomId/assignments/:assignmentId/moodle',
+    component: HandInsScreen,
+  },
+  MoodleMarks: {
+    path: 'rooms/:roomId/assignments/:assignmentId/moodle/marks',
+    component: MoodleMarksScreen,
+  },
 
   Assignments: { path: 'rooms/:roomId/assignments', component: AssignmentsScreen },
   CreateAssignment: { path: 'rooms/:roomId/new-assignment', component: CreateAssignmentScreen },

@@ -32,6 +32,11 @@ export type AccountRoutes = {
   Questions: RoomParams;
   Reports: RoomParams;
 
+  ConnectMoodle: undefined;
+  MoodleMaterials: RoomParams;
+  MoodleHandIns: AssignmentParams;
+  MoodleMarks: AssignmentParams;
+
   Assignments: RoomParams;
   CreateAssignment: RoomParams;
   AssignmentDetail: AssignmentParams;

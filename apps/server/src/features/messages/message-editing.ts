@@ -5,6 +5,7 @@ import type { ServerContext } from '../../context';
 import { deleteAttachments } from '../attachments/attachment-lifecycle';
 import { attachments } from '../attachments/tables';
 import { detachFromQuestions } from '../questions/question-service';
+import type { Change } from '../rooms/room-change';
 import { changeMessage, saveMessage, type MessageRequest } from './message-change';
 import { listPinnedMessages } from './message-queries';
 
@@ -29,26 +30,29 @@ export function unpinMessage(context: ServerContext, request: MessageRequest): P
   );
 }
 
-export function deleteMessage(context: ServerContext, request: MessageRequest): Promise<Message> {
-  return changeMessage(context, request, 'delete', async (change, message) => {
-    if (message.state === 'deleted') return message;
-    await detachFromQuestions(change, message);
-    const deleted = await saveMessage(change, message, {
-      state: 'deleted',
-      pinned: false,
-      text: null,
-      searchText: null,
-      alertPreset: null,
-      systemKey: null,
-      systemParams: null,
-      attachmentId: null,
-      replyToId: null,
-      voteCount: null,
-      answerId: null,
-    });
-    if (message.attachment) {
-      await deleteAttachments(change.tx, eq(attachments.id, message.attachment.id));
-    }
-    return deleted;
+/** Empties a message of the locked room, and removes its file. */
+export async function eraseMessage(change: Change, message: Message): Promise<Message> {
+  if (message.state === 'deleted') return message;
+  await detachFromQuestions(change, message);
+  const deleted = await saveMessage(change, message, {
+    state: 'deleted',
+    pinned: false,
+    text: null,
+    searchText: null,
+    alertPreset: null,
+    systemKey: null,
+    systemParams: null,
+    attachmentId: null,
+    replyToId: null,
+    voteCount: null,
+    answerId: null,
   });
+  if (message.attachment) {
+    await deleteAttachments(change.tx, eq(attachments.id, message.attachment.id));
+  }
+  return deleted;
+}
+
+export function deleteMessage(context: ServerContext, request: MessageRequest): Promise<Message> {
+  return changeMessage(context, request, 'delete', eraseMessage);
 }

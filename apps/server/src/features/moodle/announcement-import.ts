@@ -4,8 +4,10 @@ import { and, eq } from 'drizzle-orm';
 import { foldForSearch, LIMITS } from '@halaqa/contract';
 import { getTranslator } from '@halaqa/locales';
 import * as moodle from '@halaqa/moodle';
-import { DELETED_MESSAGE_VALUES, saveMessage } from '../messages/message-editing';
+import { saveMessage } from '../messages/message-change';
+import { eraseMessage } from '../messages/message-editing';
 import { postMessage } from '../messages/message-posting';
+import { presentMessage } from '../messages/message-queries';
 import { messages } from '../messages/tables';
 import type { Change } from '../rooms/room-change';
 import type { RoomRow } from '../rooms/tables';
@@ -57,7 +59,7 @@ export async function applyAnnouncements(
     if (message?.state !== 'sent') continue;
     const content = cards.find(card => card.discussionId === discussionId)?.content;
     if (!content) {
-      await saveMessage(change, message, DELETED_MESSAGE_VALUES);
+      await eraseMessage(change, presentMessage(message, null));
     } else if (!isDeepStrictEqual(message, { ...message, ...content })) {
       const searchText = foldForSearch(content.text ?? '');
       await saveMessage(change, message, { ...content, searchText });

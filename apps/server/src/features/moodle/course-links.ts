@@ -11,7 +11,7 @@ import { getMemberRoom } from '../rooms/room-queries';
 import { insertRoom, saveRoom } from '../rooms/room-service';
 import { rooms, type RoomRow } from '../rooms/tables';
 import { requestSync } from './course-sync';
-import { findLink, isPublishable, listImports } from './import-queries';
+import { findLink, listImports } from './import-queries';
 import { fitName } from './imported-text';
 import { announceMoodleChange, requestAsMoodleUser } from './moodle-access';
 import { moodleLinks } from './tables';
@@ -104,7 +104,9 @@ export async function getMoodleLink(
     isSyncing: link.isSyncing,
     syncedAt: link.syncedAt?.toISOString() ?? null,
     problem: link.problem,
-    publishableIds: imports.filter(isPublishable).flatMap(record => record.assignmentId ?? []),
+    hiddenAssignmentIds: imports
+      .filter(record => !record.isAvailable)
+      .flatMap(record => record.assignmentId ?? []),
     undatedImports: imports
       .filter(record => record.isAvailable && !record.assignment)
       .map(({ id, snapshot }) => ({ id, title: snapshot.title })),

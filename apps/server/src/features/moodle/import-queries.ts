@@ -39,10 +39,6 @@ export async function listImports(
   return rows.map(({ record, assignment }) => ({ ...record, assignment }));
 }
 
-export function isPublishable({ isAvailable, assignment }: ImportRecord): boolean {
-  return isAvailable && assignment?.status === 'unpublished';
-}
-
 export async function findLinkedImport(
   context: ServerContext,
   assignmentId: string,

@@ -9,6 +9,7 @@ import {
 import * as moodle from '@halaqa/moodle';
 import type { ServerContext } from '../../context';
 import type { Job } from '../../jobs/job';
+import { audiences } from '../../realtime/audiences';
 import { changeAssignment, requireAssignment } from '../assignments/assignment-access';
 import { assertOwner } from '../rooms/room-access';
 import { listRoomStudents } from '../roster/room-students';
@@ -106,7 +107,8 @@ export const sendMarksJob: Job<{ assignmentId: string }> = {
       .update(transfers)
       .set({ state: 'changed' })
       .where(and(isWaiting, inArray(transfers.id, transferIds)));
-    if (target) announceMoodleChange(context, target.ownerId);
+    if (!target) return;
+    context.io.to(audiences.user(target.ownerId)).emit('moodle:marks-sent', { assignmentId });
   },
 };
 

@@ -5,6 +5,7 @@ import type { Assignment } from '@halaqa/contract';
 import type { RouteProps } from '../../navigation/routes';
 import { AppText, Card, Screen, ScreenScroll, Section, UserText } from '../../ui';
 import { AttachmentRow } from '../files/file-rows';
+import { AssignmentMoodleSection } from '../moodle/assignment-moodle-section';
 import { CourseLinkRow } from '../rooms/course-link-row';
 import { useParticipation, useRoomSelector } from '../rooms/room-gate';
 import { Roster } from '../roster/roster';
@@ -41,6 +42,7 @@ function AssignmentOverview({ assignment }: { assignment: Assignment }): ReactNo
           <CourseLinkRow url={assignment.courseLink} />
         </Section>
       )}
+      <AssignmentMoodleSection assignment={assignment} />
     </>
   );
 }

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { useAppNavigation, type RouteProps } from '../../navigation/routes';
 import { Button, EmptyState, IconButton, Screen, ScreenScroll, Section } from '../../ui';
 import { GradebookRow } from '../gradebook/gradebook-row';
+import { UnpublishedImports } from '../moodle/unpublished-imports';
 import { RoomGate, useParticipation, useRoom, useRoomContent } from '../rooms/room-gate';
 import { AssignmentCard } from './assignment-card';
 
@@ -26,9 +27,12 @@ function AssignmentList(): ReactNode {
       }
     >
       <ScreenScroll>
-        {assignments.map(assignment => (
-          <AssignmentCard key={assignment.id} assignment={assignment} />
-        ))}
+        {isOwner && <UnpublishedImports />}
+        {assignments
+          .filter(assignment => assignment.published)
+          .map(assignment => (
+            <AssignmentCard key={assignment.id} assignment={assignment} />
+          ))}
         {isOwner && assignments.length > 0 && (
           <Section>
             <GradebookRow />

@@ -4,11 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { SYSTEM_KEYS, type Message, type SystemKey } from '@halaqa/contract';
 import { Notice } from '../../ui';
 import { AssignmentMessage } from '../assignments/assignment-message';
+import { AnnouncementCard } from '../moodle/announcement-card';
 import { summarizeMessage } from './message-summary';
 
 const SYSTEM_CARDS: Partial<Record<SystemKey, ComponentType<{ message: Message }>>> = {
   assignment_posted: AssignmentMessage,
   deadline_moved: AssignmentMessage,
+  moodle_announcement: AnnouncementCard,
   submission_reminder: AssignmentMessage,
 };
 

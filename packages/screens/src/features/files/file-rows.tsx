@@ -65,34 +65,44 @@ export function DownloadProgress({ state }: { state: DownloadState }): ReactNode
   );
 }
 
-interface AttachmentRowProps {
-  attachment: Attachment;
-  /** The name to save the file under, if it differs from the attachment's own. */
+interface DownloadRowProps {
+  file: FileRowProps['file'];
+  url: string;
+  /** The name to save the file under, if it differs from its own. */
   downloadName?: string;
 }
 
-export function AttachmentRow({
-  attachment,
-  downloadName = attachment.fileName,
-}: AttachmentRowProps): ReactNode {
+export function DownloadRow({
+  file,
+  url,
+  downloadName = file.fileName,
+}: DownloadRowProps): ReactNode {
   const { t } = useTranslation();
-  const url = useAccount().api.buildUrl(attachmentEndpoints.downloadAttachment, {
-    params: { attachmentId: attachment.id },
-    query: { tz: useDevice().getTimeZone() },
-  });
   const download = useDownload(url, downloadName);
   const button = download.state ? (
     <IconButton icon={X} label={t('files.cancelDownload')} onPress={download.cancel} />
   ) : (
     <IconButton
       icon={Download}
-      label={t('files.download', { name: attachment.fileName })}
+      label={t('files.download', { name: file.fileName })}
       onPress={download.start}
     />
   );
   return (
-    <FileRow file={attachment} trailing={button}>
+    <FileRow file={file} trailing={button}>
       {download.state && <DownloadProgress state={download.state} />}
     </FileRow>
   );
+}
+
+interface AttachmentRowProps extends Pick<DownloadRowProps, 'downloadName'> {
+  attachment: Attachment;
+}
+
+export function AttachmentRow({ attachment, downloadName }: AttachmentRowProps): ReactNode {
+  const url = useAccount().api.buildUrl(attachmentEndpoints.downloadAttachment, {
+    params: { attachmentId: attachment.id },
+    query: { tz: useDevice().getTimeZone() },
+  });
+  return <DownloadRow file={attachment} url={url} downloadName={downloadName} />;
 }

@@ -4,6 +4,7 @@ import { roomEndpoints } from '@halaqa/contract';
 import { useAccount } from '../../app/contexts';
 import { useAppNavigation } from '../../navigation/routes';
 import { Screen } from '../../ui';
+import { RoomFromCourse } from '../moodle/course-rows';
 import { RoomForm, type RoomValues } from './room-form';
 
 const NEW_ROOM: RoomValues = { title: '', description: '', visibility: 'closed', courseLink: '' };
@@ -21,7 +22,12 @@ export function CreateRoomScreen(): ReactNode {
 
   return (
     <Screen title={t('rooms.newRoom')}>
-      <RoomForm defaultValues={NEW_ROOM} submitLabel={t('rooms.create')} onSubmit={createRoom} />
+      <RoomForm
+        header={<RoomFromCourse />}
+        defaultValues={NEW_ROOM}
+        submitLabel={t('rooms.create')}
+        onSubmit={createRoom}
+      />
     </Screen>
   );
 }

@@ -11,6 +11,7 @@ import {
 import { useAccount, useAccountSelector } from '../../app/contexts';
 import { useAppNavigation } from '../../navigation/routes';
 import { Button, createStyles, EmptyState, ErrorState, LoadingState } from '../../ui';
+import { OfferedRooms } from '../moodle/offered-rooms';
 import { ArchivedRoomsToggle } from './archived-rooms-toggle';
 import { RoomRow } from './room-row';
 
@@ -71,8 +72,13 @@ export function MyRoomList({ onBrowse }: MyRoomListProps): ReactNode {
         ) : null
       }
       stickySectionHeadersEnabled={false}
-      ListHeaderComponent={activeRooms.length === 0 ? <NoRooms onBrowse={onBrowse} /> : null}
-      ListHeaderComponentStyle={styles.fillHeight}
+      ListHeaderComponent={
+        <>
+          <OfferedRooms />
+          {activeRooms.length === 0 && <NoRooms onBrowse={onBrowse} />}
+        </>
+      }
+      ListHeaderComponentStyle={activeRooms.length === 0 && styles.fillHeight}
       contentContainerStyle={styles.fillHeight}
     />
   );

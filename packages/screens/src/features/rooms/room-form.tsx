@@ -14,6 +14,8 @@ interface RoomFormProps {
   defaultValues: RoomValues;
   submitLabel: string;
   onSubmit: (values: RoomValues) => Promise<void>;
+  /** Shown above the form. */
+  header?: ReactNode;
   /** Shown below the form. */
   children?: ReactNode;
 }
@@ -22,12 +24,14 @@ export function RoomForm({
   defaultValues,
   submitLabel,
   onSubmit,
+  header,
   children,
 }: RoomFormProps): ReactNode {
   const { t } = useTranslation();
   const form = useSchemaForm({ schema: RoomCreateSchema, defaultValues, onSubmit });
   return (
     <ScreenScroll>
+      {header}
       <FormTextField
         form={form}
         name="title"

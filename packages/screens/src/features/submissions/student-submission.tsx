@@ -12,6 +12,7 @@ import { useIsPastDeadline } from '../assignments/assignment-status';
 import { FailedEntryActions } from '../chat/failed-entry-actions';
 import { AttachmentRow, UploadRow } from '../files/file-rows';
 import { MarkSummary, ResubmissionNotice } from '../marks/mark-summary';
+import { HandInCard } from '../moodle/hand-in-card';
 import { useParticipation } from '../rooms/room-gate';
 import { SubmissionForm } from './submission-form';
 
@@ -98,6 +99,7 @@ export function StudentSubmission({ assignment }: { assignment: Assignment }): R
       {myMark && <MarkSummary title={t('marks.feedback')} mark={myMark} maxPoints={maxPoints} />}
       <ResubmissionNotice mark={myMark} latest={mySubmission} />
       {mySubmission && <Receipt submission={mySubmission} />}
+      <HandInCard assignment={assignment} />
       <SubmissionControls assignment={assignment} />
     </>
   );

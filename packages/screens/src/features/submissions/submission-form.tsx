@@ -14,6 +14,7 @@ import { useIsPastDeadline } from '../assignments/assignment-status';
 import { FileSelectionList } from '../assignments/file-selection-list';
 import { useFileSelection, type FileSelection } from '../assignments/use-file-selection';
 import { usePhotoPicker } from '../files/use-photo-picker';
+import { MoodleFileCheck } from '../moodle/moodle-file-check';
 
 const PHOTO_SOURCES = [
   { source: 'camera', icon: Camera },
@@ -71,6 +72,7 @@ export function SubmissionForm({ assignment, onClose }: SubmissionFormProps): Re
   return (
     <Column gap="md">
       <FileSelectionList selection={selection} title={t('submissions.yourFiles')} />
+      <MoodleFileCheck assignmentId={assignment.id} files={files} />
       {isPastDeadline && <Notice tone="warning" text={t('submissions.lateWarning')} />}
       <Column gap="sm">
         <Button

@@ -1,0 +1,65 @@
+/** The rooms of a connected user's Moodle courses that they have not joined. */
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { selectRoomList } from '@halaqa/client';
+import { moodleEndpoints, roomEndpoints, type OfferedRoom } from '@halaqa/contract';
+import { useAccount, useAccountSelector } from '../../app/contexts';
+import { useAction } from '../../hooks/use-action';
+import { useEndpointQuery } from '../../hooks/use-endpoint-query';
+import { useAppNavigation } from '../../navigation/routes';
+import { AppText, Button, Column, createStyles, ListRow, Section } from '../../ui';
+import { useMoodleAccount } from './moodle-queries';
+
+function OfferedRoomRow({ room }: { room: OfferedRoom }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { api, rooms } = useAccount();
+  const params = { roomId: room.id };
+  const join = useAction(async () => {
+    rooms.receiveRoom(await api.call(roomEndpoints.joinOpenRoom, { params }));
+    navigation.navigate('RoomChat', params);
+  });
+  const isOpen = room.visibility === 'open';
+  const label = isOpen ? t('rooms.join') : t('moodle.enterCode');
+  return (
+    <ListRow
+      title={room.title}
+      description={room.ownerAlias}
+      trailing={
+        <Button
+          variant="secondary"
+          label={label}
+          aria-label={`${label}: ${room.title}`}
+          isPending={join.isPending}
+          onPress={isOpen ? join.run : () => navigation.navigate('JoinByCode')}
+        />
+      }
+    />
+  );
+}
+
+export function OfferedRooms(): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const skip = useMoodleAccount().data?.state !== 'connected';
+  const query = useEndpointQuery(moodleEndpoints.listOfferedRooms, {}, { skip });
+  const joinedIds = useAccountSelector(selectRoomList).map(room => room.summary.id);
+  const offeredRooms = query.data?.items.filter(room => !joinedIds.includes(room.id)) ?? [];
+  if (offeredRooms.length === 0) return null;
+  return (
+    <Column gap="sm" style={styles.block}>
+      <Section title={t('moodle.offeredRooms')}>
+        {offeredRooms.map(room => (
+          <OfferedRoomRow key={room.id} room={room} />
+        ))}
+      </Section>
+      <AppText variant="caption" color="secondaryText">
+        {t('rooms.realNameNotice')}
+      </AppText>
+    </Column>
+  );
+}
+
+const useStyles = createStyles(({ spacing }) => ({
+  block: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
+}));
