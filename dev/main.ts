@@ -6,6 +6,7 @@ import { fileURLToPath } from 'node:url';
 import { createServer as createViteServer } from 'vite';
 import { readSettings, startServer } from '@halaqa/server';
 import { ensureDatabase } from './postgres';
+import { startSampleMoodle } from './sample-class/moodle';
 import { PEOPLE, SAMPLE_PASSWORD } from './sample-class/people';
 import { seedSampleClass } from './sample-class/seed';
 import { terminalMailer } from './terminal-mailer';
@@ -33,6 +34,7 @@ async function startDevelopment(): Promise<void> {
     SMTP_URL: 'smtp://localhost',
     MAIL_FROM: 'Halaqa <halaqa@halaqa.test>',
     SUPPORT_EMAIL: 'support@halaqa.test',
+    MOODLE_URL: await startSampleMoodle(Number(PORT) + 1),
     PUBLIC_URL: publicUrl,
     PORT: '0',
     STORAGE_DIR: join(DATA_DIRECTORY, 'files'),
@@ -57,6 +59,8 @@ async function startDevelopment(): Promise<void> {
   for (const { email, role, language } of Object.values(PEOPLE)) {
     console.log(`  ${email.padEnd(22)}${role.padEnd(10)}${language}`);
   }
+  console.log('\nUsernames of the Moodle stand-in, to connect in Profile with the same password');
+  console.log(`  ${Object.keys(PEOPLE).join(', ')}`);
   console.log('\nMail, such as sign-up codes, is printed here.');
 }
 
