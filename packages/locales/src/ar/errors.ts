@@ -4,7 +4,7 @@ export const errors = {
   moodle_refused: 'لم يقبل مودل هذه البيانات.',
   moodle_forbidden: 'حسابك في مودل لا يملك صلاحية الوصول إلى هذا.',
   moodle_account_taken: 'حساب مودل هذا مربوط بحساب آخر في حلقة.',
-  moodle_disconnected: 'اربط حسابك في مودل من الملف الشخصي ثم أعد المحاولة.',
+  moodle_disconnected: 'اربط حساب مودل من صفحة «حسابي» ثم أعد المحاولة.',
   moodle_unavailable: 'مودل غير متاح الآن. أعد المحاولة لاحقًا.',
   moodle_service_disabled: 'خدمة الجوال في مودل معطّلة. اطلب من مسؤول مودل تفعيلها.',
   unauthorized: 'يرجى تسجيل الدخول من جديد.',
