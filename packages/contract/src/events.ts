@@ -5,7 +5,7 @@ import type { ErrorPayload } from './errors';
 import { IdSchema } from './fields';
 import type { Member } from './members';
 import type { Message, MessageSend } from './messages';
-import type { AppNotification } from './notifications';
+import type { AppNotification, MessageNotification } from './notifications';
 import type { RoomDetails } from './rooms';
 
 export const RoomReferenceSchema = z.object({ roomId: IdSchema });
@@ -33,7 +33,7 @@ export interface ServerEvents {
   'room:counter': (event: RoomReference & { rev: number }) => void;
   /** The user's own read position, for their other devices. */
   'room:read': (event: RoomReference & { seq: number }) => void;
-  'notification:new': (notification: AppNotification) => void;
+  'notification:new': (notification: AppNotification | MessageNotification) => void;
   'assignment:updated': (assignment: AssignmentDetails) => void;
   'submission:updated': (event: RoomReference & { assignmentId: string }) => void;
 }

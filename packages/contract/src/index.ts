@@ -19,4 +19,5 @@ export * from './rules/posting';
 export * from './submissions';
 export * from './text/direction';
 export * from './text/normalize';
+export * from './text/notification-headline';
 export * from './text/search-folding';

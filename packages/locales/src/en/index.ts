@@ -9,6 +9,7 @@ export * from './errors';
 export * from './files';
 export * from './mail';
 export * from './members';
+export * from './notifications';
 export * from './profile';
 export * from './rooms';
 export * from './submissions';

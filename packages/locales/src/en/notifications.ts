@@ -1,0 +1,50 @@
+export const notifications = {
+  newAssignment: 'New assignment: {{title, isolate}}',
+  newAssignments_one: '1 new assignment',
+  newAssignments_other: '{{count}} new assignments',
+  reminder: 'Due within 24 hours: {{title, isolate}}',
+  teacherReminder: 'Your teacher reminds you to submit: {{title, isolate}}',
+  mark: 'Your work has been marked: {{title, isolate}}',
+  answer: 'Your question has been answered',
+  report: 'A message was reported',
+  due: 'Deadline: {{time}}',
+  labelledText: '{{label, isolate}}: {{text, isolate}}',
+  roomWithCount: '{{room, isolate}} ({{messages}})',
+  newMessages_one: '1 new message',
+  newMessages_other: '{{count}} new messages',
+  manyNewMessages: 'Many new messages',
+  categories: { chat: 'Chat messages', important: 'Alerts and deadlines' },
+  settings: {
+    title: 'Notifications',
+    enabled: 'Notify me',
+    enabledHint: 'Messages, alerts, assignments and deadlines.',
+    mail: 'E-mail what I miss',
+    mailHint: 'Assignments, reminders, marks and key alerts that you have not seen in the app.',
+    inAppOnly: 'Here, notifications appear only inside Halaqa, while it is open.',
+    undecided: 'Halaqa needs your permission to show notifications on this device.',
+    allow: 'Allow notifications',
+    deniedOnPhone:
+      'Notifications are blocked on this phone. Allow them for Halaqa in its settings.',
+    deniedInBrowser:
+      'This browser blocks notifications from Halaqa. Allow them in the site settings, next to the address.',
+    openSettings: 'Open settings',
+    mute: 'Mute chat',
+    muteHint: 'Alerts and deadlines still reach you.',
+  },
+  mail: {
+    subject: '{{headline}} – {{room}}',
+    room: 'Room: {{room, isolate}}',
+    open: 'Open in Halaqa',
+    unsubscribe: 'Stop these e-mails',
+  },
+  unsubscribePage: {
+    confirm: {
+      title: 'Stop e-mails from Halaqa?',
+      body: 'You will no longer be e-mailed about assignments, reminders, marks and alerts. Notifications in the app stay as they are.',
+    },
+    done: {
+      title: 'These e-mails are now off',
+      body: 'You can turn them on again in Halaqa, under Profile.',
+    },
+  },
+};
