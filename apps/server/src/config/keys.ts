@@ -6,6 +6,7 @@ const KEY_PURPOSES = [
   'refreshToken',
   'refreshSuccessor',
   'downloadCookie',
+  'unsubscribeLink',
   'challengeCode',
 ] as const;
 

@@ -7,6 +7,7 @@ import type { Feature } from './feature';
 import { healthFeature } from './health/routes';
 import { membersFeature } from './members/routes';
 import { messagesFeature } from './messages/routes';
+import { notificationsFeature } from './notifications/routes';
 import { roomsFeature } from './rooms/routes';
 import { submissionsFeature } from './submissions/routes';
 
@@ -18,6 +19,7 @@ export const FEATURES: Feature[] = [
   healthFeature,
   membersFeature,
   messagesFeature,
+  notificationsFeature,
   roomsFeature,
   submissionsFeature,
 ];

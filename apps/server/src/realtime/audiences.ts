@@ -2,6 +2,7 @@
 import type { SocketServer } from './socket-route';
 
 const MEMBERS_PREFIX = 'members:';
+const NOTIFIED_PREFIX = 'notified:';
 
 export const audiences = {
   /** Every socket of a room's current members, the owner included. */
@@ -10,11 +11,19 @@ export const audiences = {
   viewers: (roomId: string): string => `viewers:${roomId}`,
   user: (userId: string): string => `user:${userId}`,
   session: (sessionId: string): string => `session:${sessionId}`,
+  /** The sockets of a user's registered sessions, while the user has `pushEnabled`. */
+  notified: (userId: string): string => `${NOTIFIED_PREFIX}user:${userId}`,
+  /** The `notified` sockets of the members who have not muted the room. */
+  notifiedOfChat: (roomId: string): string => `${NOTIFIED_PREFIX}chat:${roomId}`,
 };
+
+export function isNotificationAudience(name: string): boolean {
+  return name.startsWith(NOTIFIED_PREFIX);
+}
 
 /** The audiences that a socket must leave when its user loses access to the room. */
 export function listRoomAudiences(roomId: string): string[] {
-  return [audiences.members(roomId), audiences.viewers(roomId)];
+  return [audiences.members(roomId), audiences.viewers(roomId), audiences.notifiedOfChat(roomId)];
 }
 
 export function listSubscribedRoomIds(socketAudiences: Set<string>): string[] {
@@ -25,6 +34,7 @@ export function listSubscribedRoomIds(socketAudiences: Set<string>): string[] {
 
 export function subscribeUser(io: SocketServer, userId: string, roomId: string): void {
   io.in(audiences.user(userId)).socketsJoin(audiences.members(roomId));
+  io.in(audiences.notified(userId)).socketsJoin(audiences.notifiedOfChat(roomId));
 }
 
 export function unsubscribeUser(io: SocketServer, userId: string, roomId: string): void {

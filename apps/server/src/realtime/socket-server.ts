@@ -8,7 +8,7 @@ import { convertToApiError } from '../http/error-conversion';
 import { audiences } from './audiences';
 import { startSocketAuditor } from './socket-auditor';
 import type { SocketRoute, SocketServer, UserSocket } from './socket-route';
-import { loadSubscriptions } from './subscriptions';
+import { listNotificationAudiences, loadSubscriptions } from './subscriptions';
 
 export function createSocketServer(): SocketServer {
   return new Server({
@@ -20,13 +20,15 @@ export function createSocketServer(): SocketServer {
 
 async function acceptHandshake(context: ServerContext, socket: UserSocket): Promise<void> {
   const { userId, sessionId } = await verifyAccessToken(context, socket.handshake.auth.token);
-  const roomIds = (await loadSubscriptions(context, [sessionId])).roomIdsBySession.get(sessionId);
+  const subscriptions = await loadSubscriptions(context, [sessionId]);
+  const roomIds = subscriptions.roomIdsBySession.get(sessionId);
   if (!roomIds) throw new ApiError('unauthorized');
   socket.data = { userId, sessionId };
   await socket.join([
     audiences.user(userId),
     audiences.session(sessionId),
     ...roomIds.map(audiences.members),
+    ...listNotificationAudiences(subscriptions, sessionId),
   ]);
 }
 

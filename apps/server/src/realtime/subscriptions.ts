@@ -1,53 +1,114 @@
-/** Keeps each socket's audiences equal to its user's memberships in the database. */
-import { and, eq, sql } from 'drizzle-orm';
+/** Keeps each socket's audiences equal to its user's memberships and settings in the database. */
+import { and, eq, sql, type SQL } from 'drizzle-orm';
 import type { ServerContext } from '../context';
-import { sessions } from '../features/accounts/tables';
+import { sessions, users } from '../features/accounts/tables';
 import { memberships } from '../features/members/tables';
+import { pushRegistrations } from '../features/notifications/tables';
 import { rooms } from '../features/rooms/tables';
-import { audiences, listRoomAudiences, listSubscribedRoomIds } from './audiences';
+import {
+  audiences,
+  isNotificationAudience,
+  listRoomAudiences,
+  listSubscribedRoomIds,
+} from './audiences';
 import type { UserSocket } from './socket-route';
 
 export interface Subscriptions {
   /** Has no entry for a session that has ended. */
   roomIdsBySession: Map<string, string[]>;
+  /** Has no entry for a session that is unregistered, or whose user has `pushEnabled` false. */
+  notificationAudiencesBySession: Map<string, string[]>;
   revByRoom: Map<string, number>;
 }
 
-export async function loadSubscriptions(
+async function querySubscriptions(
   context: ServerContext,
-  sessionIds: string[]
+  sessionCondition: SQL
 ): Promise<Subscriptions> {
   const rows = await context.db
-    .select({ sessionId: sessions.id, room: { id: rooms.id, rev: rooms.rev } })
+    .select({
+      sessionId: sessions.id,
+      userId: sessions.userId,
+      isNotified: sql<boolean>`${users.pushEnabled} and ${pushRegistrations.sessionId} is not null`,
+      isMuted: memberships.muted,
+      room: { id: rooms.id, rev: rooms.rev },
+    })
     .from(sessions)
+    .innerJoin(users, eq(users.id, sessions.userId))
+    .leftJoin(pushRegistrations, eq(pushRegistrations.sessionId, sessions.id))
     .leftJoin(
       memberships,
       and(eq(memberships.userId, sessions.userId), eq(memberships.enrollment, 'joined'))
     )
     .leftJoin(rooms, and(eq(rooms.id, memberships.roomId), eq(rooms.status, 'active')))
-    .where(sql`${sessions.id} = any(${sql.param(sessionIds)})`);
+    .where(sessionCondition);
 
-  const subscriptions: Subscriptions = { roomIdsBySession: new Map(), revByRoom: new Map() };
-  for (const { sessionId, room } of rows) {
-    const roomIds = subscriptions.roomIdsBySession.get(sessionId) ?? [];
-    subscriptions.roomIdsBySession.set(sessionId, roomIds);
+  const roomIdsBySession = new Map<string, string[]>();
+  const notificationAudiencesBySession = new Map<string, string[]>();
+  const revByRoom = new Map<string, number>();
+  for (const { sessionId, userId, isNotified, isMuted, room } of rows) {
+    if (!roomIdsBySession.has(sessionId)) {
+      roomIdsBySession.set(sessionId, []);
+      if (isNotified) notificationAudiencesBySession.set(sessionId, [audiences.notified(userId)]);
+    }
     if (!room) continue;
-    roomIds.push(room.id);
-    subscriptions.revByRoom.set(room.id, room.rev);
+    roomIdsBySession.get(sessionId)?.push(room.id);
+    revByRoom.set(room.id, room.rev);
+    if (isMuted) continue;
+    notificationAudiencesBySession.get(sessionId)?.push(audiences.notifiedOfChat(room.id));
   }
-  return subscriptions;
+  return { roomIdsBySession, notificationAudiencesBySession, revByRoom };
+}
+
+export function loadSubscriptions(
+  context: ServerContext,
+  sessionIds: string[]
+): Promise<Subscriptions> {
+  return querySubscriptions(context, sql`${sessions.id} = any(${sql.param(sessionIds)})`);
+}
+
+export function listNotificationAudiences(
+  subscriptions: Subscriptions,
+  sessionId: string
+): string[] {
+  return subscriptions.notificationAudiencesBySession.get(sessionId) ?? [];
+}
+
+/** Applies a committed registration, mute or `pushEnabled` to the user's sockets on every node. */
+export async function refreshNotificationAudiences(
+  context: ServerContext,
+  userId: string
+): Promise<void> {
+  const subscriptions = await querySubscriptions(context, eq(sessions.userId, userId));
+  for (const [sessionId, roomIds] of subscriptions.roomIdsBySession) {
+    const expected = listNotificationAudiences(subscriptions, sessionId);
+    const possible = [audiences.notified(userId), ...roomIds.map(audiences.notifiedOfChat)];
+    const sockets = context.io.in(audiences.session(sessionId));
+    sockets.socketsLeave(possible.filter(name => !expected.includes(name)));
+    sockets.socketsJoin(expected);
+  }
+}
+
+function repairNotificationAudiences(socket: UserSocket, subscriptions: Subscriptions): void {
+  const expected = listNotificationAudiences(subscriptions, socket.data.sessionId);
+  for (const name of socket.rooms) {
+    if (isNotificationAudience(name) && !expected.includes(name)) void socket.leave(name);
+  }
+  void socket.join(expected);
 }
 
 /**
- * Disconnects a socket whose session has ended or whose audiences are out of date. Its client
- * then reconnects and catches up, which also tells it what it missed.
+ * Disconnects a socket whose session has ended or whose rooms are out of date. Its client then
+ * reconnects and catches up, which also tells it what it missed. Notification audiences need no
+ * catch-up, so they are repaired on the open socket.
  */
 export function disconnectIfStale(socket: UserSocket, subscriptions: Subscriptions): void {
   const expectedRoomIds = subscriptions.roomIdsBySession.get(socket.data.sessionId);
   const isCurrent =
     expectedRoomIds?.length === listSubscribedRoomIds(socket.rooms).length &&
     expectedRoomIds.every(roomId => socket.rooms.has(audiences.members(roomId)));
-  if (!isCurrent) socket.disconnect(true);
+  if (isCurrent) repairNotificationAudiences(socket, subscriptions);
+  else socket.disconnect(true);
 }
 
 export function unsubscribeRoom(context: ServerContext, roomId: string): void {

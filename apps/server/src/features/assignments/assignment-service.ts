@@ -4,6 +4,7 @@ import type { Assignment, AssignmentCreate, AssignmentUpdate } from '@halaqa/con
 import type { ServerContext } from '../../context';
 import { takeSingleRow } from '../../db/database';
 import { audiences } from '../../realtime/audiences';
+import { notifyIfPublished } from '../notifications/class-notifications';
 import { assertCanPublish } from '../rooms/room-access';
 import { changeRoom, takeNextRev, type Change } from '../rooms/room-change';
 import type { RoomRow } from '../rooms/tables';
@@ -42,6 +43,7 @@ export async function insertAssignment(
       .returning()
   );
   change.afterCommit(() => announceAssignment(context, assignment));
+  await notifyIfPublished(change, room, assignment);
   return assignment;
 }
 
@@ -62,6 +64,7 @@ export async function saveAssignment(
       .returning()
   );
   change.afterCommit(() => announceAssignment(context, assignment));
+  await notifyIfPublished(change, room, assignment, previous);
   return assignment;
 }
 

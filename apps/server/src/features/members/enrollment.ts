@@ -50,7 +50,7 @@ export async function unenrollMember(
   const membership = takeSingleRow(
     await tx
       .update(memberships)
-      .set({ enrollment, rev: await takeNextRev(tx, room.id) })
+      .set({ enrollment, muted: false, rev: await takeNextRev(tx, room.id) })
       .where(matchMembership(room.id, user.id))
       .returning()
   );

@@ -3,6 +3,8 @@ import { and, eq } from 'drizzle-orm';
 import type { AlertSend, Message } from '@halaqa/contract';
 import type { ServerContext } from '../../context';
 import { takeSingleRow } from '../../db/database';
+import { notifyIfAlert } from '../notifications/class-notifications';
+import { notifyOfMessage } from '../notifications/message-notifications';
 import { assertCanPublish } from '../rooms/room-access';
 import { changeRoom, type Change } from '../rooms/room-change';
 import type { RoomRow } from '../rooms/tables';
@@ -20,6 +22,7 @@ export function announceMessage(
   { message, audience }: InsertedMessage
 ): void {
   context.io.to(audience).emit(message.type === 'alert' ? 'alert:new' : 'message:new', message);
+  notifyOfMessage(context.io, { message, audience });
 }
 
 /** Posts one message as part of a change. `room` must have been read under that change's lock. */
@@ -33,6 +36,7 @@ export async function postMessage(
     await insertMessages(prepareInsertStatement(tx), room, [draft], context.clock.now())
   );
   change.afterCommit(() => announceMessage(context, inserted));
+  await notifyIfAlert(change, room, inserted.message);
   return inserted.message;
 }
 
