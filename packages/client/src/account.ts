@@ -6,6 +6,7 @@ import type { AccountContext } from './context';
 import type { ClientDevice } from './device';
 import { createDownloads, type Downloads } from './downloads/downloads';
 import { openDrafts, type Drafts } from './drafts/drafts';
+import { startNotifications, type Notifications } from './notifications/notifications';
 import { openOutbox, type Outbox } from './outbox/outbox';
 import { startProfileSync, type Profile } from './profile/profile';
 import { startQueryInvalidation } from './queries/query-invalidation';
@@ -23,6 +24,7 @@ export interface Account {
   connection: Connection;
   profile: Profile;
   rooms: RoomSync;
+  notifications: Notifications;
   history: RoomHistory;
   outbox: Outbox;
   drafts: Drafts;
@@ -75,6 +77,7 @@ export async function openAccount(options: AccountOptions): Promise<Account> {
     connection,
     profile,
     rooms,
+    notifications: startNotifications(context, rooms),
     history: createRoomHistory(context),
     outbox,
     drafts,

@@ -1,5 +1,6 @@
 export { HalaqaApp, type HalaqaAppProps } from './app/halaqa-app';
 export type * from './device/device';
+export type * from './features/notifications/push-service';
 export { useFormatters } from './i18n/formatters';
 export {
   AppText,

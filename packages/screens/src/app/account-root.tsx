@@ -2,6 +2,8 @@
 import { useEffect, type ReactNode } from 'react';
 import { Provider } from 'react-redux';
 import { selectConnectionStatus, selectUser, type Account } from '@halaqa/client';
+import { NotificationsProvider } from '../features/notifications/notifications-provider';
+import type { PushService } from '../features/notifications/push-service';
 import { AccountNavigator } from '../navigation/account-navigator';
 import { useConnectionTriggers } from './connection-triggers';
 import { AccountContext, useAccount, useAccountSelector, usePreferences } from './contexts';
@@ -25,12 +27,19 @@ function AccountEffects(): null {
   return null;
 }
 
-export function AccountRoot({ account }: { account: Account }): ReactNode {
+interface AccountRootProps {
+  account: Account;
+  pushService: PushService | undefined;
+}
+
+export function AccountRoot({ account, pushService }: AccountRootProps): ReactNode {
   return (
     <AccountContext value={account}>
       <Provider store={account.store}>
         <AccountEffects />
-        <AccountNavigator />
+        <NotificationsProvider pushService={pushService}>
+          <AccountNavigator />
+        </NotificationsProvider>
       </Provider>
     </AccountContext>
   );

@@ -5,6 +5,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { selectUser, startClient, type Client } from '@halaqa/client';
 import type { Device } from '../device/device';
+import type { PushService } from '../features/notifications/push-service';
 import { LanguageProvider } from '../i18n/language-provider';
 import { SignedOutNavigator } from '../navigation/signed-out-navigator';
 import { createStyles, DirectionView, ToastProvider, useTheme } from '../ui';
@@ -14,6 +15,12 @@ import { useStoredPreferences } from './preferences';
 
 export interface HalaqaAppProps {
   device: Device;
+  /** Without one, notifications appear only inside the app. */
+  pushService?: PushService;
+}
+
+interface ClientRootProps extends Pick<HalaqaAppProps, 'pushService'> {
+  client: Client;
 }
 
 function useStartedClient(device: Device, serverUrl: string | undefined): Client | null {
@@ -27,17 +34,25 @@ function useStartedClient(device: Device, serverUrl: string | undefined): Client
   return client;
 }
 
-function ClientRoot({ client }: { client: Client }): ReactNode {
+function ClientRoot({ client, pushService }: ClientRootProps): ReactNode {
   const styles = useStyles();
   const { chosenLanguage } = usePreferences();
   const account = useSyncExternalStore(client.subscribe, client.getAccount);
   const user = account && selectUser(account.store.getState());
+  useEffect(() => {
+    // Also runs on a signed-out start, in case the app was closed in the middle of a sign-out.
+    if (!account) void pushService?.setEnabled(false);
+  }, [account, pushService]);
   return (
     <ClientContext value={client}>
       <LanguageProvider preferredLanguage={chosenLanguage ?? user?.language}>
         <DirectionView style={styles.root}>
           <ToastProvider>
-            {account ? <AccountRoot key={user?.id} account={account} /> : <SignedOutNavigator />}
+            {account ? (
+              <AccountRoot key={user?.id} account={account} pushService={pushService} />
+            ) : (
+              <SignedOutNavigator />
+            )}
           </ToastProvider>
         </DirectionView>
       </LanguageProvider>
@@ -45,7 +60,7 @@ function ClientRoot({ client }: { client: Client }): ReactNode {
   );
 }
 
-export function HalaqaApp({ device }: HalaqaAppProps): ReactNode {
+export function HalaqaApp({ device, pushService }: HalaqaAppProps): ReactNode {
   const styles = useStyles();
   const { isDark } = useTheme();
   const preferences = useStoredPreferences(device);
@@ -56,7 +71,7 @@ export function HalaqaApp({ device }: HalaqaAppProps): ReactNode {
       <SafeAreaProvider>
         <DeviceContext value={device}>
           <PreferencesContext value={preferences}>
-            {client && <ClientRoot client={client} />}
+            {client && <ClientRoot client={client} pushService={pushService} />}
           </PreferencesContext>
         </DeviceContext>
       </SafeAreaProvider>

@@ -3,6 +3,7 @@ import type { LinkingOptions } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ComponentType, ReactNode } from 'react';
 import { ConnectionBanner } from '../features/connection/connection-banner';
+import { NotificationRouter } from '../features/notifications/notification-router';
 import { ScreenBannerContext } from '../ui';
 import { ACCOUNT_SCREENS, type StackRouteName } from './account-screens';
 import { HomeTabs, TAB_PATHS } from './home-tabs';
@@ -39,6 +40,7 @@ export function AccountNavigator(): ReactNode {
             />
           ))}
         </Stack.Navigator>
+        <NotificationRouter />
       </NavigationRoot>
     </ScreenBannerContext>
   );

@@ -1,0 +1,39 @@
+/** Finds the rooms whose messages the device missed, since a closed socket is not notified. */
+import { accountEndpoints } from '@halaqa/contract';
+import { selectViewedRoomId } from '../connection/connection-slice';
+import type { AccountContext } from '../context';
+import { selectIsRoomListLoaded, selectRoom } from '../rooms/room-selectors';
+import { roomActions } from '../rooms/rooms-slice';
+import type { AccountState } from '../store';
+
+/**
+ * Calls `listener` at most once per reconnection. The first connection after a start is exempt,
+ * because the user is then looking at the unread counts.
+ */
+export function watchMissedMessages(
+  { store, listeners, api, connection }: AccountContext,
+  listener: (roomIds: string[]) => void
+): void {
+  let stateAtConnection: AccountState | null = null;
+  connection.on('connect', () => {
+    stateAtConnection ??= store.getState();
+  });
+
+  listeners.startListening({
+    actionCreator: roomActions.roomsListed,
+    async effect({ payload: rooms }) {
+      const previousState = stateAtConnection;
+      stateAtConnection = null;
+      if (!previousState || !selectIsRoomListLoaded(previousState)) return;
+      const roomIds = rooms
+        .filter(room => !room.muted && room.id !== selectViewedRoomId(store.getState()))
+        .filter(room => room.unreadCount > 0)
+        .filter(room => room.lastMessageAt !== selectRoom(previousState, room.id)?.lastMessageAt)
+        .map(room => room.id);
+      if (roomIds.length === 0) return;
+      // Another device may have turned notifications off in the meantime.
+      const user = await api.call(accountEndpoints.getProfile).catch(() => null);
+      if (user?.pushEnabled) listener(roomIds);
+    },
+  });
+}
