@@ -128,7 +128,7 @@ export default defineConfig(
     files: ['apps/mobile/*.config.js'],
     languageOptions: {
       sourceType: 'commonjs',
-      globals: { __dirname: 'readonly', process: 'readonly' },
+      globals: { __dirname: 'readonly', __filename: 'readonly', process: 'readonly' },
     },
     rules: { '@typescript-eslint/no-require-imports': 'off' },
   },

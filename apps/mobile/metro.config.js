@@ -1,3 +1,19 @@
+const { join, relative } = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
+const { resolveEntryPoint } = require('tsx/cjs/api').require('../entry-points.ts', __filename);
 
-module.exports = getDefaultConfig(__dirname);
+const config = getDefaultConfig(__dirname);
+
+function getBundlePathname(entryPath) {
+  const path = relative(config.server.unstable_serverRoot, entryPath);
+  return `/${path.replaceAll('\\', '/').replace(/\.ts$/, '.bundle')}`;
+}
+
+// A debug build requests the bundle of package.json's `main`. Serve the chosen entry point's.
+const mainPathname = getBundlePathname(join(__dirname, require('./package.json').main));
+const chosenPathname = getBundlePathname(resolveEntryPoint('phone', 'development'));
+const { rewriteRequestUrl } = config.server;
+config.server.rewriteRequestUrl = url =>
+  rewriteRequestUrl(url).replace(mainPathname, chosenPathname);
+
+module.exports = config;

@@ -9,7 +9,7 @@
     <meta name="color-scheme" content="light dark" />
     <title>Halaqa</title>
     <link rel="icon" href="data:," />
-    <script type="module" src="/src/main.ts"></script>
+    <!-- vite.config.ts adds the script of the entry point that PUSH_SERVICE chooses. -->
   </head>
   <body>
     <main id="root"></main>

@@ -1,5 +1,6 @@
 import react from '@vitejs/plugin-react';
-import { defineConfig } from 'vite';
+import { defineConfig, normalizePath, type Plugin } from 'vite';
+import { resolveEntryPoint } from '../entry-points';
 
 /** React Native libraries ship their browser implementations as `.web.*` files. */
 const extensions = [
@@ -14,9 +15,25 @@ const extensions = [
   '.json',
 ];
 
+/** Adds the script of the entry point that `PUSH_SERVICE` chooses to `index.html`. */
+function injectEntryPoint(): Plugin {
+  let src: string;
+  return {
+    name: 'halaqa:entry-point',
+    configResolved({ command }) {
+      const path = resolveEntryPoint('browser', command === 'serve' ? 'development' : 'release');
+      src = normalizePath(`/@fs/${path}`);
+    },
+    transformIndexHtml: {
+      order: 'pre',
+      handler: () => [{ tag: 'script', attrs: { type: 'module', src }, injectTo: 'head' }],
+    },
+  };
+}
+
 export default defineConfig(({ mode }) => ({
   base: '/app/',
-  plugins: [react()],
+  plugins: [injectEntryPoint(), react()],
   define: {
     __DEV__: JSON.stringify(mode !== 'production'),
     global: 'globalThis',

@@ -3,6 +3,7 @@ import { execFileSync } from 'node:child_process';
 import { mkdirSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { dirname, join, resolve } from 'node:path';
+import { resolveEntryPoint } from '../../entry-points';
 
 const HERMESC_BY_PLATFORM: Record<string, string> = {
   darwin: 'osx-bin/hermesc',
@@ -25,7 +26,7 @@ for (const platform of ['android', 'ios']) {
     '--platform': platform,
     '--dev': 'false',
     '--minify': 'false',
-    '--entry-file': resolve('src/main.ts'),
+    '--entry-file': resolveEntryPoint('phone', 'release'),
     '--bundle-output': bundlePath,
     '--sourcemap-output': `${bundlePath}.map`,
     '--assets-dest': outputDirectory,

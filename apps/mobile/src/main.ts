@@ -1,4 +1,4 @@
-/** The release entry point. */
+/** The plain entry point, for `PUSH_SERVICE=none`. */
 import { registerPhoneApp } from './phone-app';
 
 registerPhoneApp();

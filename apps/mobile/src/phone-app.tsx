@@ -3,14 +3,14 @@ import './polyfills';
 import type { ReactNode } from 'react';
 import { AppRegistry } from 'react-native';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
-import { HalaqaApp } from '@halaqa/screens';
+import { HalaqaApp, type PushService } from '@halaqa/screens';
 import { phoneDevice } from './device/phone-device';
 
-export function registerPhoneApp(): void {
+export function registerPhoneApp(pushService?: PushService): void {
   function PhoneApp(): ReactNode {
     return (
       <KeyboardProvider>
-        <HalaqaApp device={phoneDevice} />
+        <HalaqaApp device={phoneDevice} pushService={pushService} />
       </KeyboardProvider>
     );
   }

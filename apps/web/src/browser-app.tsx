@@ -1,11 +1,11 @@
 /** Renders the app with the browser's device adapters. */
 import { createRoot } from 'react-dom/client';
-import { HalaqaApp } from '@halaqa/screens';
+import { HalaqaApp, type PushService } from '@halaqa/screens';
 import { browserDevice } from './device/browser-device';
 import './page.css';
 
-export function renderBrowserApp(): void {
+export function renderBrowserApp(pushService?: PushService): void {
   const container = document.getElementById('root');
   if (!container) throw new Error('index.html has no element with id "root"');
-  createRoot(container).render(<HalaqaApp device={browserDevice} />);
+  createRoot(container).render(<HalaqaApp device={browserDevice} pushService={pushService} />);
 }
