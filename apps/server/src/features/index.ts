@@ -10,6 +10,7 @@ import { messagesFeature } from './messages/routes';
 import { notificationsFeature } from './notifications/routes';
 import { roomsFeature } from './rooms/routes';
 import { submissionsFeature } from './submissions/routes';
+import { supportFeature } from './support/routes';
 
 export const FEATURES: Feature[] = [
   accountsFeature,
@@ -22,4 +23,5 @@ export const FEATURES: Feature[] = [
   notificationsFeature,
   roomsFeature,
   submissionsFeature,
+  supportFeature,
 ];

@@ -13,4 +13,5 @@ export * from './notifications';
 export * from './profile';
 export * from './rooms';
 export * from './submissions';
+export * from './support';
 export * from './system-messages';
