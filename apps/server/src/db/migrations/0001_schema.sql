@@ -135,10 +135,34 @@ CREATE TABLE "messages" (
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "mail_opt_outs" (
+	"user_id" uuid PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "pending_mails" (
+	"notification_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"room_id" uuid NOT NULL,
+	"assignment_id" uuid,
+	CONSTRAINT "pending_mails_notification_id_user_id_pk" PRIMARY KEY("notification_id","user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "publications" (
+	"assignment_id" uuid PRIMARY KEY NOT NULL,
+	"published_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "push_registrations" (
 	"session_id" uuid PRIMARY KEY NOT NULL,
 	"device_id" text NOT NULL,
 	"platform" "device_platform" NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "sent_reminders" (
+	"assignment_id" uuid NOT NULL,
+	"student_id" uuid NOT NULL,
+	"deadline" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "sent_reminders_assignment_id_student_id_deadline_pk" PRIMARY KEY("assignment_id","student_id","deadline")
 );
 --> statement-breakpoint
 CREATE TABLE "rooms" (
@@ -195,7 +219,11 @@ ALTER TABLE "memberships" ADD CONSTRAINT "memberships_user_id_users_id_fk" FOREI
 ALTER TABLE "messages" ADD CONSTRAINT "messages_room_id_rooms_id_fk" FOREIGN KEY ("room_id") REFERENCES "public"."rooms"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "messages" ADD CONSTRAINT "messages_sender_id_users_id_fk" FOREIGN KEY ("sender_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "messages" ADD CONSTRAINT "messages_attachment_id_attachments_id_fk" FOREIGN KEY ("attachment_id") REFERENCES "public"."attachments"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "mail_opt_outs" ADD CONSTRAINT "mail_opt_outs_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "publications" ADD CONSTRAINT "publications_assignment_id_assignments_id_fk" FOREIGN KEY ("assignment_id") REFERENCES "public"."assignments"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "push_registrations" ADD CONSTRAINT "push_registrations_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sent_reminders" ADD CONSTRAINT "sent_reminders_assignment_id_assignments_id_fk" FOREIGN KEY ("assignment_id") REFERENCES "public"."assignments"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sent_reminders" ADD CONSTRAINT "sent_reminders_student_id_users_id_fk" FOREIGN KEY ("student_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "rooms" ADD CONSTRAINT "rooms_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "submissions" ADD CONSTRAINT "submissions_assignment_id_assignments_id_fk" FOREIGN KEY ("assignment_id") REFERENCES "public"."assignments"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "submissions" ADD CONSTRAINT "submissions_student_id_users_id_fk" FOREIGN KEY ("student_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -211,6 +239,7 @@ CREATE INDEX "messages_room_id_rev_index" ON "messages" USING btree ("room_id","
 CREATE UNIQUE INDEX "messages_room_id_client_id_sender_id_index" ON "messages" USING btree ("room_id","client_id","sender_id");--> statement-breakpoint
 CREATE INDEX "messages_pinned_index" ON "messages" USING btree ("room_id") WHERE pinned;--> statement-breakpoint
 CREATE UNIQUE INDEX "messages_attachment_id_index" ON "messages" USING btree ("attachment_id") WHERE attachment_id is not null;--> statement-breakpoint
+CREATE INDEX "pending_mails_user_id_index" ON "pending_mails" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "rooms_owner_id_index" ON "rooms" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "rooms_open_search_index" ON "rooms" USING gin ("search_text" gin_trgm_ops) WHERE visibility = 'open';--> statement-breakpoint
 CREATE UNIQUE INDEX "submissions_assignment_id_student_id_version_index" ON "submissions" USING btree ("assignment_id","student_id","version");--> statement-breakpoint
