@@ -2,6 +2,7 @@ import { accountEndpoints, type Tokens } from '@halaqa/contract';
 import type { ServerContext } from '../../context';
 import { getClientAddress } from '../../http/client-address';
 import { defineRoute, type HttpContext } from '../../http/route';
+import { refreshNotificationAudiences } from '../../realtime/subscriptions';
 import type { Feature } from '../feature';
 import { deleteAccount } from './account-deletion';
 import { clearDownloadCookie, setDownloadCookie } from './authentication';
@@ -59,9 +60,11 @@ export const accountsFeature: Feature = {
     defineRoute(accountEndpoints.getProfile, (_context, { caller }) =>
       Promise.resolve(presentUser(caller))
     ),
-    defineRoute(accountEndpoints.updateProfile, async (context, { caller, body }) =>
-      presentUser(await updateProfile(context, caller, body))
-    ),
+    defineRoute(accountEndpoints.updateProfile, async (context, { caller, body }) => {
+      const user = await updateProfile(context, caller, body);
+      if (body.pushEnabled !== undefined) await refreshNotificationAudiences(context, user.id);
+      return presentUser(user);
+    }),
     defineRoute(accountEndpoints.deleteAccount, async (context, { caller, body, http }) => {
       await deleteAccount(context, { email: presentUser(caller).email, password: body.password });
       clearDownloadCookie(http);

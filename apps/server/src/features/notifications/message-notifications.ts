@@ -11,6 +11,10 @@ type ThrottledRooms = Map<string, Message | null>;
 
 const throttledRoomsByServer = new WeakMap<SocketServer, ThrottledRooms>();
 
+function hasOwnNotification({ type, systemKey }: Message): boolean {
+  return type === 'alert' || systemKey === 'assignment_posted';
+}
+
 function emitAndThrottle(io: SocketServer, throttledRooms: ThrottledRooms, message: Message): void {
   const { roomId, seq, senderId } = message;
   io.to(audiences.notifiedOfChat(roomId))
@@ -29,7 +33,7 @@ function emitAndThrottle(io: SocketServer, throttledRooms: ThrottledRooms, messa
 /** Notifies of a room's first message at once, then of its newest one per throttle interval. */
 export function notifyOfMessage(io: SocketServer, { message, audience }: InsertedMessage): void {
   const isPrivate = audience !== audiences.members(message.roomId);
-  if (isPrivate || message.type === 'alert') return;
+  if (isPrivate || hasOwnNotification(message)) return;
 
   const throttledRooms = throttledRoomsByServer.get(io) ?? new Map<string, Message | null>();
   throttledRoomsByServer.set(io, throttledRooms);
