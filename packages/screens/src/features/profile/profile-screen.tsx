@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Screen, ScreenScroll } from '../../ui';
+import { NotificationsSection } from '../notifications/notifications-section';
 import { AccountSection } from './account-section';
 import { IdentitySection } from './identity-section';
 import { LanguageSection } from './language-section';
@@ -12,6 +13,7 @@ export function ProfileScreen(): ReactNode {
       <ScreenScroll>
         <IdentitySection />
         <LanguageSection />
+        <NotificationsSection />
         <AccountSection />
       </ScreenScroll>
     </Screen>

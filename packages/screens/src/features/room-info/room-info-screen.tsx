@@ -5,6 +5,7 @@ import type { RouteProps } from '../../navigation/routes';
 import { Screen, ScreenScroll } from '../../ui';
 import { InvitationSection } from '../invitations/invitation-section';
 import { MembersSection } from '../members/members-section';
+import { MuteSection } from '../notifications/mute-section';
 import { RoomGate } from '../rooms/room-gate';
 import { LeaveSection } from './leave-section';
 import { OverviewSection } from './overview-section';
@@ -18,6 +19,7 @@ export function RoomInfoScreen({ route }: RouteProps<'RoomInfo'>): ReactNode {
         <ScreenScroll>
           <OverviewSection />
           <InvitationSection />
+          <MuteSection />
           <MembersSection />
           <OwnerSection />
           <LeaveSection />
