@@ -1,6 +1,6 @@
 import react from '@vitejs/plugin-react';
 import { defineConfig, normalizePath, type Plugin } from 'vite';
-import { resolveEntryPoint } from '../entry-points';
+import { resolveEntryPoint } from '../entry-points.ts';
 
 /** React Native libraries ship their browser implementations as `.web.*` files. */
 const extensions = [

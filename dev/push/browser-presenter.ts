@@ -42,9 +42,10 @@ export function createBrowserPresenter(): NoticePresenter {
         Notification.permission === 'default' ? 'undecided' : Notification.permission
       ),
     requestPermission: () => Notification.requestPermission(),
-    async show({ id, title, body, target }) {
+    async show({ id, category, title, body, target }) {
       const data: NoticeData = { target, path: buildTargetPath(target) };
-      await (await getRegistration()).showNotification(title, { tag: id, body, data });
+      const options = { tag: id, renotify: category === 'important', body, data };
+      await (await getRegistration()).showNotification(title, options);
     },
     async dismiss(idPrefix) {
       // Unlike registering, looking the registration up works offline.
