@@ -7,7 +7,10 @@ import { startTestServer, type TestServer } from '../support/test-server';
 
 let server: TestServer | undefined;
 test.use({ ...PHONE, locale: 'en' });
-test.afterEach(() => server?.close());
+test.afterEach(async ({ page }) => {
+  await page.close();
+  await server?.close();
+});
 
 /** Builds the app with one `PUSH_SERVICE` value, serves it, and signs a student in. */
 async function openBuild(page, pushService: string) {

@@ -81,7 +81,7 @@ describe('scheduled reminders', () => {
     await waitForSize(system.displayed, 1);
     network.goOffline();
     await openProfile();
-    await pressButton('Sign out');
+    await pressButton(/Sign out/);
     await userEvent.press(screen.getAllByRole('button', { name: 'Sign out' }).at(-1));
     await pressButton('Sign in');
     network.goOnline();
