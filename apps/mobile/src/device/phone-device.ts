@@ -10,6 +10,7 @@ import { phoneFiles } from './files';
 import { KeyboardSpacer } from './keyboard-spacer';
 import { phoneLocale } from './locale';
 import { pickPhotos } from './photo-picker';
+import { shareText } from './share-text';
 import { tokenVault } from './token-vault';
 
 export const phoneDevice: Device = {
@@ -28,6 +29,7 @@ export const phoneDevice: Device = {
   openSettings: () => Linking.openSettings(),
   pickDocuments,
   copyText: text => Promise.resolve(Clipboard.setString(text)),
+  shareText,
   DateTimeInput,
   KeyboardSpacer,
 };

@@ -6,6 +6,7 @@ import { DateTimeInput } from './date-time-input';
 import { pickDocuments } from './document-picker';
 import { browserFiles } from './files';
 import { pickPhotos } from './photo-picker';
+import { shareText } from './share-text';
 import { browserStorage, tokenVault } from './storage';
 
 export const browserDevice: Device = {
@@ -22,6 +23,8 @@ export const browserDevice: Device = {
   pickPhotos,
   pickDocuments,
   copyText: text => navigator.clipboard.writeText(text),
+  shareText: 'share' in navigator ? shareText : undefined,
+  openPhoneApp: matchMedia('(pointer: coarse)').matches ? url => location.assign(url) : undefined,
   DateTimeInput,
   // The viewport's `interactive-widget` setting makes the browser resize the page itself.
   KeyboardSpacer: View,

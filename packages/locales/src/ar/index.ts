@@ -7,6 +7,7 @@ export * from './composer';
 export * from './connection';
 export * from './errors';
 export * from './files';
+export * from './invitations';
 export * from './mail';
 export * from './members';
 export * from './profile';

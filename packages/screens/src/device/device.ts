@@ -49,6 +49,10 @@ export interface Device extends ClientDevice {
   /** Resolves with no files if the user cancels. */
   pickDocuments(options: { multiple: boolean }): Promise<LocalFile[]>;
   copyText(text: string): Promise<void>;
+  /** Opens the system's share sheet, where there is one. Also resolves if the user cancels. */
+  shareText?: (text: string) => Promise<void>;
+  /** Hands a `halaqa://` link to the phone app. Only a phone's browser has this. */
+  openPhoneApp?: (url: string) => void;
   DateTimeInput: ComponentType<DateTimeInputProps>;
   /** A full-screen view that keeps its children above the on-screen keyboard. */
   KeyboardSpacer: ComponentType<KeyboardSpacerProps>;

@@ -7,6 +7,7 @@ import { ScreenBannerContext } from '../ui';
 import { ACCOUNT_SCREENS, type StackRouteName } from './account-screens';
 import { HomeTabs, TAB_PATHS } from './home-tabs';
 import { NavigationRoot } from './navigation-root';
+import { getPendingUrl, useClearedPendingUrl } from './pending-url';
 import type { AccountRoutes } from './routes';
 
 const Stack = createNativeStackNavigator<AccountRoutes>();
@@ -15,6 +16,7 @@ const BANNER = <ConnectionBanner />;
 
 const LINKING: LinkingOptions<AccountRoutes> = {
   prefixes: ['halaqa://'],
+  getInitialURL: getPendingUrl,
   config: {
     path: 'app',
     initialRouteName: 'Home',
@@ -26,6 +28,7 @@ const LINKING: LinkingOptions<AccountRoutes> = {
 };
 
 export function AccountNavigator(): ReactNode {
+  useClearedPendingUrl();
   return (
     <ScreenBannerContext value={BANNER}>
       <NavigationRoot linking={LINKING}>

@@ -7,12 +7,15 @@ import {
 } from '../features/assignments/assignment-form-screens';
 import { AssignmentsScreen } from '../features/assignments/assignments-screen';
 import { RoomChatScreen } from '../features/chat/room-chat-screen';
+import { InvitationQrScreen } from '../features/invitations/invitation-qr-screen';
+import { InvitationScreen } from '../features/invitations/invitation-screen';
 import { MembersScreen } from '../features/members/members-screen';
 import { DeleteAccountScreen } from '../features/profile/delete-account-screen';
 import { RoomInfoScreen } from '../features/room-info/room-info-screen';
 import { CreateRoomScreen } from '../features/rooms/create-room-screen';
 import { EditRoomScreen } from '../features/rooms/edit-room-screen';
 import { JoinByCodeScreen } from '../features/rooms/join-by-code-screen';
+import { SupportScreen } from '../features/support/support-screen';
 import type { AccountRoutes, RouteProps } from './routes';
 
 export type StackRouteName = Exclude<keyof AccountRoutes, 'Home'>;
@@ -25,7 +28,10 @@ export const ACCOUNT_SCREENS: {
   JoinByCode: { path: 'join', component: JoinByCodeScreen },
   RoomInfo: { path: 'rooms/:roomId/info', component: RoomInfoScreen },
   Members: { path: 'rooms/:roomId/members', component: MembersScreen },
+  Invitation: { path: 'invite/:invitationKey', component: InvitationScreen },
+  InvitationQr: { path: 'rooms/:roomId/qr', component: InvitationQrScreen },
   DeleteAccount: { path: 'profile/delete', component: DeleteAccountScreen },
+  Support: { path: 'support', component: SupportScreen },
 
   RoomChat: { path: 'rooms/:roomId', component: RoomChatScreen },
 

@@ -21,7 +21,10 @@ export type AccountRoutes = {
   JoinByCode: undefined;
   RoomInfo: RoomParams;
   Members: RoomParams;
+  Invitation: { invitationKey: string; server?: string };
+  InvitationQr: RoomParams;
   DeleteAccount: undefined;
+  Support: undefined;
 
   RoomChat: RoomParams;
 

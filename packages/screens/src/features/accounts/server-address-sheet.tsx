@@ -5,14 +5,20 @@ import { createApi } from '@halaqa/client';
 import { healthEndpoints } from '@halaqa/contract';
 import { useDevice, usePreferences } from '../../app/contexts';
 import { useAction } from '../../hooks/use-action';
-import { Button, INPUT_PRESETS, Sheet, TextField } from '../../ui';
+import { Button, INPUT_PRESETS, Notice, Sheet, TextField } from '../../ui';
 import { parseServerAddress } from './server-address';
 
-export function ServerAddressSheet({ onClose }: { onClose: () => void }): ReactNode {
+interface ServerAddressSheetProps {
+  /** The server that an invitation names. It is used only if the user saves it. */
+  suggestedUrl?: string;
+  onClose: () => void;
+}
+
+export function ServerAddressSheet({ suggestedUrl, onClose }: ServerAddressSheetProps): ReactNode {
   const { t } = useTranslation();
   const { server } = useDevice();
   const { serverUrl, chooseServer } = usePreferences();
-  const [address, setAddress] = useState(serverUrl);
+  const [address, setAddress] = useState(suggestedUrl ?? serverUrl);
   const [errorText, setErrorText] = useState<string>();
 
   const save = useAction(
@@ -28,6 +34,9 @@ export function ServerAddressSheet({ onClose }: { onClose: () => void }): ReactN
 
   return (
     <Sheet title={t('welcome.chooseServer')} onClose={onClose}>
+      {suggestedUrl !== undefined && (
+        <Notice tone="warning" text={t('invitations.serverWarning')} />
+      )}
       <TextField
         {...INPUT_PRESETS.url}
         label={t('welcome.serverAddress')}

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { responsiveHeight } from 'react-native-responsive-dimensions';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { useDevice, usePreferences } from '../../app/contexts';
+import { usePendingUrl } from '../../navigation/pending-url';
 import { useAppNavigation } from '../../navigation/routes';
 import {
   AppText,
@@ -19,6 +20,8 @@ import {
   ScreenScroll,
   type IconSource,
 } from '../../ui';
+import { parseInvitationUrl } from '../invitations/invitation-url';
+import { PendingInvitationCard } from '../invitations/pending-invitation-card';
 import { LanguageSwitch } from './language-switch';
 import { ServerAddressSheet } from './server-address-sheet';
 
@@ -48,12 +51,31 @@ function BenefitCard({
   );
 }
 
+function Benefits(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Column gap="md">
+      <BenefitCard
+        icon={MessagesSquare}
+        title={t('welcome.chatTitle')}
+        text={t('welcome.chatText')}
+      />
+      <BenefitCard
+        icon={ClipboardCheck}
+        title={t('welcome.workTitle')}
+        text={t('welcome.workText')}
+      />
+    </Column>
+  );
+}
+
 export function WelcomeScreen(): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useAppNavigation();
   const { server } = useDevice();
   const { serverUrl } = usePreferences();
+  const invitation = parseInvitationUrl(usePendingUrl());
   const [isEditingServer, setIsEditingServer] = useState(false);
   return (
     <SafeAreaView style={styles.screen}>
@@ -71,18 +93,7 @@ export function WelcomeScreen(): ReactNode {
               {t('welcome.tagline')}
             </AppText>
           </Column>
-          <Column gap="md">
-            <BenefitCard
-              icon={MessagesSquare}
-              title={t('welcome.chatTitle')}
-              text={t('welcome.chatText')}
-            />
-            <BenefitCard
-              icon={ClipboardCheck}
-              title={t('welcome.workTitle')}
-              text={t('welcome.workText')}
-            />
-          </Column>
+          {invitation ? <PendingInvitationCard invitation={invitation} /> : <Benefits />}
           <Column gap="xs">
             {serverUrl !== '' && (
               <>

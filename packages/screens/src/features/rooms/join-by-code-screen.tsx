@@ -17,8 +17,10 @@ export function JoinByCodeScreen(): ReactNode {
       rooms.receiveRoom(room);
       navigation.replace('RoomChat', { roomId: room.id });
     } catch (error) {
-      if (!hasErrorCode(error, 'room_deleted')) throw error;
-      form.setError('code', { message: t('rooms.deletedCode') });
+      if (!hasErrorCode(error, 'room_deleted', 'read_only')) throw error;
+      const isArchived = hasErrorCode(error, 'read_only');
+      const message = isArchived ? t('restrictions.archived') : t('rooms.deletedCode');
+      form.setError('code', { message });
     }
   }
 

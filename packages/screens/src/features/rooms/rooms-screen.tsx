@@ -1,5 +1,6 @@
 /** The home screen, with "My rooms" and "Open rooms". */
 import KeyRound from 'lucide-react-native/icons/key-round';
+import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -23,6 +24,11 @@ export function RoomsScreen(): ReactNode {
       title={t('rooms.title')}
       actions={
         <>
+          <IconButton
+            icon={LifeBuoy}
+            label={t('support.title')}
+            onPress={() => navigation.navigate('Support')}
+          />
           <IconButton
             icon={KeyRound}
             label={t('rooms.joinByCode')}
