@@ -1,5 +1,6 @@
 /** An in-memory cache for server data that a screen loads on demand and no room's sync covers. */
 import { createApi, fakeBaseQuery } from '@reduxjs/toolkit/query/react';
+import { useMemo } from 'react';
 import type { ErrorPayload } from '@halaqa/contract';
 import { toApiError } from '../api/api-errors';
 
@@ -44,4 +45,19 @@ export function invalidateQueries(
   return queryCache.util.invalidateTags(describeTags(tags));
 }
 
-export const { useLoadQuery } = queryCache;
+interface LoadResult {
+  currentData?: unknown;
+  error?: unknown;
+  isFetching: boolean;
+  isError: boolean;
+  refetch: () => unknown;
+}
+
+/**
+ * `cacheKey` alone identifies the query. RTK Query compares arguments by value, so a `load` that is
+ * created in each render would count as a change, and every response would start another request.
+ */
+export function useLoadQuery(query: LoadArguments, options?: { skip?: boolean }): LoadResult {
+  const stableQuery = useMemo(() => query, [query.cacheKey]);
+  return queryCache.useLoadQuery(stableQuery, options);
+}
