@@ -17,7 +17,7 @@ export function useListedMembers(): Member[] {
   const userId = useAccountSelector(state => selectUser(state).id);
   const membersById = useRoomContent(content => content.membersById);
   return useMemo(() => {
-    const collator = new Intl.Collator(language);
+    const collator = new Intl.Collator(language, { numeric: true });
     return Object.values(membersById)
       .filter(member => member.status !== 'left')
       .sort(

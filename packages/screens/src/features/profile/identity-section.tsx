@@ -6,7 +6,18 @@ import { selectUser } from '@halaqa/client';
 import { ProfileUpdateSchema } from '@halaqa/contract';
 import { useAccount, useAccountSelector } from '../../app/contexts';
 import { useSchemaForm } from '../../hooks/use-schema-form';
-import { Avatar, FormTextField, Icon, ListRow, Section, Sheet, SubmitButton, Tag } from '../../ui';
+import {
+  Avatar,
+  FormTextField,
+  Icon,
+  ListRow,
+  Row,
+  Section,
+  Sheet,
+  SubmitButton,
+  Tag,
+  UserText,
+} from '../../ui';
 
 function AliasSheet({ alias, onClose }: { alias: string; onClose: () => void }): ReactNode {
   const { t } = useTranslation();
@@ -40,9 +51,13 @@ export function IdentitySection(): ReactNode {
       <Section>
         <ListRow
           leading={<Avatar id={user.id} name={user.alias} size="large" />}
-          title={user.fullName}
+          title={
+            <Row wrap>
+              <UserText text={user.fullName} variant="bodyStrong" />
+              <Tag label={t(`roles.${user.role}`)} />
+            </Row>
+          }
           description={user.email}
-          trailing={<Tag label={t(`roles.${user.role}`)} />}
         />
         <ListRow
           title={t('accounts.alias')}
