@@ -8,6 +8,7 @@ import { ScreenBannerContext } from '../ui';
 import { ACCOUNT_SCREENS, type StackRouteName } from './account-screens';
 import { HomeTabs, TAB_PATHS } from './home-tabs';
 import { NavigationRoot } from './navigation-root';
+import { getPendingUrl, useClearedPendingUrl } from './pending-url';
 import type { AccountRoutes } from './routes';
 
 const Stack = createNativeStackNavigator<AccountRoutes>();
@@ -16,6 +17,7 @@ const BANNER = <ConnectionBanner />;
 
 const LINKING: LinkingOptions<AccountRoutes> = {
   prefixes: ['halaqa://'],
+  getInitialURL: getPendingUrl,
   config: {
     path: 'app',
     initialRouteName: 'Home',
@@ -27,6 +29,7 @@ const LINKING: LinkingOptions<AccountRoutes> = {
 };
 
 export function AccountNavigator(): ReactNode {
+  useClearedPendingUrl();
   return (
     <ScreenBannerContext value={BANNER}>
       <NavigationRoot linking={LINKING}>
