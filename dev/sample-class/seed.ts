@@ -110,10 +110,14 @@ async function signUp(api: Api, inbox: EventEmitter, name: PersonName): Promise<
     .accessToken;
 }
 
-async function hasAccounts(databaseUrl: string): Promise<boolean> {
+async function runQuery(databaseUrl: string, text: string): Promise<pg.QueryResult> {
   const client = new pg.Client(databaseUrl);
   await client.connect();
-  const { rowCount } = await client.query('select from users limit 1').finally(() => client.end());
+  return client.query(text).finally(() => client.end());
+}
+
+async function hasAccounts(databaseUrl: string): Promise<boolean> {
+  const { rowCount } = await runQuery(databaseUrl, 'select from users limit 1');
   return rowCount === 1;
 }
 
@@ -134,6 +138,8 @@ export async function seedSampleClass(settings: Settings): Promise<void> {
     const accessTokens = Object.fromEntries(tokens) as SeedContext['accessTokens'];
     for (const room of SAMPLE_ROOMS)
       await createRoom({ serverUrl: server.url, api, accessTokens }, room);
+    // The sample history would otherwise fill the terminal with mail a minute later.
+    await runQuery(settings.DATABASE_URL, 'delete from pending_mails');
   } finally {
     await server.close();
   }
