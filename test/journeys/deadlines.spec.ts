@@ -2,7 +2,7 @@ import sharp from 'sharp';
 import { createClass, DAY_MS } from '../support/builders';
 import { expect, LAPTOP, test } from '../support/journey';
 
-const page = await sharp({ create: { width: 60, height: 80, channels: 3, background: 'white' } })
+const photo = await sharp({ create: { width: 60, height: 80, channels: 3, background: 'white' } })
   .jpeg()
   .toBuffer();
 
@@ -22,8 +22,8 @@ test('a late submission is marked late, whatever the phone clock says', async ({
   await expect(student.page.getByRole('heading', { name: 'Overdue' })).toBeVisible();
   await student.openItem('Exercise 1');
   await expect(student.getText(t('submissions.lateWarning'))).toBeVisible();
-  await student.chooseFiles('Add files', { name: 'data.xyz', mimeType: '', buffer: page });
-  await student.chooseFiles('Photos', { name: 'page.jpg', mimeType: 'image/jpeg', buffer: page });
+  await student.chooseFiles('Add files', { name: 'data.xyz', mimeType: '', buffer: photo });
+  await student.chooseFiles('Photos', { name: 'page.jpg', mimeType: 'image/jpeg', buffer: photo });
   await expect(student.getText('page.jpg')).toBeVisible();
   await student.pressButton(t('submissions.submit'));
 

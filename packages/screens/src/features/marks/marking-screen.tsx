@@ -9,7 +9,7 @@ import { AssignmentGate } from '../assignments/assignment-gate';
 import { useParticipation } from '../rooms/room-gate';
 import { ExtensionRow } from '../roster/extension-row';
 import { filterRoster } from '../roster/roster-filters';
-import { MarkTag, SubmissionTags } from '../roster/roster-tags';
+import { MarkTags, SubmissionTags } from '../roster/roster-tags';
 import { useRoster } from '../roster/use-roster';
 import { SubmissionVersions } from '../submissions/submission-versions';
 import { MarkForm } from './mark-form';
@@ -30,20 +30,23 @@ function StudentWork({ assignment, entry, studentIds }: StudentWorkProps): React
   const editor = useMarkEditor(assignment, entry);
   const { maxPoints } = assignment;
   const mark = getCurrentMark(entry);
+  const [latest] = entry.versions;
+  const extensionRow = <ExtensionRow assignment={assignment} entry={entry} />;
   return (
     <>
       <ScreenScroll>
         <SubmissionTags entry={entry}>
-          <MarkTag entry={entry} maxPoints={maxPoints} />
+          <MarkTags entry={entry} maxPoints={maxPoints} />
         </SubmissionTags>
-        <ResubmissionNotice mark={mark} latest={entry.versions[0]} />
+        <ResubmissionNotice mark={mark} latest={latest} />
         <SubmissionVersions entry={entry} />
         {archived ? (
           mark && <MarkSummary title={t('marks.mark')} mark={mark} maxPoints={maxPoints} />
         ) : (
           <>
-            <ExtensionRow assignment={assignment} entry={entry} />
+            {!latest && extensionRow}
             <MarkForm editor={editor} entry={entry} maxPoints={maxPoints} />
+            {latest && extensionRow}
           </>
         )}
       </ScreenScroll>

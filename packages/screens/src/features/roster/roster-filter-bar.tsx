@@ -2,7 +2,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { RosterEntry } from '@halaqa/contract';
-import { AppText, createStyles, Row, Touchable } from '../../ui';
+import { AppText, createStyles, Row, Touchable, useIsWideLayout } from '../../ui';
 import { filterRoster, ROSTER_FILTERS, type RosterFilter } from './roster-filters';
 
 interface RosterFilterBarProps {
@@ -14,6 +14,7 @@ interface RosterFilterBarProps {
 export function RosterFilterBar({ entries, value, onChange }: RosterFilterBarProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isWide = useIsWideLayout();
   return (
     <Row wrap role="tablist" aria-label={t('roster.filterLabel')}>
       {ROSTER_FILTERS.map(filter => {
@@ -24,7 +25,7 @@ export function RosterFilterBar({ entries, value, onChange }: RosterFilterBarPro
             role="tab"
             aria-selected={isSelected}
             onPress={() => onChange(filter)}
-            style={[styles.chip, isSelected && styles.selected]}
+            style={[styles.chip, !isWide && styles.stretched, isSelected && styles.selected]}
           >
             <AppText variant="label" color={isSelected ? 'onPrimary' : 'text'}>
               {t(`roster.filters.${filter}`)}
@@ -43,7 +44,6 @@ const useStyles = createStyles(({ colors, spacing, radii, sizes }) => ({
   chip: {
     minHeight: sizes.touchTarget,
     flexDirection: 'row',
-    flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.sm,
@@ -53,5 +53,7 @@ const useStyles = createStyles(({ colors, spacing, radii, sizes }) => ({
     borderColor: colors.divider,
     backgroundColor: colors.surface,
   },
+  // Three chips to a line.
+  stretched: { flexGrow: 1, minWidth: '28%' },
   selected: { borderColor: colors.primary, backgroundColor: colors.primary },
 }));

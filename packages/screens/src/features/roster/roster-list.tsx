@@ -13,7 +13,10 @@ import {
   useContentStyle,
   UserText,
 } from '../../ui';
-import { MarkTag, SubmissionTags } from './roster-tags';
+import { MarkTags, SubmissionTags } from './roster-tags';
+
+/** How many screens of rows stay rendered. FlatList's default of 21 covers most of a large class. */
+export const ROSTER_WINDOW_SIZE = 5;
 
 export interface RosterRowProps {
   entry: RosterEntry;
@@ -45,7 +48,7 @@ const RosterRow = memo(function RosterRow({ entry, maxPoints, onOpen }: RosterRo
               </AppText>
             )}
             <SubmissionTags entry={entry}>
-              <MarkTag entry={entry} maxPoints={maxPoints} />
+              <MarkTags entry={entry} maxPoints={maxPoints} />
             </SubmissionTags>
           </Column>
         }
@@ -65,6 +68,7 @@ export function RosterList({
   return (
     <FlatList
       data={entries}
+      windowSize={ROSTER_WINDOW_SIZE}
       keyExtractor={entry => entry.studentId}
       renderItem={({ item }) => <RosterRow entry={item} {...rowProps} />}
       keyboardShouldPersistTaps="handled"

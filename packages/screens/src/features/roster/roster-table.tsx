@@ -3,43 +3,40 @@ import FileDown from 'lucide-react-native/icons/file-down';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
-import { attachmentEndpoints, type Submission } from '@halaqa/contract';
+import { attachmentEndpoints } from '@halaqa/contract';
 import { useAccount, useDevice } from '../../app/contexts';
+import { useAction } from '../../hooks/use-action';
 import { useFormatters } from '../../i18n/formatters';
 import { AppText, Avatar, createStyles, IconButton, Row, Touchable, UserText } from '../../ui';
-import { useDownload } from '../files/use-download';
-import { useNamedFiles, type NamedFile } from '../submissions/use-named-files';
-import type { RosterRowProps, RosterViewProps } from './roster-list';
-import { MarkTag, SubmissionTags } from './roster-tags';
+import { useRoomId } from '../rooms/room-gate';
+import { getDownloadName, type SubmittedFile } from '../submissions/download-name';
+import { ROSTER_WINDOW_SIZE, type RosterRowProps, type RosterViewProps } from './roster-list';
+import { MarkTags, SubmissionTags } from './roster-tags';
 
 const INITIAL_ROW_COUNT = 16;
 
-function FileButton({ attachment, downloadName }: NamedFile): ReactNode {
+/** Builds the address and the name only when pressed, since a table holds hundreds of these. */
+function FileButton(file: SubmittedFile): ReactNode {
   const { t } = useTranslation();
-  const url = useAccount().api.buildUrl(attachmentEndpoints.downloadAttachment, {
-    params: { attachmentId: attachment.id },
-    query: { tz: useDevice().getTimeZone() },
+  const { api, downloads } = useAccount();
+  const device = useDevice();
+  const roomId = useRoomId();
+  const download = useAction(() => {
+    const timeZone = device.getTimeZone();
+    const url = api.buildUrl(attachmentEndpoints.downloadAttachment, {
+      params: { attachmentId: file.attachment.id },
+      query: { tz: timeZone },
+    });
+    return downloads.start({ url, roomId, fileName: getDownloadName(file, timeZone) });
   });
-  const download = useDownload(url, downloadName);
   return (
     <IconButton
       icon={FileDown}
-      label={t('files.download', { name: downloadName })}
-      isPending={download.state !== undefined}
-      onPress={download.start}
+      label={t('files.download', { name: file.attachment.fileName })}
+      isPending={download.isPending}
+      onPress={download.run}
     />
   );
-}
-
-function FileButtons({
-  submission,
-  fileStem,
-}: {
-  submission: Submission;
-  fileStem: string;
-}): ReactNode {
-  const files = useNamedFiles(submission, fileStem);
-  return files.map(file => <FileButton key={file.attachment.id} {...file} />);
 }
 
 const TableRow = memo(function TableRow({ entry, maxPoints, onOpen }: RosterRowProps): ReactNode {
@@ -48,7 +45,7 @@ const TableRow = memo(function TableRow({ entry, maxPoints, onOpen }: RosterRowP
   const { studentId, displayName, fileStem } = entry;
   const [latest] = entry.versions;
   return (
-    <Row role="row" gap="md" style={styles.row}>
+    <Row role="row" style={styles.row}>
       <View role="cell" style={styles.nameCell}>
         <Touchable onPress={() => onOpen(studentId)} style={styles.nameButton}>
           <Avatar id={studentId} name={displayName} size="small" />
@@ -62,11 +59,18 @@ const TableRow = memo(function TableRow({ entry, maxPoints, onOpen }: RosterRowP
         {latest && <AppText variant="detail">{formatDateTime(latest.submittedAt)}</AppText>}
       </View>
       <Row role="cell" wrap gap="xxs" style={styles.cell}>
-        {latest && <FileButtons submission={latest} fileStem={fileStem} />}
+        {latest?.attachments.map(attachment => (
+          <FileButton
+            key={attachment.id}
+            attachment={attachment}
+            submission={latest}
+            fileStem={fileStem}
+          />
+        ))}
       </Row>
-      <View role="cell" style={[styles.cell, styles.markCell]}>
-        <MarkTag entry={entry} maxPoints={maxPoints} />
-      </View>
+      <Row role="cell" wrap gap="xs" style={styles.cell}>
+        <MarkTags entry={entry} maxPoints={maxPoints} />
+      </Row>
     </Row>
   );
 });
@@ -76,7 +80,7 @@ function TableHeader(): ReactNode {
   const styles = useStyles();
   const columns = ['student', 'status', 'time', 'files', 'mark'] as const;
   return (
-    <Row role="row" gap="md" style={[styles.row, styles.header]}>
+    <Row role="row" style={[styles.row, styles.header]}>
       {columns.map(column => (
         <View
           key={column}
@@ -102,6 +106,7 @@ export function RosterTable({ entries, placeholder, ...rowProps }: RosterViewPro
       <FlatList
         role="rowgroup"
         data={entries}
+        windowSize={ROSTER_WINDOW_SIZE}
         initialNumToRender={INITIAL_ROW_COUNT}
         keyExtractor={entry => entry.studentId}
         renderItem={({ item }) => <TableRow entry={item} {...rowProps} />}
@@ -129,7 +134,6 @@ const useStyles = createStyles(({ colors, spacing, radii, sizes }) => ({
   header: { minHeight: sizes.touchTarget, borderTopWidth: 0 },
   cell: { flex: 2 },
   nameCell: { flex: 3 },
-  markCell: { alignItems: 'flex-start' },
   nameButton: {
     minHeight: sizes.touchTarget,
     flexDirection: 'row',

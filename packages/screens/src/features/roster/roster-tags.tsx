@@ -9,7 +9,7 @@ import {
   type RosterEntry,
   type SubmissionStatus,
 } from '@halaqa/contract';
-import { Row, Tag, type Tone } from '../../ui';
+import { AppText, Row, Tag, type Tone } from '../../ui';
 import { formatPoints } from '../marks/format-points';
 
 const SUBMISSION_TONES: Record<SubmissionStatus, Tone> = {
@@ -46,7 +46,7 @@ export function SubmissionTags({
   );
 }
 
-export function MarkTag({
+export function MarkTags({
   entry,
   maxPoints,
 }: {
@@ -56,6 +56,11 @@ export function MarkTag({
   const { t } = useTranslation();
   const status = getMarkingStatus(entry);
   if (!status) return null;
-  const parts = [t(`marks.statuses.${status}`), formatPoints(t, getCurrentMark(entry), maxPoints)];
-  return <Tag label={parts.filter(Boolean).join(' · ')} tone={MARKING_TONES[status]} />;
+  const points = formatPoints(t, getCurrentMark(entry), maxPoints);
+  return (
+    <>
+      <Tag label={t(`marks.statuses.${status}`)} tone={MARKING_TONES[status]} />
+      {points !== null && <AppText variant="label">{points}</AppText>}
+    </>
+  );
 }

@@ -22,7 +22,7 @@ import { RosterTable } from './roster-table';
 import { useRoster } from './use-roster';
 
 const NO_ENTRIES: RosterEntry[] = [];
-const SIDE_PANE_WIDTH = 340;
+const MAX_SIDE_PANE_WIDTH = 380;
 
 function searchRoster(entries: RosterEntry[], searchText: string): RosterEntry[] {
   const words = foldForSearch(searchText).split(' ');
@@ -115,7 +115,7 @@ export function Roster({
 
 const useStyles = createStyles(({ spacing }) => ({
   panes: { flex: 1, flexDirection: 'row' },
-  sidePane: { width: SIDE_PANE_WIDTH },
+  sidePane: { width: '30%', maxWidth: MAX_SIDE_PANE_WIDTH },
   mainPane: { paddingStart: 0 },
   paneContent: { gap: spacing.lg, padding: spacing.lg },
 }));

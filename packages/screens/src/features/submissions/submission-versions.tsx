@@ -3,10 +3,11 @@ import Layers from 'lucide-react-native/icons/layers';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { RosterEntry, SubmissionVersion } from '@halaqa/contract';
+import { useDevice } from '../../app/contexts';
 import { useFormatters } from '../../i18n/formatters';
 import { Button, ListRow, Notice, Section, Tag } from '../../ui';
 import { AttachmentRow } from '../files/file-rows';
-import { useNamedFiles } from './use-named-files';
+import { getDownloadName } from './download-name';
 
 interface VersionSectionProps {
   submission: SubmissionVersion;
@@ -16,7 +17,7 @@ interface VersionSectionProps {
 function VersionSection({ submission, fileStem }: VersionSectionProps): ReactNode {
   const { t } = useTranslation();
   const { formatDeadline, formatDateTime } = useFormatters();
-  const files = useNamedFiles(submission, fileStem);
+  const timeZone = useDevice().getTimeZone();
   return (
     <Section title={t('roster.version', { version: submission.version })}>
       <ListRow
@@ -26,8 +27,12 @@ function VersionSection({ submission, fileStem }: VersionSectionProps): ReactNod
         })}
         trailing={submission.late && <Tag label={t('submissions.late')} tone="warning" />}
       />
-      {files.map(file => (
-        <AttachmentRow key={file.attachment.id} {...file} />
+      {submission.attachments.map(attachment => (
+        <AttachmentRow
+          key={attachment.id}
+          attachment={attachment}
+          downloadName={getDownloadName({ attachment, submission, fileStem }, timeZone)}
+        />
       ))}
     </Section>
   );
