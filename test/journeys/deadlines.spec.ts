@@ -33,6 +33,10 @@ test('a late submission is marked late, whatever the phone clock says', async ({
   const rows = teacher.page.getByRole('rowgroup').getByRole('row');
   await expect(rows).toHaveText([/Omar Ali.*Late/]);
   await expect(rows.getByRole('button', { name: /^Download/ })).toHaveCount(2);
+
+  const pendingDownload = teacher.page.waitForEvent('download');
+  await teacher.pressButton('Download page.jpg');
+  expect((await pendingDownload).suggestedFilename()).toMatch(/^Omar Ali_[\d_-]+_2\.jpg$/);
 });
 
 test('the form shows the time that a skipped hour really becomes', async ({ server, openApp }) => {

@@ -1,4 +1,4 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { describe, expect, it } from 'vitest';
 import { createClass } from '@halaqa/test/builders';
 import { fillField, pressButton, renderApp } from '@halaqa/test/native-app';
@@ -15,7 +15,8 @@ describe('marking on React Native', () => {
     await student.submit(id);
     await renderApp(server, teacher);
 
-    await userEvent.press(await screen.findByLabelText('Due'));
+    // userEvent would start the tab's Android ripple, a native command that tests lack.
+    fireEvent.press(await screen.findByLabelText('Due'));
     await pressButton(/Exercise 1/);
     await pressButton(/Omar Ali/);
     await fillField('Mark out of 10', '8,5');
