@@ -4,11 +4,14 @@ import { assignmentsFeature } from './assignments/routes';
 import { attachmentsFeature } from './attachments/routes';
 import { changesFeature } from './changes/routes';
 import type { Feature } from './feature';
+import { gradebookFeature } from './gradebook/routes';
 import { healthFeature } from './health/routes';
+import { marksFeature } from './marks/routes';
 import { membersFeature } from './members/routes';
 import { messagesFeature } from './messages/routes';
 import { notificationsFeature } from './notifications/routes';
 import { roomsFeature } from './rooms/routes';
+import { rosterFeature } from './roster/routes';
 import { submissionsFeature } from './submissions/routes';
 import { supportFeature } from './support/routes';
 
@@ -17,11 +20,14 @@ export const FEATURES: Feature[] = [
   assignmentsFeature,
   attachmentsFeature,
   changesFeature,
+  gradebookFeature,
   healthFeature,
+  marksFeature,
   membersFeature,
   messagesFeature,
   notificationsFeature,
   roomsFeature,
+  rosterFeature,
   submissionsFeature,
   supportFeature,
 ];
