@@ -5,7 +5,7 @@ import type { ErrorPayload } from './errors';
 import { IdSchema } from './fields';
 import type { Member } from './members';
 import type { Message, MessageSend } from './messages';
-import type { AppNotification } from './notifications';
+import type { AppNotification, MessageNotification } from './notifications';
 import type { RoomDetails } from './rooms';
 
 export const RoomReferenceSchema = z.object({ roomId: IdSchema });
@@ -38,7 +38,7 @@ export interface ServerEvents {
   /** The user's Moodle connection, or a sync, hand-in or mark of theirs, has changed. */
   'moodle:updated': () => void;
   'moodle:marks-sent': (event: { assignmentId: string }) => void;
-  'notification:new': (notification: AppNotification) => void;
+  'notification:new': (notification: AppNotification | MessageNotification) => void;
   'assignment:updated': (assignment: AssignmentDetails) => void;
   'submission:updated': (event: RoomReference & { assignmentId: string }) => void;
 }

@@ -32,4 +32,5 @@ export * from './submissions';
 export * from './support';
 export * from './text/direction';
 export * from './text/normalize';
+export * from './text/notification-headline';
 export * from './text/search-folding';

@@ -11,6 +11,7 @@ import { phoneFiles } from './files';
 import { KeyboardSpacer } from './keyboard-spacer';
 import { phoneLocale } from './locale';
 import { pickPhotos } from './photo-picker';
+import { shareText } from './share-text';
 import { tokenVault } from './token-vault';
 
 export const phoneDevice: Device = {
@@ -30,6 +31,7 @@ export const phoneDevice: Device = {
   openSettings: () => Linking.openSettings(),
   pickDocuments,
   copyText: text => Promise.resolve(Clipboard.setString(text)),
+  shareText,
   DateTimeInput,
   EdgeFade,
   KeyboardSpacer,

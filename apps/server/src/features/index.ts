@@ -10,6 +10,7 @@ import { marksFeature } from './marks/routes';
 import { membersFeature } from './members/routes';
 import { messagesFeature } from './messages/routes';
 import { moodleFeature } from './moodle/routes';
+import { notificationsFeature } from './notifications/routes';
 import { roomsFeature } from './rooms/routes';
 import { rosterFeature } from './roster/routes';
 import { questionsFeature } from './questions/routes';
@@ -29,6 +30,7 @@ export const FEATURES: Feature[] = [
   membersFeature,
   messagesFeature,
   moodleFeature,
+  notificationsFeature,
   roomsFeature,
   rosterFeature,
   questionsFeature,

@@ -7,6 +7,7 @@ import { pickDocuments } from './document-picker';
 import { EdgeFade } from './edge-fade';
 import { browserFiles } from './files';
 import { pickPhotos } from './photo-picker';
+import { shareText } from './share-text';
 import { browserStorage, tokenVault } from './storage';
 
 export const browserDevice: Device = {
@@ -23,6 +24,8 @@ export const browserDevice: Device = {
   pickPhotos,
   pickDocuments,
   copyText: text => navigator.clipboard.writeText(text),
+  shareText: 'share' in navigator ? shareText : undefined,
+  openPhoneApp: matchMedia('(pointer: coarse)').matches ? url => location.assign(url) : undefined,
   DateTimeInput,
   EdgeFade,
   // The viewport's `interactive-widget` setting makes the browser resize the page itself.

@@ -3,10 +3,12 @@ import type { LinkingOptions } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ComponentType, ReactNode } from 'react';
 import { ConnectionBanner } from '../features/connection/connection-banner';
+import { NotificationRouter } from '../features/notifications/notification-router';
 import { ScreenBannerContext } from '../ui';
 import { ACCOUNT_SCREENS, type StackRouteName } from './account-screens';
 import { HomeTabs, TAB_PATHS } from './home-tabs';
 import { NavigationRoot } from './navigation-root';
+import { getPendingUrl, useClearedPendingUrl } from './pending-url';
 import type { AccountRoutes } from './routes';
 
 const Stack = createNativeStackNavigator<AccountRoutes>();
@@ -15,6 +17,7 @@ const BANNER = <ConnectionBanner />;
 
 const LINKING: LinkingOptions<AccountRoutes> = {
   prefixes: ['halaqa://'],
+  getInitialURL: getPendingUrl,
   config: {
     path: 'app',
     initialRouteName: 'Home',
@@ -26,6 +29,7 @@ const LINKING: LinkingOptions<AccountRoutes> = {
 };
 
 export function AccountNavigator(): ReactNode {
+  useClearedPendingUrl();
   return (
     <ScreenBannerContext value={BANNER}>
       <NavigationRoot linking={LINKING}>
@@ -39,6 +43,7 @@ export function AccountNavigator(): ReactNode {
             />
           ))}
         </Stack.Navigator>
+        <NotificationRouter />
       </NavigationRoot>
     </ScreenBannerContext>
   );

@@ -23,7 +23,10 @@ export type AccountRoutes = {
   JoinByCode: undefined;
   RoomInfo: RoomParams;
   Members: RoomParams;
+  Invitation: { invitationKey: string; server?: string };
+  InvitationQr: RoomParams;
   DeleteAccount: undefined;
+  Support: undefined;
 
   /** `seq` is a message to jump to. */
   RoomChat: RoomParams & { seq?: number };

@@ -198,10 +198,34 @@ CREATE TABLE "moodle_mark_transfers" (
 	"sent_comment" text
 );
 --> statement-breakpoint
+CREATE TABLE "mail_opt_outs" (
+	"user_id" uuid PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "pending_mails" (
+	"notification_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"room_id" uuid NOT NULL,
+	"assignment_id" uuid,
+	CONSTRAINT "pending_mails_notification_id_user_id_pk" PRIMARY KEY("notification_id","user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "publications" (
+	"assignment_id" uuid PRIMARY KEY NOT NULL,
+	"published_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "push_registrations" (
 	"session_id" uuid PRIMARY KEY NOT NULL,
 	"device_id" text NOT NULL,
 	"platform" "device_platform" NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "sent_reminders" (
+	"assignment_id" uuid NOT NULL,
+	"student_id" uuid NOT NULL,
+	"deadline" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "sent_reminders_assignment_id_student_id_deadline_pk" PRIMARY KEY("assignment_id","student_id","deadline")
 );
 --> statement-breakpoint
 CREATE TABLE "question_votes" (
@@ -281,7 +305,11 @@ ALTER TABLE "moodle_imports" ADD CONSTRAINT "moodle_imports_assignment_id_assign
 ALTER TABLE "moodle_links" ADD CONSTRAINT "moodle_links_room_id_rooms_id_fk" FOREIGN KEY ("room_id") REFERENCES "public"."rooms"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "moodle_mark_transfers" ADD CONSTRAINT "moodle_mark_transfers_assignment_id_assignments_id_fk" FOREIGN KEY ("assignment_id") REFERENCES "public"."assignments"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "moodle_mark_transfers" ADD CONSTRAINT "moodle_mark_transfers_student_id_users_id_fk" FOREIGN KEY ("student_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "mail_opt_outs" ADD CONSTRAINT "mail_opt_outs_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "publications" ADD CONSTRAINT "publications_assignment_id_assignments_id_fk" FOREIGN KEY ("assignment_id") REFERENCES "public"."assignments"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "push_registrations" ADD CONSTRAINT "push_registrations_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sent_reminders" ADD CONSTRAINT "sent_reminders_assignment_id_assignments_id_fk" FOREIGN KEY ("assignment_id") REFERENCES "public"."assignments"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sent_reminders" ADD CONSTRAINT "sent_reminders_student_id_users_id_fk" FOREIGN KEY ("student_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "question_votes" ADD CONSTRAINT "question_votes_message_id_messages_id_fk" FOREIGN KEY ("message_id") REFERENCES "public"."messages"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "question_votes" ADD CONSTRAINT "question_votes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "message_reports" ADD CONSTRAINT "message_reports_message_id_messages_id_fk" FOREIGN KEY ("message_id") REFERENCES "public"."messages"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -308,6 +336,7 @@ CREATE INDEX "moodle_hand_ins_waiting_index" ON "moodle_hand_ins" USING btree ("
 CREATE UNIQUE INDEX "moodle_imports_room_id_moodle_assignment_id_index" ON "moodle_imports" USING btree ("room_id","moodle_assignment_id");--> statement-breakpoint
 CREATE INDEX "moodle_links_course_id_index" ON "moodle_links" USING btree ("course_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "moodle_mark_transfers_assignment_id_student_id_index" ON "moodle_mark_transfers" USING btree ("assignment_id","student_id");--> statement-breakpoint
+CREATE INDEX "pending_mails_user_id_index" ON "pending_mails" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "question_votes_user_id_index" ON "question_votes" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "message_reports_room_id_index" ON "message_reports" USING btree ("room_id");--> statement-breakpoint
 CREATE INDEX "rooms_owner_id_index" ON "rooms" USING btree ("owner_id");--> statement-breakpoint

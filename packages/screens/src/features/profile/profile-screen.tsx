@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Screen, ScreenScroll } from '../../ui';
 import { MoodleAccountSection } from '../moodle/moodle-account-section';
+import { NotificationsSection } from '../notifications/notifications-section';
 import { AccountSection } from './account-section';
 import { IdentitySection } from './identity-section';
 import { LanguageSection } from './language-section';
@@ -14,6 +15,7 @@ export function ProfileScreen(): ReactNode {
         <IdentitySection />
         <LanguageSection />
         <MoodleAccountSection />
+        <NotificationsSection />
         <AccountSection />
       </ScreenScroll>
     </Screen>

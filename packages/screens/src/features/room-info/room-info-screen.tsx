@@ -6,6 +6,7 @@ import { Screen, ScreenScroll } from '../../ui';
 import { InvitationSection } from '../invitations/invitation-section';
 import { MembersSection } from '../members/members-section';
 import { RoomMoodleSection } from '../moodle/room-moodle-section';
+import { MuteSection } from '../notifications/mute-section';
 import { RoomGate } from '../rooms/room-gate';
 import { LeaveSection } from './leave-section';
 import { OverviewSection } from './overview-section';
@@ -20,6 +21,7 @@ export function RoomInfoScreen({ route }: RouteProps<'RoomInfo'>): ReactNode {
           <OverviewSection />
           <InvitationSection />
           <RoomMoodleSection />
+          <MuteSection />
           <MembersSection />
           <OwnerSection />
           <LeaveSection />
