@@ -1,5 +1,5 @@
 import { createHash } from 'node:crypto';
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { DeviceEventEmitter, Linking } from 'react-native';
 import { expect, it, vi } from 'vitest';
 import { createUser } from '@halaqa/test/builders';
@@ -18,10 +18,10 @@ it('connects with the address that Moodle opens after a single sign-on', async (
   const device = { ...createScreenDevice(server), handlesAppUrlScheme: true };
   await renderApp(server, await createUser(server), device);
 
-  await userEvent.press(await screen.findByText('Profile'));
+  fireEvent.press(await screen.findByText('Profile'));
   await pressButton(/Connect Moodle/);
   await pressButton('Sign in through the university');
-  await expect.poll(() => openUrl.mock.calls).toHaveLength(1);
+  await waitFor(() => expect(openUrl).toHaveBeenCalledOnce());
   const { passport, urlscheme } = Object.fromEntries(
     new URL(openUrl.mock.calls[0][0]).searchParams
   );
