@@ -4,6 +4,7 @@ import type { ServerContext } from '../../context';
 import { deleteAttachments } from '../attachments/attachment-lifecycle';
 import { attachments } from '../attachments/tables';
 import { marks } from '../marks/tables';
+import { moodleHandIns, moodleMarkTransfers } from '../moodle/tables';
 import { assertCanPublish } from '../rooms/room-access';
 import { submissions } from '../submissions/tables';
 import { changeAssignment } from './assignment-access';
@@ -24,7 +25,7 @@ export function deleteAssignment(
       instructions: '',
       handoutIds: [],
     });
-    for (const table of [marks, extensions, submissions]) {
+    for (const table of [marks, extensions, submissions, moodleHandIns, moodleMarkTransfers]) {
       await tx.delete(table).where(eq(table.assignmentId, assignmentId));
     }
     await deleteAttachments(

@@ -26,9 +26,10 @@ export interface AnnouncementCard {
 
 export async function readAnnouncements(view: CourseView): Promise<AnnouncementCard[]> {
   const { session, courseId, sectionIdByModule, nowMs } = view;
-  const forum = await moodle.findAnnouncementForum(session, courseId);
+  const forum = await moodle.catchRefusal(moodle.findAnnouncementForum(session, courseId));
   if (!forum || !sectionIdByModule.has(forum.moduleId)) return [];
-  const announcements = await moodle.listCurrentAnnouncements(session, forum.id, nowMs);
+  const announcements =
+    (await moodle.catchRefusal(moodle.listCurrentAnnouncements(session, forum.id, nowMs))) ?? [];
   const t = getTranslator(session.language);
 
   return announcements.map(({ id, title, text, url, authorName }) => {

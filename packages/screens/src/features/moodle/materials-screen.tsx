@@ -31,7 +31,7 @@ function ModuleRows({ item }: { item: MoodleSection['modules'][number] }): React
     <>
       <ListRow
         title={item.name}
-        trailing={<Icon source={ExternalLink} color="secondaryText" isDirectional />}
+        trailing={<Icon source={ExternalLink} color="secondaryText" />}
         onPress={openInMoodle.run}
       />
       {item.files.map(file => {
