@@ -38,6 +38,27 @@ export type RoomEvent = { roomId: string; rev: number } & (
   | { kind: 'details'; details: RoomDetails }
 );
 
+function hasUnloadedAfter({ content }: CachedRoom, seq: number): boolean {
+  return seq + 1 < (content?.completeRanges.at(-1)?.fromSeq ?? 0);
+}
+
+/** Advances the read position where a recount would miss the messages that are not loaded. */
+function subtractReadMessages(room: CachedRoom, seq: number, userId: string): CachedRoom {
+  const { summary, content } = room;
+  const read = content?.messages.filter(
+    message =>
+      message.state === 'sent' &&
+      message.seq <= seq &&
+      isAfterReadPosition(summary, message, userId)
+  );
+  // The server's count is capped, so the difference can reach 0 while messages remain unread.
+  const unreadCount = Math.max(
+    Math.min(summary.unreadCount, 1),
+    summary.unreadCount - (read?.length ?? 0)
+  );
+  return { ...room, summary: { ...summary, lastReadSeq: seq, unreadCount } };
+}
+
 function isAfterReadPosition(summary: RoomSummary, message: Message, userId: string): boolean {
   return message.seq > summary.lastReadSeq && message.senderId !== userId;
 }
@@ -45,6 +66,7 @@ function isAfterReadPosition(summary: RoomSummary, message: Message, userId: str
 /** Moves the read position forward and recounts the unread messages that the device holds. */
 export function advanceReadPosition(room: CachedRoom, seq: number, userId: string): CachedRoom {
   if (seq <= room.summary.lastReadSeq) return room;
+  if (hasUnloadedAfter(room, seq)) return subtractReadMessages(room, seq, userId);
   const summary = { ...room.summary, lastReadSeq: seq };
   const unread = room.content?.messages.filter(
     message =>
