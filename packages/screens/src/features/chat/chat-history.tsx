@@ -1,5 +1,5 @@
 /** Decides where the message list stands: on opening, on a jump, and after the user sends. */
-import { memo, useEffect, useEffectEvent, useLayoutEffect, useRef, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useLayoutEffect, useRef, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { selectMessageEntries } from '@halaqa/client';
 import { useAccountSelector } from '../../app/contexts';
@@ -10,12 +10,8 @@ import { MessageList } from './message-list';
 import { useChatAnchor } from './use-chat-anchor';
 import { useRoomViewing } from './use-room-viewing';
 
-export const ChatHistory = memo(function ChatHistory({
-  targetSeq,
-}: {
-  /** The route's `seq` parameter, which is cleared once the jump has started. */
-  targetSeq: number | undefined;
-}): ReactNode {
+/** `targetSeq` is the route's `seq` parameter, which is cleared once the jump has started. */
+export function ChatHistory({ targetSeq }: { targetSeq: number | undefined }): ReactNode {
   const navigation = useAppNavigation();
   const roomId = useRoomId();
   const isViewing = useRoomViewing();
@@ -59,6 +55,6 @@ export const ChatHistory = memo(function ChatHistory({
       )}
     </Column>
   );
-});
+}
 
 const styles = StyleSheet.create({ passThrough: { pointerEvents: 'none' } });

@@ -1,8 +1,8 @@
 /** A long press or a right click opens a message's menu, and a swipe replies to it. */
 import Reply from 'lucide-react-native/icons/reply';
-import { useMemo, useState, type ReactNode } from 'react';
+import { useMemo, useRef, useState, type ReactNode } from 'react';
 import { Animated, Platform, View } from 'react-native';
-import { Gesture, GestureDetector, MouseButton } from 'react-native-gesture-handler';
+import { Gesture, GestureDetector, MouseButton, PointerType } from 'react-native-gesture-handler';
 import { findPostingRestriction, type Message } from '@halaqa/contract';
 import { useDirection } from '../../i18n/language';
 import { createStyles, Icon, useIsWideLayout } from '../../ui';
@@ -29,18 +29,24 @@ export function MessageGestures({ message, children }: MessageGesturesProps): Re
   const swipeSign = useDirection() === 'rtl' ? 1 : -1;
   // On a wide window, a drag selects text.
   const isWide = useIsWideLayout();
-  const canPost = !findPostingRestriction(useParticipation());
+  const participation = useParticipation();
   const [translateX] = useState(() => new Animated.Value(0));
   const [isReplyArmed, setIsReplyArmed] = useState(false);
-  const messageId = message?.state === 'sent' ? message.id : undefined;
+  const isLongPress = useRef(false);
+  const hasActions =
+    message?.state === 'sent' && (message.type !== 'system' || participation.isOwner);
+  const messageId = hasActions ? message.id : undefined;
   const canSwipe =
-    canPost &&
+    !findPostingRestriction(participation) &&
     !isWide &&
     message?.type !== 'system' &&
     !PLAYABLE_MIME_TYPE.test(message?.attachment?.mimeType ?? '');
 
   const gesture = useMemo(() => {
-    const showMenu = (): void => void (messageId && openMenu(messageId));
+    // In a browser, a key press on a button inside the message also starts these gestures.
+    function showMenu({ pointerType }: { pointerType: PointerType }): void {
+      if (messageId && pointerType !== PointerType.KEY) openMenu(messageId);
+    }
     const swipe = Gesture.Pan()
       .runOnJS(true)
       .enabled(canSwipe && messageId !== undefined)
@@ -58,7 +64,12 @@ export function MessageGestures({ message, children }: MessageGesturesProps): Re
         const useNativeDriver = Platform.OS !== 'web';
         Animated.spring(translateX, { toValue: 0, bounciness: 0, useNativeDriver }).start();
       });
-    const longPress = Gesture.LongPress().runOnJS(true).onStart(showMenu);
+    const longPress = Gesture.LongPress()
+      .runOnJS(true)
+      .onStart(event => {
+        isLongPress.current = true;
+        showMenu(event);
+      });
     // `mouseButton` does not filter touches on Android and iOS, where this would take every tap.
     const rightClick = Gesture.Tap()
       .runOnJS(true)
@@ -70,7 +81,13 @@ export function MessageGestures({ message, children }: MessageGesturesProps): Re
 
   return (
     <GestureDetector gesture={gesture} touchAction="pan-y" userSelect={isWide ? 'text' : 'none'}>
-      <View collapsable={false} style={styles.frame}>
+      <View
+        collapsable={false}
+        onTouchStart={() => (isLongPress.current = false)}
+        // A browser would turn the release into a click on the menu that opened under the finger.
+        onTouchEnd={event => isLongPress.current && event.preventDefault()}
+        style={styles.frame}
+      >
         {isReplyArmed && (
           <View style={styles.replyHint}>
             <Icon source={Reply} color="primary" isDirectional />

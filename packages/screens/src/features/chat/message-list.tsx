@@ -90,7 +90,10 @@ export function MessageList(props: MessageListProps): ReactNode {
       : !hasNewer && lastVisibleSeq === newestSeq;
   useReadTracking({ lastVisibleSeq, isViewing, isAtEnd, onBacklog });
   // A new message is below the viewport for the moment before the list follows it.
-  const wasRecentlyAtEnd = useDebouncedValue(isAtEnd);
+  const wasRecentlyAtEnd = useDebouncedValue(isAtEnd || lastVisibleKey === undefined);
+  // Until then, the list would follow a loaded page as if its messages were new.
+  const [hasReachedEnd, setHasReachedEnd] = useState(isAtEnd);
+  if (isAtEnd && !hasReachedEnd) setHasReachedEnd(true);
 
   const scrollTarget = {
     index: findItemIndex(items, anchor.seq),
@@ -121,7 +124,7 @@ export function MessageList(props: MessageListProps): ReactNode {
         alignItemsAtEnd
         initialScrollAtEnd={startsAtEnd}
         initialScrollIndex={startsAtEnd ? undefined : initial.scrollTarget}
-        maintainScrollAtEnd={isViewing && (isAtEnd || wasRecentlyAtEnd)}
+        maintainScrollAtEnd={isViewing && hasReachedEnd}
         maintainVisibleContentPosition
         keyboardShouldPersistTaps="handled"
         viewabilityConfig={VIEWABILITY_CONFIG}

@@ -20,6 +20,7 @@ import {
 import { AlertBanner } from '../alerts/alert-banner';
 import { MemberName, useMemberAlias } from '../members/member-name';
 import { QuestionFooter } from '../questions/question-footer';
+import { useParticipation } from '../rooms/room-gate';
 import { isBanner, type ChatItem } from './chat-items';
 import { FailedEntryActions } from './failed-entry-actions';
 import { MessageCard } from './message-card';
@@ -60,6 +61,7 @@ function SenderMessage({ item }: { item: ChatItem }): ReactNode {
 
 function BannerMessage({ message }: { message: Message }): ReactNode {
   const styles = useStyles();
+  const { isOwner } = useParticipation();
   if (message.type === 'alert') {
     return (
       <View style={styles.banner}>
@@ -68,8 +70,11 @@ function BannerMessage({ message }: { message: Message }): ReactNode {
     );
   }
   return (
-    <View style={styles.banner}>
-      <SystemMessage message={message} />
+    <View style={[styles.line, styles.banner, isOwner && styles.bannerWithMenu]}>
+      <Column fill>
+        <SystemMessage message={message} />
+      </Column>
+      {isOwner && <MessageMenuButton message={message} />}
     </View>
   );
 }
@@ -127,7 +132,8 @@ const useStyles = createStyles(({ colors, spacing, sizes }) => ({
   body: { paddingVertical: spacing.xxs },
   runStart: { marginTop: spacing.sm },
   highlighted: { backgroundColor: getWashColor(colors.primary) },
-  banner: { paddingHorizontal: spacing.md },
+  banner: { paddingStart: spacing.md, paddingEnd: spacing.md },
+  bannerWithMenu: { paddingEnd: 0 },
   line: { flexDirection: 'row' },
   ownLine: { flexDirection: 'row-reverse' },
   avatar: { width: AVATAR_SIZES.small, marginStart: spacing.md, marginEnd: spacing.sm },

@@ -3,8 +3,8 @@ import { useEffect, useEffectEvent, useLayoutEffect, useRef } from 'react';
 import { useAccount } from '../../app/contexts';
 import { useRoomId, useRoomSelector } from '../rooms/room-gate';
 
-/** From this many messages at once, following the end could scroll some of them past unseen. */
-const MIN_BACKLOG_COUNT = 5;
+/** About a screenful. Following the end past this many at once would skip some of them unseen. */
+const MIN_BACKLOG_COUNT = 8;
 
 interface ReadTrackingOptions {
   lastVisibleSeq: number;

@@ -1,5 +1,5 @@
 /** The questions that the user voted for. Messages carry only the count, which keeps voters private. */
-import { createContext, useContext, type ReactNode } from 'react';
+import { createContext, useContext, useState, type ReactNode } from 'react';
 import { invalidateQueries } from '@halaqa/client';
 import { questionEndpoints, type Message } from '@halaqa/contract';
 import { useAccount } from '../../app/contexts';
@@ -26,11 +26,21 @@ export function MyVotesProvider({ children }: { children: ReactNode }): ReactNod
 export function useMyVote(message: Message): { hasVoted: boolean; toggleVote: Action<[]> } {
   const { api, rooms, store } = useAccount();
   const votedIds = useContext(VotedIdsContext);
+  // The press shows at once, and stands until the call fails or the votes are loaded again.
+  const [lastPress, setLastPress] = useState<{ hasVoted: boolean; votedIds?: string[] }>();
   // Unmarking a question drops its votes without an event for each voter.
-  const hasVoted = Boolean(message.question?.voteCount && votedIds?.includes(message.id));
+  const hasStoredVote = Boolean(message.question?.voteCount && votedIds?.includes(message.id));
+  const hasVoted =
+    lastPress && lastPress.votedIds === votedIds ? lastPress.hasVoted : hasStoredVote;
   const toggleVote = useAction(async () => {
     const endpoint = hasVoted ? questionEndpoints.removeVote : questionEndpoints.addVote;
-    rooms.receiveMessage(await api.call(endpoint, { params: { messageId: message.id } }));
+    setLastPress({ hasVoted: !hasVoted, votedIds });
+    try {
+      rooms.receiveMessage(await api.call(endpoint, { params: { messageId: message.id } }));
+    } catch (error) {
+      setLastPress(lastPress);
+      throw error;
+    }
     store.dispatch(invalidateQueries(getVotesTag(message.roomId)));
   });
   return { hasVoted, toggleVote };

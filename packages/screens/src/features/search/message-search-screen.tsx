@@ -6,7 +6,14 @@ import { Text, View } from 'react-native';
 import { foldForSearch, type Message } from '@halaqa/contract';
 import { useDebouncedValue } from '../../hooks/use-debounced-value';
 import type { RouteProps } from '../../navigation/routes';
-import { createStyles, EmptyState, getWashColor, Screen, ScreenScroll, SearchField } from '../../ui';
+import {
+  createStyles,
+  EmptyState,
+  getWashColor,
+  Screen,
+  ScreenScroll,
+  SearchField,
+} from '../../ui';
 import { MessageExcerpt } from '../chat/message-excerpt';
 import { describeMessage, getSharedFileName } from '../chat/message-summary';
 import { RoomGate, useRoomSelector } from '../rooms/room-gate';

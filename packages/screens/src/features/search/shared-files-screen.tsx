@@ -7,7 +7,16 @@ import { useTranslation } from 'react-i18next';
 import { SHARED_FILE_KINDS, type Message, type SharedFileKind } from '@halaqa/contract';
 import { useFormatters } from '../../i18n/formatters';
 import type { RouteProps } from '../../navigation/routes';
-import { AppText, EmptyState, IconAvatar, ListRow, Screen, ScreenScroll, SegmentedControl, UserText } from '../../ui';
+import {
+  AppText,
+  EmptyState,
+  IconAvatar,
+  ListRow,
+  Screen,
+  ScreenScroll,
+  SegmentedControl,
+  UserText,
+} from '../../ui';
 import { useShowInChat } from '../chat/message-hooks';
 import { getSharedFileName, summarizeMessage } from '../chat/message-summary';
 import { useMemberAlias } from '../members/member-name';
