@@ -1,6 +1,6 @@
 import { createClass, insertMessages } from '../support/builders';
 import { openChat } from '../support/chat-driver';
-import { expect, test } from '../support/journey';
+import { expect, LAPTOP, test } from '../support/journey';
 
 test('the chat opens at the first unread message and marks only what is seen', async ({
   server,
@@ -38,6 +38,22 @@ test('a catch-up stops at the first missed message', async ({ server, openApp })
   await expect(chat.getRow('Message 1')).toBeInViewport();
 });
 
+test('a new message does not move a reader who has scrolled up', async ({ server, openApp }) => {
+  const { teacher, student, room } = await createClass(server, { students: [{}] });
+  await insertMessages(server, room.id, student.id, 30);
+  const { page, ...chat } = await openChat(await openApp({ user: student, ...LAPTOP }));
+  await chat.getRow('Message 30').hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, -2000);
+    await expect(chat.getRow('Message 1')).toBeInViewport({ timeout: 2000 });
+  }).toPass();
+
+  await teacher.sendMessage(room.id);
+
+  await expect(page.getByRole('img', { name: '1 unread message' })).toBeVisible();
+  await expect(chat.getRow('Message 1')).toBeInViewport();
+});
+
 test('a pin far back opens in place, and only sending leaves it', async ({ server, openApp }) => {
   const { teacher, student, room } = await createClass(server, { students: [{}] });
   await insertMessages(server, room.id, student.id, 100);
@@ -49,7 +65,7 @@ test('a pin far back opens in place, and only sending leaves it', async ({ serve
   await chat.pressButton('Pinned: Room rules');
   await expect(chat.getRow('Room rules')).toBeInViewport();
   await teacher.sendMessage(room.id);
-  await expect(chat.page.getByRole('img', { name: /^(1|One) unread/ })).toBeVisible();
+  await expect(chat.page.getByRole('img', { name: '1 unread message' })).toBeVisible();
   await expect(chat.getRow('Room rules')).toBeInViewport();
 
   await chat.sendText('Understood');

@@ -7,6 +7,7 @@ import { AppText, Column, getIdentityTone, Row, Touchable, UserText } from '../.
 import { MemberName } from '../members/member-name';
 import { useShowInChat } from './message-hooks';
 import { describeMessage } from './message-summary';
+import { splitLinks } from './text-links';
 
 interface MessageExcerptProps {
   message: Message;
@@ -15,11 +16,23 @@ interface MessageExcerptProps {
   children?: ReactNode;
 }
 
-export function MessageExcerpt({ message, ...textProps }: MessageExcerptProps): ReactNode {
+/** Keeps each link's punctuation in order inside a right-to-left paragraph. */
+function isolateLinks(text: string): string {
+  return splitLinks(text)
+    .map(segment => (segment.url ? `\u2066${segment.text}\u2069` : segment.text))
+    .join('');
+}
+
+export function MessageExcerpt({
+  message,
+  numberOfLines,
+  children,
+}: MessageExcerptProps): ReactNode {
   const { t } = useTranslation();
   const { formatRecency } = useFormatters();
   const showInChat = useShowInChat();
   const { senderId } = message;
+  const text = describeMessage(t, message);
   return (
     <Touchable onPress={() => showInChat(message)}>
       <Row>
@@ -30,7 +43,9 @@ export function MessageExcerpt({ message, ...textProps }: MessageExcerptProps): 
           {formatRecency(message.createdAt)}
         </AppText>
       </Row>
-      <UserText isParagraph text={describeMessage(t, message)} {...textProps} />
+      <UserText isParagraph text={text} numberOfLines={numberOfLines}>
+        {children ?? isolateLinks(text)}
+      </UserText>
     </Touchable>
   );
 }

@@ -115,6 +115,7 @@ export function MessageList(props: MessageListProps): ReactNode {
     <>
       <LegendList
         ref={listRef}
+        testID="message-list"
         data={items}
         keyExtractor={getItemKey}
         renderItem={renderItem}

@@ -4,13 +4,13 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useDevice } from '../../app/contexts';
-import { Column, createStyles, Icon, Touchable, UserText, useTheme } from '../../ui';
+import { Column, createStyles, getWashColor, Icon, Touchable, UserText, useTheme } from '../../ui';
 import { useChatCommands } from '../chat/chat-commands';
 import { summarizeMessage } from '../chat/message-summary';
 import { usePinnedMessages } from './use-pinned-messages';
 
 /** Leaves part of the next pin in view on the narrowest phone. */
-const MIN_PIN_WIDTH = 208;
+const MIN_PIN_WIDTH = 240;
 
 export function PinnedBar(): ReactNode {
   const { t } = useTranslation();
@@ -52,9 +52,14 @@ export function PinnedBar(): ReactNode {
   );
 }
 
-const useStyles = createStyles(({ colors, spacing, sizes }) => ({
+const useStyles = createStyles(({ colors, spacing, radii, sizes }) => ({
   bar: { borderBottomWidth: 1, borderColor: colors.divider, backgroundColor: colors.surface },
-  content: { flexGrow: 1, gap: spacing.lg, paddingHorizontal: spacing.lg },
+  content: {
+    flexGrow: 1,
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.xs,
+  },
   pin: {
     flexGrow: 1,
     width: MIN_PIN_WIDTH,
@@ -62,6 +67,9 @@ const useStyles = createStyles(({ colors, spacing, sizes }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
-    paddingVertical: spacing.xs,
+    paddingHorizontal: spacing.sm,
+    paddingVertical: spacing.xxs,
+    borderRadius: radii.control,
+    backgroundColor: getWashColor(colors.primary),
   },
 }));
