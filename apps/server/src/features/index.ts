@@ -12,6 +12,10 @@ import { messagesFeature } from './messages/routes';
 import { notificationsFeature } from './notifications/routes';
 import { roomsFeature } from './rooms/routes';
 import { rosterFeature } from './roster/routes';
+import { questionsFeature } from './questions/routes';
+import { reportsFeature } from './reports/routes';
+import { roomsFeature } from './rooms/routes';
+import { searchFeature } from './search/routes';
 import { submissionsFeature } from './submissions/routes';
 import { supportFeature } from './support/routes';
 
@@ -28,6 +32,10 @@ export const FEATURES: Feature[] = [
   notificationsFeature,
   roomsFeature,
   rosterFeature,
+  questionsFeature,
+  reportsFeature,
+  roomsFeature,
+  searchFeature,
   submissionsFeature,
   supportFeature,
 ];

@@ -4,6 +4,7 @@ import { getTimeZone } from 'react-native-localize';
 import type { Device } from '@halaqa/screens';
 import { DateTimeInput } from './date-time-input';
 import { pickDocuments } from './document-picker';
+import { EdgeFade } from './edge-fade';
 import { browserFiles } from './files';
 import { pickPhotos } from './photo-picker';
 import { shareText } from './share-text';
@@ -26,6 +27,7 @@ export const browserDevice: Device = {
   shareText: 'share' in navigator ? shareText : undefined,
   openPhoneApp: matchMedia('(pointer: coarse)').matches ? url => location.assign(url) : undefined,
   DateTimeInput,
+  EdgeFade,
   // The viewport's `interactive-widget` setting makes the browser resize the page itself.
   KeyboardSpacer: View,
 };

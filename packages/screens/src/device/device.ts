@@ -36,6 +36,11 @@ export interface KeyboardSpacerProps {
   children?: ReactNode;
 }
 
+export interface EdgeFadeProps {
+  fadeWidth: number;
+  children: ReactNode;
+}
+
 export interface Device extends ClientDevice {
   server: ServerAddressPolicy;
   locale: PlatformLocale;
@@ -54,6 +59,8 @@ export interface Device extends ClientDevice {
   /** Hands a `halaqa://` link to the phone app. Only a phone's browser has this. */
   openPhoneApp?: (url: string) => void;
   DateTimeInput: ComponentType<DateTimeInputProps>;
+  /** Fades its children to transparent at the left and right edges. */
+  EdgeFade: ComponentType<EdgeFadeProps>;
   /** A full-screen view that keeps its children above the on-screen keyboard. */
   KeyboardSpacer: ComponentType<KeyboardSpacerProps>;
 }

@@ -12,11 +12,15 @@ import { InvitationScreen } from '../features/invitations/invitation-screen';
 import { MembersScreen } from '../features/members/members-screen';
 import { DeleteAccountScreen } from '../features/profile/delete-account-screen';
 import { MarkingScreen } from '../features/marks/marking-screen';
+import { QuestionsScreen } from '../features/questions/questions-screen';
+import { ReportsScreen } from '../features/reports/reports-screen';
 import { RoomInfoScreen } from '../features/room-info/room-info-screen';
 import { CreateRoomScreen } from '../features/rooms/create-room-screen';
 import { EditRoomScreen } from '../features/rooms/edit-room-screen';
 import { JoinByCodeScreen } from '../features/rooms/join-by-code-screen';
 import { SupportScreen } from '../features/support/support-screen';
+import { MessageSearchScreen } from '../features/search/message-search-screen';
+import { SharedFilesScreen } from '../features/search/shared-files-screen';
 import type { AccountRoutes, RouteProps } from './routes';
 
 export type StackRouteName = Exclude<keyof AccountRoutes, 'Home'>;
@@ -35,6 +39,10 @@ export const ACCOUNT_SCREENS: {
   Support: { path: 'support', component: SupportScreen },
 
   RoomChat: { path: 'rooms/:roomId', component: RoomChatScreen },
+  MessageSearch: { path: 'rooms/:roomId/search', component: MessageSearchScreen },
+  SharedFiles: { path: 'rooms/:roomId/files', component: SharedFilesScreen },
+  Questions: { path: 'rooms/:roomId/questions', component: QuestionsScreen },
+  Reports: { path: 'rooms/:roomId/reports', component: ReportsScreen },
 
   Assignments: { path: 'rooms/:roomId/assignments', component: AssignmentsScreen },
   CreateAssignment: { path: 'rooms/:roomId/new-assignment', component: CreateAssignmentScreen },

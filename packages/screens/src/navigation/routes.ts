@@ -28,7 +28,12 @@ export type AccountRoutes = {
   DeleteAccount: undefined;
   Support: undefined;
 
-  RoomChat: RoomParams;
+  /** `seq` is a message to jump to. */
+  RoomChat: RoomParams & { seq?: number };
+  MessageSearch: RoomParams;
+  SharedFiles: RoomParams;
+  Questions: RoomParams;
+  Reports: RoomParams;
 
   Assignments: RoomParams;
   CreateAssignment: RoomParams;
