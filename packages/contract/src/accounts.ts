@@ -33,6 +33,8 @@ export type User = z.infer<typeof UserSchema>;
 export const TokensSchema = z.object({
   accessToken: z.string(),
   refreshToken: z.string(),
+  /** Accepted by `signOut` in place of a refresh token. It grants nothing else. */
+  signOutToken: z.string(),
   user: UserSchema,
 });
 export type Tokens = z.infer<typeof TokensSchema>;

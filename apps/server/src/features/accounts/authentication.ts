@@ -28,6 +28,12 @@ export function setDownloadCookie(
   });
 }
 
+/** Returns the id of the session that the request's download cookie names. */
+export function readDownloadCookie(context: ServerContext, http: HttpContext): string | null {
+  const cookie = getCookie(http, DOWNLOAD_COOKIE_NAME);
+  return cookie ? readSignedValue(context.keys.downloadCookie, cookie) : null;
+}
+
 export function clearDownloadCookie(http: HttpContext): void {
   deleteCookie(http, DOWNLOAD_COOKIE_NAME);
 }
@@ -39,8 +45,7 @@ async function readSessionId(
 ): Promise<string | null> {
   const bearerToken = /^Bearer (.+)$/i.exec(http.req.header('Authorization') ?? '')?.[1];
   if (bearerToken) return (await verifyAccessToken(context, bearerToken)).sessionId;
-  const cookie = endpoint.auth === 'download' && getCookie(http, DOWNLOAD_COOKIE_NAME);
-  return cookie ? readSignedValue(context.keys.downloadCookie, cookie) : null;
+  return endpoint.auth === 'download' ? readDownloadCookie(context, http) : null;
 }
 
 export async function authenticateRequest(

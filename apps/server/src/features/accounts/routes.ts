@@ -3,7 +3,7 @@ import type { ServerContext } from '../../context';
 import { getClientAddress } from '../../http/client-address';
 import { defineRoute, type HttpContext } from '../../http/route';
 import type { Feature } from '../feature';
-import { clearDownloadCookie, setDownloadCookie } from './authentication';
+import { clearDownloadCookie, readDownloadCookie, setDownloadCookie } from './authentication';
 import { mailChallengeJob } from './challenges';
 import { expireCredentialsJob } from './expiry-job';
 import { verifyCredentials } from './passwords';
@@ -42,8 +42,10 @@ export const accountsFeature: Feature = {
       deliverSession(context, http, await refreshSession(context, body.refreshToken))
     ),
     defineRoute(accountEndpoints.signOut, async (context, { body, http }) => {
-      await signOut(context, body.refreshToken);
-      clearDownloadCookie(http);
+      const sessionId = await signOut(context, body.refreshToken);
+      const cookieSessionId = readDownloadCookie(context, http);
+      // A sign-out made offline can arrive after the next person has signed in to that browser.
+      if (!cookieSessionId || cookieSessionId === sessionId) clearDownloadCookie(http);
     }),
     defineRoute(accountEndpoints.getProfile, (_context, { caller }) =>
       Promise.resolve(presentUser(caller))

@@ -39,7 +39,12 @@ async function issueTokens(
   refreshToken: string
 ): Promise<IssuedSession> {
   const accessToken = await signAccessToken(context, { userId: user.id, sessionId });
-  return { sessionId, tokens: { accessToken, refreshToken, user: presentUser(user) } };
+  // Authentic but never current, so presenting it anywhere can only end the session.
+  const signOutToken = buildRefreshToken(context, sessionId, 'sign-out');
+  return {
+    sessionId,
+    tokens: { accessToken, refreshToken, signOutToken, user: presentUser(user) },
+  };
 }
 
 export async function startSession(context: ServerContext, user: UserRow): Promise<IssuedSession> {
@@ -86,7 +91,12 @@ export async function endSessions(context: ServerContext, condition: SQL): Promi
   for (const { id } of ended) context.io.in(audiences.session(id)).disconnectSockets(true);
 }
 
-export async function signOut(context: ServerContext, refreshToken: string): Promise<void> {
+/** Returns the id of the session that the token belongs to. */
+export async function signOut(
+  context: ServerContext,
+  refreshToken: string
+): Promise<string | undefined> {
   const sessionId = readSessionId(context, refreshToken);
   if (sessionId) await endSessions(context, eq(sessions.id, sessionId));
+  return sessionId;
 }
