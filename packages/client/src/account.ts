@@ -2,8 +2,10 @@
 import type { User } from '@halaqa/contract';
 import { createApi, type Api } from './api/api';
 import { openConnection, type Connection } from './connection/connection';
+import { startOutageTimer } from './connection/outage-timer';
+import { createRequestObserver } from './connection/request-observer';
 import type { AccountContext } from './context';
-import type { ClientDevice } from './device';
+import type { ClientDevice, DeviceTabs } from './device';
 import { createDownloads, type Downloads } from './downloads/downloads';
 import { openDrafts, type Drafts } from './drafts/drafts';
 import { openOutbox, type Outbox } from './outbox/outbox';
@@ -30,6 +32,8 @@ export interface Account {
   markRead(roomId: string, seq: number): void;
   /** Returns a token that is not about to expire, for requests that the platform makes itself. */
   getAccessToken(): Promise<string>;
+  /** Writes the cache without the usual delay, for an app that is about to be suspended. */
+  flushCache(): Promise<void>;
   /** Stops all network activity and all writes to the device. */
   close(): void;
   /** Erases what can be fetched again. */
@@ -41,21 +45,23 @@ export interface Account {
 interface AccountOptions {
   serverUrl: string;
   device: ClientDevice;
+  tabs: DeviceTabs;
   tokenManager: TokenManager;
   user: User;
 }
 
 export async function openAccount(options: AccountOptions): Promise<Account> {
-  const { serverUrl, device, tokenManager, user } = options;
+  const { serverUrl, device, tabs, tokenManager, user } = options;
   const lifetime = new AbortController();
   const { signal } = lifetime;
-  const storage = createAccountStorage(device.storage, user.id, signal);
+  const storage = createAccountStorage(device.storage, tabs, user.id, signal);
   const { store, listeners } = createAccountStore(await restoreCache(storage, user));
-  const api = createApi(serverUrl, tokenManager);
   const connection = openConnection({ serverUrl, tokenManager, store, signal });
+  const api = createApi(serverUrl, tokenManager, createRequestObserver(store, connection));
   const context: AccountContext = { store, listeners, api, connection, device, storage, signal };
 
-  persistCache(context);
+  const flushCache = persistCache(context);
+  startOutageTimer(context);
   startQueryInvalidation(context);
   const markRead = startReadPositionSync(context);
   const profile = startProfileSync(context);
@@ -81,6 +87,7 @@ export async function openAccount(options: AccountOptions): Promise<Account> {
     downloads: createDownloads(context, tokenManager),
     markRead,
     getAccessToken: () => tokenManager.getAccessToken(),
+    flushCache,
     close() {
       lifetime.abort();
       listeners.clearListeners();

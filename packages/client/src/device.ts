@@ -15,6 +15,16 @@ export interface KeyValueStore {
   getAllKeys(): Promise<readonly string[]>;
 }
 
+/** Coordinates instances of the app that share one storage, as the tabs of a browser do. */
+export interface DeviceTabs {
+  /** Grants the lock in the order of the requests. A tab that closes releases its locks. */
+  runExclusive: <Result>(lockName: string, task: () => Promise<Result>) => Promise<Result>;
+  /** Tells the other tabs that the value of `key` has changed. */
+  announceChange(key: string): void;
+  /** Returns the function that unsubscribes. */
+  subscribe(listener: (key: string) => void): () => void;
+}
+
 /** A file on the device. Only the platform's adapters interpret `uri`. */
 export interface LocalFile {
   uri: string;
@@ -52,6 +62,8 @@ export interface DeviceFiles {
 }
 
 export interface ClientDevice {
+  /** Unset where only one instance of the app can run. */
+  tabs?: DeviceTabs;
   tokenVault: TokenVault;
   storage: KeyValueStore;
   files: DeviceFiles;

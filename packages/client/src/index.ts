@@ -3,7 +3,11 @@ export { createApi, type Api, type CallArguments } from './api/api';
 export { isTransientError, toApiError } from './api/api-errors';
 export { uploadFile } from './api/upload';
 export { startClient, type Client, type ClientOptions } from './client';
-export { selectConnectionStatus, type ConnectionStatus } from './connection/connection-slice';
+export {
+  selectConnectionStatus,
+  selectIsOutageLasting,
+  type ConnectionStatus,
+} from './connection/connection-slice';
 export type * from './device';
 export { selectDownload, type DownloadState } from './downloads/downloads-slice';
 export { findFileError } from './outbox/outbox';
@@ -14,5 +18,6 @@ export { invalidateQueries, queryTags, useLoadQuery } from './queries/query-cach
 export type { CachedRoom, RoomContent, RoomSummary } from './rooms/cached-room';
 export * from './rooms/room-selectors';
 export type { UnavailableReason } from './rooms/rooms-slice';
+export { createSingleTab } from './storage/locks';
 export { parseStoredJson } from './storage/stored-json';
 export type { AccountState } from './store';

@@ -11,8 +11,7 @@ const service = 'org.halaqa.app.session';
 
 export const tokenVault: TokenVault = {
   async read() {
-    // Android rejects when its keystore has lost the key; the user then signs in again.
-    const credentials = await getGenericPassword({ service }).catch(() => false as const);
+    const credentials = await getGenericPassword({ service });
     return credentials ? credentials.password : null;
   },
   async write(secret) {

@@ -27,6 +27,9 @@ export interface Api {
   fetchContentLength(url: string): Promise<number>;
 }
 
+/** Sees every request that is sent. `response` rejects with axios's own error. */
+export type RequestObserver = (request: AxiosRequestConfig, response: Promise<unknown>) => void;
+
 interface UntypedInput {
   params?: Record<string, string>;
   query?: unknown;
@@ -38,7 +41,11 @@ function buildRequest(endpoint: Endpoint, input: UntypedInput = {}): AxiosReques
   return { method: endpoint.method, url, params: input.query, data: input.body };
 }
 
-export function createApi(serverUrl: string, tokenManager?: TokenManager): Api {
+export function createApi(
+  serverUrl: string,
+  tokenManager?: TokenManager,
+  observeRequest?: RequestObserver
+): Api {
   // React Native stores cookies unless told not to. A browser sends same-origin ones regardless.
   const http = axios.create({
     baseURL: serverUrl,
@@ -48,7 +55,9 @@ export function createApi(serverUrl: string, tokenManager?: TokenManager): Api {
 
   function sendOnce(request: AxiosRequestConfig, token?: string): Promise<AxiosResponse<unknown>> {
     const headers = { Authorization: token && `Bearer ${token}`, ...request.headers };
-    return http.request<unknown>({ ...request, headers }).catch((error: unknown) => {
+    const response = http.request<unknown>({ ...request, headers });
+    observeRequest?.(request, response);
+    return response.catch((error: unknown) => {
       throw toApiError(error);
     });
   }

@@ -1,4 +1,6 @@
 /** Exponential backoff with jitter, which spreads a whole class's retries after an outage. */
+import { toApiError } from '../api/api-errors';
+import type { Connection } from './connection';
 
 const BASE_DELAY_MS = 500;
 const MAX_DELAY_MS = 15_000;
@@ -19,4 +21,26 @@ export function waitForDelay(delayMs: number, signal: AbortSignal): Promise<void
     const timer = setTimeout(finish, signal.aborted ? 0 : delayMs);
     signal.addEventListener('abort', finish);
   });
+}
+
+interface RetryOptions {
+  connection: Connection;
+  signal: AbortSignal;
+  error: unknown;
+  failureCount: number;
+}
+
+/** Waits as long as the server asked, or else for the backoff. A new connection ends the wait. */
+export async function waitBeforeRetry(options: RetryOptions): Promise<void> {
+  const { connection, signal, error, failureCount } = options;
+  if (signal.aborted) return;
+  const { retryAfterSec } = toApiError(error);
+  const delayMs = retryAfterSec ? retryAfterSec * 1000 : computeBackoffMs(failureCount);
+  const wait = new AbortController();
+  const endWait = (): void => wait.abort();
+  const stopListening = connection.on('connect', endWait);
+  signal.addEventListener('abort', endWait);
+  await waitForDelay(delayMs, wait.signal);
+  signal.removeEventListener('abort', endWait);
+  stopListening();
 }

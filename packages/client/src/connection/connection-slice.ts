@@ -6,10 +6,16 @@ export type ConnectionStatus = 'connecting' | 'online' | 'offline';
 
 interface ConnectionState {
   status: ConnectionStatus;
+  /** Whether the server has been out of reach for long enough to tell the user. */
+  isOutageLasting: boolean;
   viewedRoomId: string | null;
 }
 
-const initialState: ConnectionState = { status: 'connecting', viewedRoomId: null };
+const initialState: ConnectionState = {
+  status: 'connecting',
+  isOutageLasting: false,
+  viewedRoomId: null,
+};
 
 export const connectionSlice = createSlice({
   name: 'connection',
@@ -17,6 +23,10 @@ export const connectionSlice = createSlice({
   reducers: {
     statusChanged(state, action: PayloadAction<ConnectionStatus>) {
       state.status = action.payload;
+      if (state.status === 'online') state.isOutageLasting = false;
+    },
+    outageLasted(state) {
+      state.isOutageLasting = true;
     },
     viewedRoomChanged(state, action: PayloadAction<string | null>) {
       state.viewedRoomId = action.payload;
@@ -25,10 +35,11 @@ export const connectionSlice = createSlice({
   selectors: {
     selectConnectionStatus: state => state.status,
     selectIsOnline: state => state.status === 'online',
+    selectIsOutageLasting: state => state.isOutageLasting,
     selectViewedRoomId: state => state.viewedRoomId,
   },
 });
 
-export const { statusChanged, viewedRoomChanged } = connectionSlice.actions;
-export const { selectConnectionStatus, selectIsOnline, selectViewedRoomId } =
+export const { outageLasted, statusChanged, viewedRoomChanged } = connectionSlice.actions;
+export const { selectConnectionStatus, selectIsOnline, selectIsOutageLasting, selectViewedRoomId } =
   connectionSlice.selectors;

@@ -11,8 +11,10 @@ import {
   statusChanged,
   viewedRoomChanged,
 } from './connection-slice';
+import { callIfSlow, isSocketAlive } from './liveness';
 
 type ConnectionEvents = ServerEvents & { connect: () => void };
+type UntypedListener = (...args: unknown[]) => void;
 
 export interface Connection {
   /** Listens across reconnections. Returns the function that stops listening. */
@@ -27,6 +29,8 @@ export interface Connection {
   ): Promise<ClientRequests[Event]['result']>;
   /** Connects afresh without delay, as after a network change, which may leave a dead socket. */
   reconnect(): void;
+  /** Pings the server, and goes offline if it does not answer. Resolves with whether it did. */
+  checkLiveness(): Promise<boolean>;
   /** Null while no chat is on screen or the app is in the background. */
   setViewedRoom(roomId: string | null): void;
 }
@@ -40,99 +44,121 @@ interface ConnectionOptions {
 
 export function openConnection(options: ConnectionOptions): Connection {
   const { serverUrl, tokenManager, store, signal } = options;
-  const socket: Socket = io(serverUrl, {
-    transports: ['websocket'],
-    autoConnect: false,
-    reconnection: false,
-    forceNew: true,
-  });
-  let failureCount = 0;
+  const listenersByEvent = new Map<string, Set<UntypedListener>>();
+  /** Each attempt has its own socket, so nothing that Socket.IO buffered outlives a connection. */
+  let socket: Socket | null = null;
   let timer: ReturnType<typeof setTimeout> | undefined;
-  let presentedToken = '';
-  let isTokenRejected = false;
+  let failureCount = 0;
+  let rejectedToken: string | null = null;
+  let livenessCheck: Promise<boolean> | null = null;
 
-  function scheduleNext(callback: () => void, delayMs: number): void {
-    clearTimeout(timer);
-    if (!signal.aborted) timer = setTimeout(callback, delayMs);
-  }
-
-  function handleFailure(): void {
-    socket.disconnect();
-    store.dispatch(statusChanged('offline'));
-    scheduleNext(() => void connect(), computeBackoffMs(++failureCount));
-  }
-
-  async function connect(): Promise<void> {
-    try {
-      presentedToken = await (isTokenRejected
-        ? tokenManager.replaceAccessToken(presentedToken)
-        : tokenManager.getAccessToken());
-    } catch {
-      handleFailure();
-      return;
-    }
-    if (signal.aborted || socket.active) return;
-    isTokenRejected = false;
-    socket.auth = { token: presentedToken };
-    socket.connect();
-    scheduleNext(handleFailure, REQUEST_TIMEOUT_MS);
-  }
-
-  function reconnectAfter(delayMs: number): void {
-    socket.disconnect();
-    if (selectIsOnline(store.getState())) store.dispatch(statusChanged('connecting'));
-    scheduleNext(() => void connect(), delayMs);
+  function notifyListeners(event: string, ...args: unknown[]): void {
+    for (const listener of [...(listenersByEvent.get(event) ?? [])]) listener(...args);
   }
 
   function emitViewing(event: 'room:join' | 'room:leave'): void {
     const roomId = selectViewedRoomId(store.getState());
-    if (roomId && socket.connected) socket.emit(event, { roomId });
+    if (roomId && socket?.connected) socket.emit(event, { roomId });
   }
 
-  socket.on('connect', () => {
+  function closeSocket(): void {
+    clearTimeout(timer);
+    socket?.off().offAny().disconnect();
+    socket = null;
+    livenessCheck = null;
+  }
+
+  function handleFailure(): void {
+    closeSocket();
+    timer = setTimeout(() => void connect(), computeBackoffMs(++failureCount));
+    store.dispatch(statusChanged('offline'));
+  }
+
+  function handleConnect(): void {
     clearTimeout(timer);
     failureCount = 0;
     emitViewing('room:join');
     store.dispatch(statusChanged('online'));
-  });
-  socket.on('connect_error', error => {
-    isTokenRejected = error.message === 'unauthorized';
-    if (isTokenRejected && failureCount++ === 0) reconnectAfter(0);
-    else handleFailure();
-  });
-  socket.on('disconnect', reason => {
-    if (reason !== 'io client disconnect') reconnectAfter(computeBackoffMs(0));
-  });
+    notifyListeners('connect');
+  }
+
+  function handleDisconnect(): void {
+    closeSocket();
+    timer = setTimeout(() => void connect(), computeBackoffMs(0));
+    store.dispatch(statusChanged('connecting'));
+  }
+
+  async function connect(): Promise<void> {
+    if (signal.aborted) return;
+    closeSocket();
+    const attempt = io(serverUrl, {
+      transports: ['websocket'],
+      autoConnect: false,
+      reconnection: false,
+      forceNew: true,
+    });
+    socket = attempt;
+    if (selectIsOnline(store.getState())) store.dispatch(statusChanged('connecting'));
+
+    const token = await (
+      rejectedToken ? tokenManager.replaceAccessToken(rejectedToken) : tokenManager.getAccessToken()
+    ).catch(() => null);
+    if (socket !== attempt) return;
+    if (!token) return handleFailure();
+    rejectedToken = null;
+
+    attempt.auth = { token };
+    attempt.onAny(notifyListeners);
+    attempt.on('connect', handleConnect);
+    attempt.on('disconnect', handleDisconnect);
+    attempt.on('connect_error', error => {
+      if (error.message === 'unauthorized') rejectedToken = token;
+      if (rejectedToken && failureCount++ === 0) void connect();
+      else handleFailure();
+    });
+    timer = setTimeout(handleFailure, REQUEST_TIMEOUT_MS);
+    attempt.connect();
+  }
+
+  function checkLiveness(): Promise<boolean> {
+    const checkedSocket = socket;
+    if (!checkedSocket?.connected) return Promise.resolve(false);
+    livenessCheck ??= isSocketAlive(checkedSocket).then(isAlive => {
+      if (socket !== checkedSocket) return false;
+      livenessCheck = null;
+      if (!isAlive) handleFailure();
+      return isAlive;
+    });
+    return livenessCheck;
+  }
+
   signal.addEventListener('abort', () => {
-    clearTimeout(timer);
-    socket.disconnect();
+    closeSocket();
     store.dispatch(statusChanged('offline'));
   });
 
   return {
     on(event: string, listener: (...args: never[]) => void) {
-      const untypedListener = listener as (...args: unknown[]) => void;
-      socket.on(event, untypedListener);
-      return () => socket.off(event, untypedListener);
+      const listeners = listenersByEvent.get(event) ?? new Set();
+      listenersByEvent.set(event, listeners.add(listener as UntypedListener));
+      return () => listeners.delete(listener as UntypedListener);
     },
     async request(event, payload) {
-      if (!socket.connected) throw new ApiError('unavailable');
-      const socketId = socket.id;
-      const ack = (await socket
-        .timeout(REQUEST_TIMEOUT_MS)
-        .emitWithAck(event as string, payload)
-        .catch(() => {
-          // An ack that times out on a socket that still looks connected means that it is dead.
-          if (socket.id === socketId) reconnectAfter(0);
-          throw new ApiError('unavailable');
-        })) as Ack<ClientRequests[typeof event]['result']>;
+      if (!socket?.connected) throw new ApiError('unavailable');
+      const pendingAck = socket.timeout(REQUEST_TIMEOUT_MS).emitWithAck(event as string, payload);
+      callIfSlow(pendingAck, () => void checkLiveness());
+      const ack = (await pendingAck.catch(() => {
+        throw new ApiError('unavailable');
+      })) as Ack<ClientRequests[typeof event]['result']>;
       if (!ack.ok) throw new ApiError(ack.error.code, ack.error);
       return ack;
     },
     reconnect() {
       failureCount = 0;
-      reconnectAfter(0);
+      // No timer is involved, because React Native pauses timers in the background.
+      void connect();
     },
+    checkLiveness,
     setViewedRoom(roomId) {
       emitViewing('room:leave');
       store.dispatch(viewedRoomChanged(roomId));

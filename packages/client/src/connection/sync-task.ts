@@ -1,20 +1,20 @@
 /** A task that brings some state up to date: one run at a time, retried while online. */
 import { isTransientError } from '../api/api-errors';
 import type { AccountContext } from '../context';
-import { computeBackoffMs, waitForDelay } from './backoff';
+import { waitBeforeRetry } from './backoff';
 import { selectIsOnline } from './connection-slice';
 
 export interface SyncTask {
   /** Starts a run, or schedules one more after the current run. Rejects if that run fails. */
   run(): Promise<void>;
-  /** The same for callers that leave failures to the automatic retry. */
+  /** The same for callers that leave failures to the automatic retry, whose backoff it respects. */
   trigger(): void;
   /** The current run, or null while idle. */
   getCurrentRun(): Promise<void> | null;
 }
 
 export function createSyncTask(
-  { store, signal }: AccountContext,
+  { store, connection, signal }: AccountContext,
   synchronize: () => Promise<void>
 ): SyncTask {
   let currentRun: Promise<void> | null = null;
@@ -22,10 +22,10 @@ export function createSyncTask(
   let isRetryScheduled = false;
   let failureCount = 0;
 
-  async function retryLater(): Promise<void> {
+  async function retryLater(error: unknown): Promise<void> {
     if (isRetryScheduled) return;
     isRetryScheduled = true;
-    await waitForDelay(computeBackoffMs(++failureCount), signal);
+    await waitBeforeRetry({ connection, signal, error, failureCount });
     isRetryScheduled = false;
     // While offline the next `connect` event triggers the task.
     if (selectIsOnline(store.getState())) trigger();
@@ -36,10 +36,11 @@ export function createSyncTask(
       while (isRequested) {
         isRequested = false;
         await synchronize();
+        failureCount = 0;
       }
-      failureCount = 0;
     } catch (error) {
-      if (isTransientError(error)) void retryLater();
+      failureCount += 1;
+      if (isRequested || isTransientError(error)) void retryLater(error);
       throw error;
     } finally {
       currentRun = null;
@@ -52,7 +53,8 @@ export function createSyncTask(
   }
 
   function trigger(): void {
-    run().catch(() => undefined);
+    const isBackingOff = isRetryScheduled && failureCount > 0;
+    if (!isBackingOff) run().catch(() => undefined);
   }
 
   return { run, trigger, getCurrentRun: () => currentRun };

@@ -2,7 +2,7 @@
 import { ApiError, submissionEndpoints } from '@halaqa/contract';
 import { uploadFile } from '../api/upload';
 import type { AccountContext } from '../context';
-import { selectAssignment } from '../rooms/room-selectors';
+import { selectAssignment, selectUnavailableReason } from '../rooms/room-selectors';
 import type { RoomSync } from '../rooms/room-sync';
 import type { MessageEntry, OutboxEntry, SubmissionEntry } from './outbox-entry';
 import type { OutboxRepository } from './outbox-repository';
@@ -20,6 +20,9 @@ async function uploadMissingFiles(
 ): Promise<OutboxEntry> {
   let updated = entry;
   for (const file of entry.files.filter(candidate => !candidate.attachmentId)) {
+    // The server would accept the upload and then refuse its use.
+    const unavailableReason = selectUnavailableReason(store.getState(), entry.roomId);
+    if (unavailableReason) throw new ApiError(unavailableReason);
     const { uri, purpose } = file;
     try {
       const { id: attachmentId } = await uploadFile(api, device.files, file, {

@@ -1,6 +1,11 @@
 /** The stored form of an unsent item, and the rule for which ones may be sent next. */
 import * as z from 'zod';
-import { ErrorPayloadSchema, SENDABLE_MESSAGE_TYPES, UPLOAD_PURPOSES } from '@halaqa/contract';
+import {
+  ApiError,
+  ErrorPayloadSchema,
+  SENDABLE_MESSAGE_TYPES,
+  UPLOAD_PURPOSES,
+} from '@halaqa/contract';
 
 const OutboxFileSchema = z.object({
   /** The private copy that `DeviceFiles.storeCopy` made. */
@@ -26,8 +31,8 @@ const EntryBaseSchema = z.object({
   queuedAt: z.string(),
   queuedOffline: z.boolean(),
   files: z.array(OutboxFileSchema),
-  /** Set when the entry has failed and waits for a retry or a discard. */
-  error: ErrorPayloadSchema.optional(),
+  /** Set when the entry has failed. A code that this version lacks must not lose the entry. */
+  error: ErrorPayloadSchema.optional().catch(new ApiError('internal_error').toPayload()),
 });
 
 const MessageEntrySchema = EntryBaseSchema.extend({
@@ -62,18 +67,18 @@ export function isPending(entry: OutboxEntry): boolean {
   return !entry.error && !isAcknowledged(entry);
 }
 
-/**
- * Each room sends its oldest pending entry. An entry without files may also overtake uploads that
- * were queued while online; what was queued offline replays strictly in order.
- */
+/** Only a text may overtake, and only an upload. What was queued offline keeps its order. */
+function canOvertake(entry: OutboxEntry, earlier: OutboxEntry): boolean {
+  const isText = entry.kind === 'message' && entry.files.length === 0;
+  return isText && earlier.files.length > 0 && !entry.queuedOffline && !earlier.queuedOffline;
+}
+
+/** Each room sends its oldest pending entry, and any entry that may overtake all before it. */
 export function listSendableEntries(entries: readonly OutboxEntry[]): OutboxEntry[] {
   const pending = entries.filter(isPending);
-  return pending.filter((entry, index) =>
-    pending
-      .slice(0, index)
-      .filter(earlier => earlier.roomId === entry.roomId)
-      .every(
-        earlier => entry.files.length === 0 && earlier.files.length > 0 && !earlier.queuedOffline
-      )
+  // No entry can overtake itself, so the search ends at the entry unless an earlier one blocks it.
+  return pending.filter(
+    entry =>
+      entry === pending.find(other => other.roomId === entry.roomId && !canOvertake(entry, other))
   );
 }

@@ -1,4 +1,4 @@
-/** Keeps each outbox entry in the store and under its own key on the device. */
+/** Keeps each outbox entry under its own key on the device, and mirrors it in every tab's store. */
 import type { AccountContext } from '../context';
 import { OutboxEntrySchema, type OutboxEntry } from './outbox-entry';
 import { selectOutboxEntries } from './outbox-selectors';
@@ -9,9 +9,11 @@ export interface OutboxRepository {
   find(clientId: string): OutboxEntry | undefined;
   /** Adds the stored entries that the store does not have. */
   restore(): Promise<void>;
+  /** Takes over what another tab may have done to the entry. */
+  reload(clientId: string): Promise<void>;
   /** The entry reaches the store, and so the screen, only once it is durable. */
   add(entry: OutboxEntry): Promise<void>;
-  /** Does nothing if the entry has been removed meanwhile. */
+  /** Does nothing if the entry has been removed meanwhile, in any tab. */
   update(entry: OutboxEntry): Promise<void>;
   remove(entry: OutboxEntry): Promise<void>;
 }
@@ -24,31 +26,52 @@ export function createOutboxRepository({
   const list = (): OutboxEntry[] => selectOutboxEntries(store.getState());
   const find = (clientId: string): OutboxEntry | undefined =>
     list().find(entry => entry.clientId === clientId);
+  const runLocked = (task: () => Promise<void>): Promise<void> =>
+    storage.runExclusive('outbox', task);
+
+  /** A failed read yields this tab's copy, so that it is never taken for a removal. */
+  function readEntry(clientId: string): Promise<OutboxEntry | null> {
+    return storage.read('outbox', clientId, OutboxEntrySchema).catch(() => find(clientId) ?? null);
+  }
+
+  function reload(clientId: string): Promise<void> {
+    return runLocked(async () => {
+      const stored = await readEntry(clientId);
+      if (!stored) store.dispatch(outboxActions.entryRemoved(clientId));
+      else if (find(clientId)) store.dispatch(outboxActions.entryUpdated(stored));
+      else store.dispatch(outboxActions.entriesAdded([stored]));
+    });
+  }
+
+  storage.subscribe('outbox', clientId => void reload(clientId));
 
   return {
     list,
     find,
-    async restore() {
-      store.dispatch(
-        outboxActions.entriesAdded(await storage.readAll('outbox', OutboxEntrySchema))
-      );
-    },
-    async add(entry) {
-      await storage.write('outbox', entry.clientId, entry);
-      store.dispatch(outboxActions.entriesAdded([entry]));
-    },
-    async update(entry) {
-      if (!find(entry.clientId)) return;
-      // Started before the dispatch, whose subscribers may remove the entry.
-      const write = storage.write('outbox', entry.clientId, entry);
-      store.dispatch(outboxActions.entryUpdated(entry));
-      // If this fails, the earlier stored state replays under the same clientId, which is safe.
-      await write.catch(() => undefined);
-    },
-    async remove(entry) {
-      store.dispatch(outboxActions.entryRemoved(entry.clientId));
-      await storage.remove('outbox', entry.clientId);
-      await Promise.allSettled(entry.files.map(file => device.files.deleteCopy(file)));
+    reload,
+    restore: () =>
+      runLocked(async () => {
+        const entries = await storage.readAll('outbox', OutboxEntrySchema);
+        store.dispatch(outboxActions.entriesAdded(entries));
+      }),
+    add: entry =>
+      runLocked(async () => {
+        await storage.write('outbox', entry.clientId, entry);
+        store.dispatch(outboxActions.entriesAdded([entry]));
+      }),
+    update: entry =>
+      runLocked(async () => {
+        if (!(await readEntry(entry.clientId))) return;
+        store.dispatch(outboxActions.entryUpdated(entry));
+        // If this fails, the earlier stored state replays under the same clientId, which is safe.
+        await storage.write('outbox', entry.clientId, entry).catch(() => undefined);
+      }),
+    async remove({ clientId, files }) {
+      await runLocked(async () => {
+        store.dispatch(outboxActions.entryRemoved(clientId));
+        await storage.remove('outbox', clientId);
+      });
+      await Promise.allSettled(files.map(file => device.files.deleteCopy(file)));
     },
   };
 }

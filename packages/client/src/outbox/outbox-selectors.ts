@@ -1,5 +1,6 @@
 /** Reads the outbox. */
 import { createSelector } from '@reduxjs/toolkit';
+import { shallowEqual } from 'react-redux';
 import type { AccountState } from '../store';
 import {
   isAcknowledged,
@@ -22,6 +23,14 @@ export function selectPendingCount(state: AccountState): number {
 export function selectUnsentCount(state: AccountState): number {
   return state.outbox.entries.filter(entry => !isAcknowledged(entry)).length;
 }
+
+/** The failed entries of rooms that the user has left or was removed from. No chat shows them. */
+export const selectOrphanedEntries = createSelector(
+  [selectOutboxEntries, (state: AccountState) => state.rooms],
+  (entries, { isListLoaded, byId }) =>
+    entries.filter(entry => isListLoaded && entry.error && !byId[entry.roomId]),
+  { memoizeOptions: { resultEqualityCheck: shallowEqual } }
+);
 
 export const selectMessageEntries = createSelector(
   [selectOutboxEntries, (_state: AccountState, roomId: string) => roomId],

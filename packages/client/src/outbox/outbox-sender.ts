@@ -1,31 +1,19 @@
 /** Sends the outbox while online, and decides what each failure means for its entry. */
 import { isTransientError, toApiError } from '../api/api-errors';
-import { computeBackoffMs, waitForDelay } from '../connection/backoff';
+import { waitBeforeRetry } from '../connection/backoff';
 import { selectIsOnline } from '../connection/connection-slice';
 import { selectRoomContent, selectUnavailableReason } from '../rooms/room-selectors';
 import { deliverEntry, type DeliveryContext } from './entry-delivery';
-import { listSendableEntries, type OutboxEntry } from './outbox-entry';
+import { isPending, listSendableEntries, type OutboxEntry } from './outbox-entry';
 
 /** An upload that fails this often within one connection is marked as failed. */
 const MAX_UPLOAD_FAILURES = 3;
 
-export interface OutboxSender {
-  /** Aborts the entry's running upload, if any. */
-  abort(clientId: string): void;
-}
-
-export function startOutboxSender(context: DeliveryContext): OutboxSender {
-  const { store, repository, connection, signal } = context;
+export function startOutboxSender(context: DeliveryContext): void {
+  const { store, storage, repository, connection, signal } = context;
   const runningAttempts = new Map<string, AbortController>();
+  const runningRemovals = new Set<string>();
   const failureCounts = new Map<string, number>();
-
-  /** A dead socket can look connected for a while, so this asks the server. */
-  function isServerReachable(): Promise<boolean> {
-    return connection.request('connection:ping', {}).then(
-      () => true,
-      () => false
-    );
-  }
 
   async function handleFailure(
     clientId: string,
@@ -36,31 +24,41 @@ export function startOutboxSender(context: DeliveryContext): OutboxSender {
     const entry = repository.find(clientId);
     if (!entry || attempt.aborted) return;
     if (error.code === 'room_deleted') return context.rooms.dropRoom(entry.roomId, error.code);
-    if (error.retryAfterSec) return waitForDelay(error.retryAfterSec * 1000, attempt);
 
     const failureCount = (failureCounts.get(clientId) ?? 0) + 1;
     const isUploadExhausted =
+      error.code !== 'rate_limited' &&
       failureCount >= MAX_UPLOAD_FAILURES &&
       entry.files.some(file => !file.attachmentId) &&
-      (await isServerReachable());
+      (await connection.checkLiveness());
     if (!isTransientError(error) || isUploadExhausted) {
       failureCounts.delete(clientId);
       await repository.update({ ...entry, error: error.toPayload() });
     } else if (selectIsOnline(store.getState())) {
       failureCounts.set(clientId, failureCount);
-      await waitForDelay(computeBackoffMs(failureCount), attempt);
+      await waitBeforeRetry({ connection, signal: attempt, error, failureCount });
     }
   }
 
-  async function attemptDelivery(entry: OutboxEntry): Promise<void> {
-    const attempt = new AbortController();
-    runningAttempts.set(entry.clientId, attempt);
+  async function deliverIfPending(clientId: string, attempt: AbortSignal): Promise<void> {
+    await repository.reload(clientId);
+    const entry = repository.find(clientId);
+    if (!entry || !isPending(entry) || !selectIsOnline(store.getState())) return;
     try {
-      await deliverEntry(context, entry, attempt.signal);
+      await deliverEntry(context, entry, attempt);
     } catch (error) {
-      await handleFailure(entry.clientId, error, attempt.signal);
+      await handleFailure(clientId, error, attempt);
     }
-    runningAttempts.delete(entry.clientId);
+  }
+
+  /** Every tab attempts every entry. The lock lets one send, and passes on if that tab closes. */
+  async function attemptDelivery(clientId: string): Promise<void> {
+    const attempt = new AbortController();
+    runningAttempts.set(clientId, attempt);
+    await storage.runExclusive(`delivery/${clientId}`, () =>
+      deliverIfPending(clientId, attempt.signal)
+    );
+    runningAttempts.delete(clientId);
     processEntries();
   }
 
@@ -72,22 +70,28 @@ export function startOutboxSender(context: DeliveryContext): OutboxSender {
     return entry.acknowledgedSeq <= (selectRoomContent(state, entry.roomId)?.cursor ?? Infinity);
   }
 
+  async function removeEntry(entry: OutboxEntry): Promise<void> {
+    if (runningRemovals.has(entry.clientId)) return;
+    runningRemovals.add(entry.clientId);
+    // An entry that stays stored is found obsolete again at the next start.
+    await repository.remove(entry).catch(() => undefined);
+    runningRemovals.delete(entry.clientId);
+  }
+
   function processEntries(): void {
     if (signal.aborted) return;
-    const obsolete = repository.list().find(isObsolete);
-    if (obsolete) {
-      // The removal changes the store, which calls this function again.
-      void repository.remove(obsolete);
-    } else if (selectIsOnline(store.getState())) {
-      for (const entry of listSendableEntries(repository.list())) {
-        if (!runningAttempts.has(entry.clientId)) void attemptDelivery(entry);
-      }
+    for (const [clientId, attempt] of runningAttempts) {
+      if (!repository.find(clientId)) attempt.abort();
+    }
+    for (const entry of repository.list().filter(isObsolete)) void removeEntry(entry);
+    if (!selectIsOnline(store.getState())) return;
+    for (const { clientId } of listSendableEntries(repository.list())) {
+      if (runningAttempts.has(clientId) || runningRemovals.has(clientId)) continue;
+      void attemptDelivery(clientId);
     }
   }
 
   connection.on('connect', () => failureCounts.clear());
   store.subscribe(processEntries);
   signal.addEventListener('abort', () => runningAttempts.forEach(attempt => attempt.abort()));
-
-  return { abort: clientId => runningAttempts.get(clientId)?.abort() };
 }

@@ -5,6 +5,7 @@ import { selectIsOnline } from '../connection/connection-slice';
 import type { AccountContext } from '../context';
 import type { LocalFile } from '../device';
 import type { RoomSync } from '../rooms/room-sync';
+import { createMutex } from '../storage/locks';
 import type { MessageEntry, SubmissionEntry } from './outbox-entry';
 import { createOutboxRepository } from './outbox-repository';
 import { startOutboxSender } from './outbox-sender';
@@ -34,9 +35,10 @@ export async function openOutbox(context: AccountContext, rooms: RoomSync): Prom
   const { store, device } = context;
   const repository = createOutboxRepository(context);
   await repository.restore();
-  const sender = startOutboxSender({ ...context, repository, rooms });
-  let lastPosition = repository.list().at(-1)?.position ?? 0;
-  let previousAddition: Promise<unknown> = Promise.resolve();
+  startOutboxSender({ ...context, repository, rooms });
+  // A tab may have closed between storing an entry and announcing it.
+  if (device.tabs) context.connection.on('connect', () => void repository.restore());
+  const runAddition = createMutex();
 
   async function addEntry(
     fields: EntryFields,
@@ -50,12 +52,12 @@ export async function openOutbox(context: AccountContext, rooms: RoomSync): Prom
         if (error) throw error;
         copies.push(await device.files.storeCopy(file));
       }
-      lastPosition = Math.max(lastPosition + 1, Date.now());
+      const lastPosition = repository.list().at(-1)?.position ?? 0;
       await repository.add({
         ...fields,
         formatVersion: 1,
         clientId: createUuid(),
-        position: lastPosition,
+        position: Math.max(lastPosition + 1, Date.now()),
         queuedAt: new Date().toISOString(),
         queuedOffline: !selectIsOnline(store.getState()),
         files: copies.map(copy => ({ ...copy, purpose })),
@@ -72,13 +74,10 @@ export async function openOutbox(context: AccountContext, rooms: RoomSync): Prom
     files: LocalFile[],
     purpose: UploadPurpose
   ): Promise<void> {
-    const addition = previousAddition.then(() => addEntry(fields, files, purpose));
-    previousAddition = addition.catch(() => undefined);
-    return addition;
+    return runAddition(() => addEntry(fields, files, purpose));
   }
 
   async function discard(clientId: string): Promise<void> {
-    sender.abort(clientId);
     const entry = repository.find(clientId);
     if (entry) await repository.remove(entry);
   }
@@ -99,6 +98,7 @@ export async function openOutbox(context: AccountContext, rooms: RoomSync): Prom
     async discardAll() {
       await repository.restore();
       await Promise.all(repository.list().map(entry => discard(entry.clientId)));
+      await context.storage.removeAll('outbox');
     },
   };
 }

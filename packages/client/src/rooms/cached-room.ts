@@ -11,7 +11,12 @@ import {
   type RoomChanges,
   type RoomDetails,
 } from '@halaqa/contract';
-import { mergeMessages, MessageHistorySchema } from './message-history';
+import {
+  findCompleteRange,
+  LATEST_SEQ,
+  mergeMessages,
+  MessageHistorySchema,
+} from './message-history';
 
 /** Pins are derived from the messages, so the summary does not repeat them. */
 const RoomSummarySchema = RoomSchema.omit({ pinned: true });
@@ -42,17 +47,30 @@ function isAfterReadPosition(summary: RoomSummary, message: Message, userId: str
   return message.seq > summary.lastReadSeq && message.senderId !== userId;
 }
 
-/** Moves the read position forward and recounts the unread messages that the device holds. */
-export function advanceReadPosition(room: CachedRoom, seq: number, userId: string): CachedRoom {
-  if (seq <= room.summary.lastReadSeq) return room;
-  const summary = { ...room.summary, lastReadSeq: seq };
-  const unread = room.content?.messages.filter(
+function countHeldUnread({ summary, content }: CachedRoom, userId: string): CachedRoom {
+  const unread = content?.messages.filter(
     message =>
       message.state === 'sent' &&
       message.seq <= summary.rev &&
       isAfterReadPosition(summary, message, userId)
   );
-  return { ...room, summary: { ...summary, unreadCount: unread?.length ?? 0 } };
+  return { content, summary: { ...summary, unreadCount: unread?.length ?? 0 } };
+}
+
+/** Moves the read position forward and recounts the unread messages that the device holds. */
+export function advanceReadPosition(room: CachedRoom, seq: number, userId: string): CachedRoom {
+  if (seq <= room.summary.lastReadSeq) return room;
+  return countHeldUnread({ ...room, summary: { ...room.summary, lastReadSeq: seq } }, userId);
+}
+
+/** Corrects a count made while the content was behind, once every unread message is held. */
+export function recountUnread(room: CachedRoom, userId: string): CachedRoom {
+  const { summary, content } = room;
+  const holdsAllUnread =
+    content &&
+    content.cursor >= summary.rev &&
+    findCompleteRange(content, summary.lastReadSeq + 1)?.toSeq === LATEST_SEQ;
+  return holdsAllUnread ? countHeldUnread(room, userId) : room;
 }
 
 /** Takes a room as the server returned it, unless the device already knows a later state. */
@@ -138,5 +156,6 @@ export function applyEvent(room: CachedRoom, event: RoomEvent, userId: string): 
   if (event.kind === 'message') content.messages = mergeMessages(content.messages, [event.message]);
   if (event.kind === 'member')
     content.membersById = mergeMembers(content.membersById, [event.member]);
-  return { summary: applyEventToSummary(room.summary, event, userId), content };
+  const updated = { summary: applyEventToSummary(room.summary, event, userId), content };
+  return room.content.cursor < room.summary.rev ? recountUnread(updated, userId) : updated;
 }

@@ -50,6 +50,8 @@ export function createRoomReplica(context: AccountContext, roomId: string): Room
   let isCatchingUp = false;
   const catchUp = createSyncTask(context, async () => {
     isCatchingUp = true;
+    // The response covers every earlier event, and one applied after it could undo a newer status.
+    bufferedEvents = [];
     try {
       await catchUpRoom(context, roomId);
       applyBufferedEvents();

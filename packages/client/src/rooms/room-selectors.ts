@@ -10,6 +10,10 @@ export function selectIsRoomListLoaded(state: AccountState): boolean {
   return state.rooms.isListLoaded;
 }
 
+export function selectHasRoomListFailed(state: AccountState): boolean {
+  return state.rooms.hasListFailed;
+}
+
 function getActivityTime({ summary }: CachedRoom): number {
   return Date.parse(summary.lastMessageAt ?? summary.createdAt);
 }

@@ -7,10 +7,12 @@ import {
   type Message,
   type Room,
 } from '@halaqa/contract';
+import { roomDeletionReported } from '../connection/request-observer';
 import { createSyncTask } from '../connection/sync-task';
 import type { AccountContext } from '../context';
 import { selectUser } from '../profile/profile-slice';
 import { createAssignmentRefresh } from './assignment-refresh';
+import type { CachedRoom } from './cached-room';
 import { createRoomReplica, type RoomReplica } from './room-replica';
 import { selectRoom, selectRoomContent } from './room-selectors';
 import { roomActions, type UnavailableReason } from './rooms-slice';
@@ -30,8 +32,15 @@ export interface RoomSync {
   dropRoom(roomId: string, reason: UnavailableReason): void;
 }
 
+/** A restored server can reach the same counter value with other messages. */
+function isUpToDate(cached: CachedRoom | undefined, listed: Room): boolean {
+  return (
+    cached?.content?.cursor === listed.rev && cached.summary.lastMessageAt === listed.lastMessageAt
+  );
+}
+
 export function startRoomSync(context: AccountContext): RoomSync {
-  const { store, api, connection } = context;
+  const { store, listeners, api, connection } = context;
   const userId = selectUser(store.getState()).id;
   const replicas = new Map<string, RoomReplica>();
 
@@ -45,10 +54,9 @@ export function startRoomSync(context: AccountContext): RoomSync {
     return selectRoom(store.getState(), roomId)?.ownerId === userId;
   }
 
-  /** `rev` is undefined for a room that the server did not list; its catch-up reveals why. */
-  function catchUpUnlessAt(roomId: string, rev: number | undefined): void {
+  function catchUpUnlessAt(roomId: string, rev: number): void {
     const content = selectRoomContent(store.getState(), roomId);
-    if (!content || content.cursor !== rev) getReplica(roomId).catchUp.trigger();
+    if (!content || content.cursor < rev) getReplica(roomId).catchUp.trigger();
   }
 
   const refreshAssignments = createAssignmentRefresh(context, () =>
@@ -56,11 +64,18 @@ export function startRoomSync(context: AccountContext): RoomSync {
   );
 
   const listTask = createSyncTask(context, async () => {
-    const { items } = await api.call(roomEndpoints.listMyRooms);
+    const roomsBeforeRequest = store.getState().rooms.byId;
+    const { items } = await api.call(roomEndpoints.listMyRooms).catch((error: unknown) => {
+      store.dispatch(roomActions.roomListFailed());
+      throw error;
+    });
     store.dispatch(roomActions.roomsListed(items));
     const cachedRooms = Object.values(store.getState().rooms.byId);
-    for (const { summary } of cachedRooms) {
-      catchUpUnlessAt(summary.id, items.find(room => room.id === summary.id)?.rev);
+    for (const { summary, content } of cachedRooms) {
+      // The catch-up of a room that is not listed reveals why.
+      const listed = items.find(room => room.id === summary.id);
+      if (content && listed && isUpToDate(roomsBeforeRequest[summary.id], listed)) continue;
+      getReplica(summary.id).catchUp.trigger();
     }
     if (cachedRooms.some(room => room.content?.assignments.length)) refreshAssignments();
   });
@@ -81,6 +96,10 @@ export function startRoomSync(context: AccountContext): RoomSync {
     if (isOwnedRoom(roomId) && hasAssignments) refreshAssignments();
   }
 
+  listeners.startListening({
+    actionCreator: roomDeletionReported,
+    effect: () => listTask.trigger(),
+  });
   connection.on('connect', () => listTask.trigger());
   connection.on('message:new', receiveMessage);
   connection.on('alert:new', receiveMessage);

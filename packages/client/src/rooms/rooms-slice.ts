@@ -8,6 +8,7 @@ import {
   applySummary,
   mergeAssignments,
   mergeMembers,
+  recountUnread,
   type CachedRoom,
   type RoomContent,
   type RoomEvent,
@@ -23,11 +24,19 @@ interface RoomsState {
   unavailableById: Record<string, UnavailableReason>;
   /** Whether the server has listed the rooms since the app started. */
   isListLoaded: boolean;
+  /** Whether the latest attempt to list them failed. */
+  hasListFailed: boolean;
 }
 
 type RoomAction<Payload = unknown> = PayloadAction<{ roomId: string } & Payload>;
 
-const initialState: RoomsState = { userId: '', byId: {}, unavailableById: {}, isListLoaded: false };
+const initialState: RoomsState = {
+  userId: '',
+  byId: {},
+  unavailableById: {},
+  isListLoaded: false,
+  hasListFailed: false,
+};
 
 /** Reads past Immer's draft, which would otherwise wrap each visited message in a proxy. */
 function getPlainRoom(state: RoomsState, roomId: string): CachedRoom | undefined {
@@ -55,7 +64,7 @@ function updateContent(
 
 function storeRoom(state: RoomsState, room: Room, content?: RoomContent): void {
   const cached = applySummary(getPlainRoom(state, room.id), room, state.userId);
-  state.byId[room.id] = content ? { ...cached, content } : cached;
+  state.byId[room.id] = content ? recountUnread({ ...cached, content }, state.userId) : cached;
   delete state.unavailableById[room.id];
 }
 
@@ -66,6 +75,10 @@ export const roomsSlice = createSlice({
     roomsListed(state, { payload: rooms }: PayloadAction<Room[]>) {
       for (const room of rooms) storeRoom(state, room);
       state.isListLoaded = true;
+      state.hasListFailed = false;
+    },
+    roomListFailed(state) {
+      state.hasListFailed = true;
     },
     roomReceived(state, { payload }: PayloadAction<{ room: Room; content?: RoomContent }>) {
       storeRoom(state, payload.room, payload.content);

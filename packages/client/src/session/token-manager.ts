@@ -1,7 +1,14 @@
 /** Supplies the access token, and refreshes it once for all the callers that need a new one. */
 import { accountEndpoints, ApiError, hasErrorCode } from '@halaqa/contract';
 import type { Api } from '../api/api';
-import type { Credentials, CredentialStore } from './credential-store';
+import { toApiError } from '../api/api-errors';
+import type { DeviceTabs } from '../device';
+import {
+  createCredentials,
+  isSameSession,
+  type Credentials,
+  type CredentialStore,
+} from './credential-store';
 
 /** Access tokens last 15 minutes. Refreshing early spares an upload from being refused. */
 const REFRESH_AFTER_MS = 14 * 60_000;
@@ -18,12 +25,17 @@ interface TokenManagerOptions {
   credentials: Credentials;
   credentialStore: CredentialStore;
   publicApi: Api;
-  /** Called only when the server refuses the refresh token, never for a timeout or a 5xx. */
-  onSessionEnded: () => Promise<void>;
+  tabs: DeviceTabs;
+  /** Called when the server or another tab has ended the session, never for a timeout or a 5xx. */
+  onSessionEnded: () => void;
+}
+
+function isFresh({ receivedAtMs }: Credentials): boolean {
+  return Date.now() - receivedAtMs < REFRESH_AFTER_MS;
 }
 
 export function createTokenManager(options: TokenManagerOptions): TokenManager {
-  const { credentialStore, publicApi, onSessionEnded } = options;
+  const { credentialStore, publicApi, tabs, onSessionEnded } = options;
   let { credentials } = options;
   let runningRefresh: Promise<string> | null = null;
   let isClosed = false;
@@ -32,34 +44,43 @@ export function createTokenManager(options: TokenManagerOptions): TokenManager {
     if (isClosed) throw new ApiError('unauthorized', { message: 'The account is closed' });
   }
 
-  async function refreshTokens(): Promise<string> {
-    // Another browser tab may have rotated the token; replaying an old one would end the session.
+  /** Always presents the vault's token: another tab may have rotated the one in memory twice. */
+  async function rotateTokens(): Promise<void> {
     const stored = await credentialStore.read();
-    const { refreshToken } = stored?.user.id === credentials.user.id ? stored : credentials;
+    assertOpen();
+    if (!stored || !isSameSession(stored, credentials)) throw new ApiError('unauthorized');
+    const body = { refreshToken: stored.refreshToken };
+    const tokens = await publicApi.call(accountEndpoints.refreshTokens, { body });
+    assertOpen();
+    credentials = createCredentials(tokens, stored.serverUrl);
+    // After a failed write the vault's token stays valid, because its successor is never used.
+    await credentialStore.update(credentials).catch(() => undefined);
+  }
+
+  async function refreshAccessToken(): Promise<string> {
     try {
-      const body = { refreshToken };
-      const tokens = await publicApi.call(accountEndpoints.refreshTokens, { body });
-      assertOpen();
-      credentials = await credentialStore.write(tokens);
+      await tabs.runExclusive('token-refresh', rotateTokens);
       return credentials.accessToken;
     } catch (error) {
-      if (!isClosed && hasErrorCode(error, 'unauthorized')) await onSessionEnded();
-      throw error;
+      if (!isClosed && hasErrorCode(error, 'unauthorized')) onSessionEnded();
+      throw toApiError(error);
+    } finally {
+      runningRefresh = null;
     }
   }
 
   async function replaceAccessToken(rejectedToken: string): Promise<string> {
     assertOpen();
     if (credentials.accessToken !== rejectedToken) return credentials.accessToken;
-    runningRefresh ??= refreshTokens().finally(() => (runningRefresh = null));
+    runningRefresh ??= refreshAccessToken();
     return runningRefresh;
   }
 
   return {
     async getAccessToken() {
       assertOpen();
-      const isFresh = Date.now() - credentials.receivedAtMs < REFRESH_AFTER_MS;
-      return isFresh ? credentials.accessToken : replaceAccessToken(credentials.accessToken);
+      const { accessToken } = credentials;
+      return isFresh(credentials) ? accessToken : replaceAccessToken(accessToken);
     },
     replaceAccessToken,
     close() {

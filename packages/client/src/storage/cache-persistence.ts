@@ -36,7 +36,8 @@ function fitToStorage({ summary, content }: CachedRoom): CachedRoom {
   return { summary, content: null };
 }
 
-export function persistCache({ store, listeners, storage }: AccountContext): void {
+/** Returns the function that writes the unsaved changes at once. */
+export function persistCache({ store, listeners, storage }: AccountContext): () => Promise<void> {
   let savedRooms = store.getState().rooms.byId;
 
   async function saveRooms(): Promise<void> {
@@ -67,4 +68,5 @@ export function persistCache({ store, listeners, storage }: AccountContext): voi
     predicate: (_action, state, previousState) => state.profile !== previousState.profile,
     effect: () => storage.write('cache/profile', 'user', store.getState().profile.user),
   });
+  return saveRooms;
 }
