@@ -1,4 +1,5 @@
 export const connection = {
+  connecting: 'جارٍ الاتصال…',
   offline: 'غير متصل',
   pendingCount_zero: 'لا شيء بانتظار الإرسال',
   pendingCount_one: 'عنصر بانتظار الإرسال',
@@ -6,4 +7,16 @@ export const connection = {
   pendingCount_few: '{{count}} عناصر بانتظار الإرسال',
   pendingCount_many: '{{count}} عنصرًا بانتظار الإرسال',
   pendingCount_other: '{{count}} عنصر بانتظار الإرسال',
+  unsentCount_zero: 'لا عناصر غير مرسلة',
+  unsentCount_one: 'عنصر لم يُرسل',
+  unsentCount_two: 'عنصران لم يُرسلا',
+  unsentCount_few: '{{count}} عناصر لم تُرسل',
+  unsentCount_many: '{{count}} عنصرًا لم يُرسل',
+  unsentCount_other: '{{count}} عنصر لم يُرسل',
+  review: 'مراجعة',
+  unsentTitle: 'عناصر لم تُرسل',
+  unsentHint:
+    'لم تعد عضوًا في الغرفة. يبقى ما لم يُرسل على هذا الجهاز حتى تتجاهله، ويمكنك إرساله إذا عدت إلى الغرفة.',
+  submission: 'تسليم',
+  copyText: 'نسخ النص',
 };

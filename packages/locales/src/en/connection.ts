@@ -1,5 +1,14 @@
 export const connection = {
+  connecting: 'Connecting…',
   offline: 'Offline',
   pendingCount_one: '1 waiting to send',
   pendingCount_other: '{{count}} waiting to send',
+  unsentCount_one: '1 item not sent',
+  unsentCount_other: '{{count}} items not sent',
+  review: 'Review',
+  unsentTitle: 'Not sent',
+  unsentHint:
+    'You are no longer in the room that this was for. It stays on this device until you discard it, and you can send it if you rejoin.',
+  submission: 'Submission',
+  copyText: 'Copy text',
 };

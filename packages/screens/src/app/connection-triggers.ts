@@ -2,7 +2,7 @@
 import NetInfo from '@react-native-community/netinfo';
 import { useEffect, useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
-import { selectConnectionStatus } from '@halaqa/client';
+import { selectConnectionStatus, type Account } from '@halaqa/client';
 import { useAccount } from './contexts';
 
 // By default NetInfo probes a third-party address. Only our own server's reachability matters.
@@ -17,8 +17,19 @@ export function useIsForeground(): boolean {
   return useSyncExternalStore(subscribeToAppState, () => AppState.currentState !== 'background');
 }
 
+function handleAppStateChange(account: Account): void {
+  // Timers pause in the background, and the system may end the app there without notice.
+  if (AppState.currentState !== 'active') return void account.flushCache();
+  const { connection, rooms, store } = account;
+  if (selectConnectionStatus(store.getState()) !== 'online') return connection.reconnect();
+  void connection.checkLiveness();
+  // A failure is retried automatically.
+  rooms.refreshAll().catch(() => undefined);
+}
+
 export function useConnectionTriggers(): void {
-  const { connection, rooms, store } = useAccount();
+  const account = useAccount();
+  const { connection } = account;
 
   useEffect(() => {
     let previousNetwork: string | undefined;
@@ -29,13 +40,5 @@ export function useConnectionTriggers(): void {
     });
   }, [connection]);
 
-  useEffect(
-    () =>
-      subscribeToAppState(() => {
-        if (AppState.currentState !== 'active') return;
-        if (selectConnectionStatus(store.getState()) !== 'online') connection.reconnect();
-        else rooms.refreshAll().catch(() => connection.reconnect());
-      }),
-    [connection, rooms, store]
-  );
+  useEffect(() => subscribeToAppState(() => handleAppStateChange(account)), [account]);
 }

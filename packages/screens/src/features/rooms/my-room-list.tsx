@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 import {
   selectConnectionStatus,
+  selectHasRoomListFailed,
   selectIsRoomListLoaded,
   selectRoomList,
   selectUser,
@@ -24,7 +25,8 @@ function NoRooms({ onBrowse }: MyRoomListProps): ReactNode {
   const isTeacher = useAccountSelector(state => selectUser(state).role === 'teacher');
   const isLoaded = useAccountSelector(selectIsRoomListLoaded);
   const isOffline = useAccountSelector(selectConnectionStatus) === 'offline';
-  if (!isLoaded && isOffline) {
+  const hasFailed = useAccountSelector(selectHasRoomListFailed);
+  if (!isLoaded && (isOffline || hasFailed)) {
     return <ErrorState text={t('errors.unavailable')} onRetry={() => connection.reconnect()} />;
   }
   if (!isLoaded) return <LoadingState />;
