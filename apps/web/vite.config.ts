@@ -1,5 +1,29 @@
 import react from '@vitejs/plugin-react';
 import { defineConfig } from 'vite';
+import { VitePWA, type VitePWAOptions } from 'vite-plugin-pwa';
+
+/** The web app manifest, and the service worker that opens the app without a network. */
+const offlineOptions: Partial<VitePWAOptions> = {
+  // The app's own code registers the worker, so the page needs no inline script.
+  injectRegister: false,
+  manifest: {
+    name: 'Halaqa · حلقة',
+    short_name: 'Halaqa',
+    description: 'Class chat and assignment hand-in',
+    display: 'standalone',
+    theme_color: '#006B7A',
+    background_color: '#FAFAFA',
+  },
+  workbox: {
+    // Everything in the build, lazily loaded chunks and fonts included.
+    globPatterns: ['**/*'],
+    // The plugin adds the manifest itself.
+    globIgnores: ['manifest.webmanifest'],
+    maximumFileSizeToCacheInBytes: 8 * 2 ** 20,
+    clientsClaim: true,
+    inlineWorkboxRuntime: true,
+  },
+};
 
 /** React Native libraries ship their browser implementations as `.web.*` files. */
 const extensions = [
@@ -16,7 +40,7 @@ const extensions = [
 
 export default defineConfig(({ mode }) => ({
   base: '/app/',
-  plugins: [react()],
+  plugins: [react(), VitePWA(offlineOptions)],
   define: {
     __DEV__: JSON.stringify(mode !== 'production'),
     global: 'globalThis',

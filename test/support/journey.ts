@@ -92,6 +92,8 @@ export const test = base.extend<
           ...PHONE,
           locale: language,
           timezoneId: 'Asia/Riyadh',
+          // Precaching would download the whole app again for every person in every journey.
+          serviceWorkers: 'block',
           ...options,
         });
         server.addCleanup(() => network.close());

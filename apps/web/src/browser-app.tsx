@@ -2,10 +2,13 @@
 import { createRoot } from 'react-dom/client';
 import { HalaqaApp } from '@halaqa/screens';
 import { browserDevice } from './device/browser-device';
+import { registerServiceWorker } from './service-worker-registration';
 import './page.css';
 
 export function renderBrowserApp(): void {
   const container = document.getElementById('root');
   if (!container) throw new Error('index.html has no element with id "root"');
   createRoot(container).render(<HalaqaApp device={browserDevice} />);
+  // Without a worker the app still runs, and needs the server only to load.
+  registerServiceWorker().catch(() => undefined);
 }

@@ -5,10 +5,12 @@ import type { Device } from '@halaqa/screens';
 import { DateTimeInput } from './date-time-input';
 import { pickDocuments } from './document-picker';
 import { browserFiles } from './files';
-import { browserStorage, tokenVault } from './storage';
+import { browserStorage, browserTabs, tokenVault } from './storage';
 
 export const browserDevice: Device = {
   server: { defaultUrl: location.origin, isEditable: false, allowsCleartext: false },
+  // Web Locks exist only in a secure context.
+  tabs: isSecureContext ? browserTabs : undefined,
   tokenVault,
   storage: browserStorage,
   files: browserFiles,
