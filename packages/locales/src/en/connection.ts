@@ -8,7 +8,7 @@ export const connection = {
   review: 'Review',
   unsentTitle: 'Not sent',
   unsentHint:
-    'You are no longer in the room that this was for. It stays on this device until you discard it, and you can send it if you rejoin.',
+    'You are no longer in the room. What was not sent stays on this device until you discard it, and you can send it if you rejoin.',
   submission: 'Submission',
   copyText: 'Copy text',
 };
