@@ -4,7 +4,11 @@ export { isTransientError, toApiError } from './api/api-errors';
 export { uploadFile } from './api/upload';
 export { startClient, type Client, type ClientOptions } from './client';
 export { selectClockOffsetMs } from './clock/server-clock';
-export { selectConnectionStatus, type ConnectionStatus } from './connection/connection-slice';
+export {
+  selectConnectionStatus,
+  selectIsOutageLasting,
+  type ConnectionStatus,
+} from './connection/connection-slice';
 export type * from './device';
 export { selectDownload, type DownloadState } from './downloads/downloads-slice';
 export { selectMessageAtSeq, type NotificationEvent } from './notifications/notifications';
@@ -18,5 +22,6 @@ export type { CachedRoom, RoomContent, RoomSummary } from './rooms/cached-room';
 export { findCompleteRange, LATEST_SEQ, mergeMessages } from './rooms/message-history';
 export * from './rooms/room-selectors';
 export type { UnavailableReason } from './rooms/rooms-slice';
+export { createSingleTab } from './storage/locks';
 export { parseStoredJson } from './storage/stored-json';
 export type { AccountState } from './store';

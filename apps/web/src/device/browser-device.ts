@@ -8,10 +8,12 @@ import { EdgeFade } from './edge-fade';
 import { browserFiles } from './files';
 import { pickPhotos } from './photo-picker';
 import { shareText } from './share-text';
-import { browserStorage, tokenVault } from './storage';
+import { browserStorage, browserTabs, tokenVault } from './storage';
 
 export const browserDevice: Device = {
   server: { defaultUrl: location.origin, isEditable: false, allowsCleartext: false },
+  // Web Locks exist only in a secure context.
+  tabs: isSecureContext ? browserTabs : undefined,
   tokenVault,
   storage: browserStorage,
   files: browserFiles,

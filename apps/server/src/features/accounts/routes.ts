@@ -5,7 +5,7 @@ import { defineRoute, type HttpContext } from '../../http/route';
 import { refreshNotificationAudiences } from '../../realtime/subscriptions';
 import type { Feature } from '../feature';
 import { deleteAccount } from './account-deletion';
-import { clearDownloadCookie, setDownloadCookie } from './authentication';
+import { clearDownloadCookie, readDownloadCookie, setDownloadCookie } from './authentication';
 import { mailChallengeJob } from './challenges';
 import { expireCredentialsJob } from './expiry-job';
 import { completePasswordReset, startPasswordReset } from './password-reset';
@@ -54,8 +54,10 @@ export const accountsFeature: Feature = {
       deliverSession(context, http, await refreshSession(context, body.refreshToken))
     ),
     defineRoute(accountEndpoints.signOut, async (context, { body, http }) => {
-      await signOut(context, body.refreshToken);
-      clearDownloadCookie(http);
+      const sessionId = await signOut(context, body.refreshToken);
+      const cookieSessionId = readDownloadCookie(context, http);
+      // A sign-out made offline can arrive after the next person has signed in to that browser.
+      if (!cookieSessionId || cookieSessionId === sessionId) clearDownloadCookie(http);
     }),
     defineRoute(accountEndpoints.getProfile, (_context, { caller }) =>
       Promise.resolve(presentUser(caller))
