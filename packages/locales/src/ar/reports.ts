@@ -14,8 +14,6 @@ export const reports = {
   count_other: '{{count}} بلاغ',
   dismiss: 'تجاهل',
   suspend: 'إيقاف',
-  suspendTitle: 'هل تريد إيقاف مشاركة {{name, isolate}}؟',
-  suspendWarning: 'تبقى القراءة متاحة، ويُمنع إرسال الرسائل وتسليم الواجبات حتى ترفع الإيقاف.',
   empty: 'لا توجد بلاغات',
   emptyHint: 'تظهر هنا الرسائل التي يبلّغ عنها الطلاب.',
   ownerOnly: 'لا يطّلع على البلاغات إلا الأستاذ',

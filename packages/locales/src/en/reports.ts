@@ -10,8 +10,6 @@ export const reports = {
   count_other: '{{count}} reports',
   dismiss: 'Dismiss',
   suspend: 'Suspend',
-  suspendTitle: 'Suspend {{name, isolate}}?',
-  suspendWarning: 'They can still read, but cannot post or submit work until you lift it.',
   empty: 'No reported messages',
   emptyHint: 'When a student reports a message, it appears here.',
   ownerOnly: 'Only the teacher sees reports',

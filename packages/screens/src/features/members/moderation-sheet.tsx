@@ -29,14 +29,20 @@ const ACTIONS_BY_STATUS: Record<MemberStatus, ModerationAction[]> = {
 
 interface ModerationSheetProps {
   member: Member;
+  /** Skips the menu. */
+  initialAction?: ModerationAction;
   onClose: () => void;
 }
 
-export function ModerationSheet({ member, onClose }: ModerationSheetProps): ReactNode {
+export function ModerationSheet({
+  member,
+  initialAction,
+  onClose,
+}: ModerationSheetProps): ReactNode {
   const { t } = useTranslation();
   const { api, rooms } = useAccount();
   const roomId = useRoomId();
-  const [chosenAction, setChosenAction] = useState<ModerationAction | null>(null);
+  const [chosenAction, setChosenAction] = useState(initialAction);
   const name = member.fullName ?? member.alias;
 
   async function applyAction(action: ModerationAction): Promise<void> {

@@ -8,8 +8,8 @@ import { useAction } from '../../hooks/use-action';
 import { Button, Card, Row, Tag } from '../../ui';
 import { DeleteMessageSheet } from '../chat/delete-message-sheet';
 import { MessageExcerpt } from '../chat/message-excerpt';
+import { ModerationSheet } from '../members/moderation-sheet';
 import { useRoomContent } from '../rooms/room-gate';
-import { SuspendAuthorSheet } from './suspend-author-sheet';
 
 interface ReportCardProps extends MessageReport {
   onDismissed: () => void;
@@ -56,7 +56,9 @@ export function ReportCard({ message, reportCount, onDismissed }: ReportCardProp
         />
       </Row>
       {openSheet === 'delete' && <DeleteMessageSheet message={message} onClose={closeSheet} />}
-      {openSheet === 'suspend' && <SuspendAuthorSheet message={message} onClose={closeSheet} />}
+      {openSheet === 'suspend' && author && (
+        <ModerationSheet member={author} initialAction="suspend" onClose={closeSheet} />
+      )}
     </Card>
   );
 }
