@@ -38,6 +38,7 @@ export type AppNotification = { roomId: string; roomTitle: string } & (
 /** The screen that a notification opens. */
 export const NotificationTargetSchema = z.discriminatedUnion('screen', [
   z.object({ screen: z.literal('rooms') }),
+  z.object({ screen: z.literal('reports'), roomId: z.string() }),
   z.object({ screen: z.literal('chat'), roomId: z.string(), seq: z.number().optional() }),
   z.object({
     screen: z.enum(['assignment', 'assignments']),
@@ -50,6 +51,7 @@ export type NotificationTarget = z.infer<typeof NotificationTargetSchema>;
 export function getNotificationTarget(notification: AppNotification): NotificationTarget {
   const { roomId } = notification;
   if (notification.kind === 'answer') return { screen: 'chat', roomId, seq: notification.seq };
+  if (notification.kind === 'report') return { screen: 'reports', roomId };
   if (!('assignmentId' in notification)) return { screen: 'chat', roomId };
   const isBatch = notification.kind === 'assignment' && notification.otherTitles.length > 0;
   const screen = isBatch ? 'assignments' : 'assignment';
@@ -63,6 +65,8 @@ export function buildTargetPath(target: NotificationTarget): string {
       return '/app/';
     case 'chat':
       return `/app/rooms/${target.roomId}`;
+    case 'reports':
+      return `/app/rooms/${target.roomId}/reports`;
     case 'assignments':
       return `/app/rooms/${target.roomId}/assignments`;
     case 'assignment':

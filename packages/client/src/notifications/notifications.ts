@@ -93,7 +93,7 @@ export function startNotifications(context: AccountContext, rooms: RoomSync): No
       return () => listeners.delete(listener);
     },
     markSeen(target) {
-      if (target.screen === 'rooms') return;
+      if (target.screen === 'rooms' || target.screen === 'reports') return;
       const params = { roomId: target.roomId };
       const body = target.screen === 'chat' ? {} : { assignmentId: target.assignmentId };
       api

@@ -11,6 +11,7 @@ export type Navigation = NavigationContainerRef<ParamListBase>;
 
 const ROUTE_NAMES = {
   chat: 'RoomChat',
+  reports: 'Reports',
   assignments: 'Assignments',
   assignment: 'AssignmentDetail',
 } as const satisfies Record<string, keyof AccountRoutes>;
