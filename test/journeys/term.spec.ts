@@ -99,4 +99,13 @@ test('an assignment goes from handout to gradebook', async ({ server, openApp })
       `"No",8.5,10,"Returned","${COMMENT}"`
     );
   });
+
+  await test.step('the archived room is read-only and keeps the mark', async () => {
+    await teacher.pressButton(t('common.back'));
+    await teacher.openItem('Statistics');
+    await teacher.pressButton('Archive room');
+    await teacher.pressSheetButton('Archive room');
+    await expect(student.getText(new RegExp(student.t('restrictions.archived')))).toBeVisible();
+    await expect(student.getText(COMMENT)).toBeVisible();
+  });
 });
