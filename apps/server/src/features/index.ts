@@ -10,11 +10,10 @@ import { marksFeature } from './marks/routes';
 import { membersFeature } from './members/routes';
 import { messagesFeature } from './messages/routes';
 import { notificationsFeature } from './notifications/routes';
-import { roomsFeature } from './rooms/routes';
-import { rosterFeature } from './roster/routes';
 import { questionsFeature } from './questions/routes';
 import { reportsFeature } from './reports/routes';
 import { roomsFeature } from './rooms/routes';
+import { rosterFeature } from './roster/routes';
 import { searchFeature } from './search/routes';
 import { submissionsFeature } from './submissions/routes';
 import { supportFeature } from './support/routes';
@@ -30,11 +29,10 @@ export const FEATURES: Feature[] = [
   membersFeature,
   messagesFeature,
   notificationsFeature,
-  roomsFeature,
-  rosterFeature,
   questionsFeature,
   reportsFeature,
   roomsFeature,
+  rosterFeature,
   searchFeature,
   submissionsFeature,
   supportFeature,
