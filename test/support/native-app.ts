@@ -15,6 +15,7 @@ export function createScreenDevice(server: TestServer) {
     ...createMemoryDevice(),
     server: { defaultUrl: server.url, isEditable: true, allowsCleartext: true },
     locale: { apply() {}, async reloadIfNeeded() {} },
+    pickPhotos: async () => [],
     pickDocuments: async () => [],
     copyText: async () => {},
     DateTimeInput: View,

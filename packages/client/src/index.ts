@@ -9,6 +9,7 @@ export { selectDownload, type DownloadState } from './downloads/downloads-slice'
 export { findFileError } from './outbox/outbox';
 export type { MessageEntry, OutboxEntry, OutboxFile, SubmissionEntry } from './outbox/outbox-entry';
 export * from './outbox/outbox-selectors';
+export { PermissionDeniedError, type DevicePermission } from './permission-error';
 export { selectUser } from './profile/profile-slice';
 export { invalidateQueries, queryTags, useLoadQuery } from './queries/query-cache';
 export type { CachedRoom, RoomContent, RoomSummary } from './rooms/cached-room';

@@ -15,6 +15,7 @@ export * from './rooms';
 export * from './rules/deadlines';
 export * from './rules/download-names';
 export * from './rules/join-code';
+export * from './rules/photos';
 export * from './rules/posting';
 export * from './submissions';
 export * from './text/direction';

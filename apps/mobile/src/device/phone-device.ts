@@ -1,6 +1,7 @@
 /** The device interface, implemented with native libraries. */
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import Clipboard from '@react-native-clipboard/clipboard';
+import { Linking } from 'react-native';
 import { getTimeZone } from 'react-native-localize';
 import type { Device } from '@halaqa/screens';
 import { DateTimeInput } from './date-time-input';
@@ -8,6 +9,7 @@ import { pickDocuments } from './document-picker';
 import { phoneFiles } from './files';
 import { KeyboardSpacer } from './keyboard-spacer';
 import { phoneLocale } from './locale';
+import { pickPhotos } from './photo-picker';
 import { tokenVault } from './token-vault';
 
 export const phoneDevice: Device = {
@@ -22,6 +24,8 @@ export const phoneDevice: Device = {
   files: phoneFiles,
   locale: phoneLocale,
   getTimeZone,
+  pickPhotos,
+  openSettings: () => Linking.openSettings(),
   pickDocuments,
   copyText: text => Promise.resolve(Clipboard.setString(text)),
   DateTimeInput,

@@ -5,6 +5,7 @@ import type { Device } from '@halaqa/screens';
 import { DateTimeInput } from './date-time-input';
 import { pickDocuments } from './document-picker';
 import { browserFiles } from './files';
+import { pickPhotos } from './photo-picker';
 import { browserStorage, tokenVault } from './storage';
 
 export const browserDevice: Device = {
@@ -18,6 +19,7 @@ export const browserDevice: Device = {
     reloadIfNeeded: () => Promise.resolve(),
   },
   getTimeZone,
+  pickPhotos,
   pickDocuments,
   copyText: text => navigator.clipboard.writeText(text),
   DateTimeInput,

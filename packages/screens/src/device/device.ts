@@ -25,6 +25,12 @@ export interface DateTimeInputProps {
   onChange: (value: WallClockTime) => void;
 }
 
+export interface PhotoPickOptions {
+  source: 'library' | 'camera';
+  /** Browsers and older Android versions cannot enforce it. */
+  limit: number;
+}
+
 export interface KeyboardSpacerProps {
   style?: StyleProp<ViewStyle>;
   children?: ReactNode;
@@ -33,6 +39,13 @@ export interface KeyboardSpacerProps {
 export interface Device extends ClientDevice {
   server: ServerAddressPolicy;
   locale: PlatformLocale;
+  /**
+   * Resolves with JPEGs or PNGs of at most 2048 px, and unchanged GIFs. An image that the device
+   * cannot decode comes unchanged and without `width`. May reject with `PermissionDeniedError`.
+   */
+  pickPhotos(options: PhotoPickOptions): Promise<LocalFile[]>;
+  /** Opens the app's page in the system's settings. A browser has no way to. */
+  openSettings?: () => Promise<void>;
   /** Resolves with no files if the user cancels. */
   pickDocuments(options: { multiple: boolean }): Promise<LocalFile[]>;
   copyText(text: string): Promise<void>;
