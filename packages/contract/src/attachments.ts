@@ -47,4 +47,10 @@ export const attachmentEndpoints = defineEndpoints({
     auth: 'download',
     query: DownloadQuerySchema,
   },
+  downloadThumbnail: {
+    method: 'GET',
+    path: '/attachments/:attachmentId/thumbnail',
+    summary: "Download a chat image's WebP thumbnail",
+    auth: 'download',
+  },
 });

@@ -59,6 +59,7 @@ export const FieldErrorSchema = z.object({
     'invalid_url',
     'invalid_code',
     'empty_file',
+    'invalid_image',
     'domain_not_allowed',
     'teacher_domain_not_allowed',
   ]),

@@ -39,6 +39,7 @@ export const fieldErrors = {
   invalid_email: 'اكتب عنوانًا مثل name@university.edu',
   invalid_url: 'اكتب رابطًا كاملًا يبدأ بـ https أو http.',
   invalid_code: 'اكتب الأرقام الستة الواردة في البريد.',
+  invalid_image: 'هذه الصورة تالفة أو أكبر من أن تُعرض. أرسلها ملفًا بدلًا من ذلك.',
   empty_file: 'الملف فارغ.',
   domain_not_allowed: 'أنشئ حسابك ببريدك الجامعي.',
   teacher_domain_not_allowed: 'حساب الأستاذ يتطلب بريد أعضاء هيئة التدريس.',

@@ -31,6 +31,7 @@ export const fieldErrors = {
   invalid_email: 'Enter an address like name@university.edu.',
   invalid_url: 'Enter a link that starts with https:// or http://.',
   invalid_code: 'Enter the six digits from the e-mail.',
+  invalid_image: 'This picture is damaged or too large to show. Send it as a file instead.',
   empty_file: 'The file is empty.',
   domain_not_allowed: 'Sign up with your university e-mail address.',
   teacher_domain_not_allowed: 'Teachers must sign up with a staff e-mail address.',

@@ -1,8 +1,10 @@
 /** Serves a stored file, whole or as a byte range. */
 import parseRange from 'range-parser';
+import { ApiError } from '@halaqa/contract';
 import type { ServerContext } from '../../context';
 import { sendFile } from '../../http/file-response';
 import type { HttpContext } from '../../http/route';
+import { THUMBNAIL_MIME_TYPE } from './image-conversion';
 import { getServedMimeType, isInlineMimeType } from './media-types';
 import type { AttachmentRow } from './tables';
 
@@ -30,5 +32,21 @@ export async function serveAttachment(
       ...(range && { 'Content-Range': `bytes ${range.start}-${range.end}/${sizeBytes}` }),
     },
     openContent: () => context.fileStore.read(storageKey, range),
+  });
+}
+
+export async function serveThumbnail(
+  context: ServerContext,
+  http: HttpContext,
+  { thumbnailKey }: AttachmentRow
+): Promise<Response> {
+  const contentLength = thumbnailKey && (await context.fileStore.getSize(thumbnailKey));
+  if (!contentLength) throw new ApiError('not_found');
+  return sendFile(http, {
+    fileName: 'thumbnail.webp',
+    mimeType: THUMBNAIL_MIME_TYPE,
+    inline: true,
+    contentLength,
+    openContent: () => context.fileStore.read(thumbnailKey),
   });
 }

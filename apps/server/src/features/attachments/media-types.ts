@@ -17,6 +17,9 @@ export async function resolveMimeType(signature: Buffer, declaredType: string): 
   // file-type throws when a container's index lies beyond the sampled bytes.
   const detected = await fileTypeFromBuffer(signature).catch(() => undefined);
   const detectedType = detected?.mime.split(';')[0];
+  // These containers have the same signature with and without a video track.
+  const container = /^video\/(mp4|webm|3gpp)$/.exec(detectedType ?? '')?.[1];
+  if (container && declaredType.startsWith('audio/')) return `audio/${container}`;
   if (detectedType && /^(image|audio|video)\//.test(detectedType)) return detectedType;
   const isUsable =
     WELL_FORMED_MIME_TYPE.test(declaredType) &&

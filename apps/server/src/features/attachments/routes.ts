@@ -3,7 +3,7 @@ import { defineRoute } from '../../http/route';
 import type { Feature } from '../feature';
 import { requireReadableAttachment } from './attachment-access';
 import { deleteFilesJob, sweepUploadsJob } from './attachment-lifecycle';
-import { serveAttachment } from './download';
+import { serveAttachment, serveThumbnail } from './download';
 import { receiveUpload } from './upload';
 
 export const attachmentsFeature: Feature = {
@@ -22,6 +22,18 @@ export const attachmentsFeature: Feature = {
           query.tz ?? caller.timeZone
         );
         return serveAttachment(context, http, attachment);
+      }
+    ),
+    defineRoute(
+      attachmentEndpoints.downloadThumbnail,
+      async (context, { caller, params, http }) => {
+        const attachment = await requireReadableAttachment(
+          context.db,
+          caller.id,
+          params.attachmentId,
+          caller.timeZone
+        );
+        return serveThumbnail(context, http, attachment);
       }
     ),
   ],

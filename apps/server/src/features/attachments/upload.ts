@@ -5,11 +5,11 @@ import { LIMITS, parseInput, UploadFieldsSchema, type Attachment } from '@halaqa
 import type { ServerContext } from '../../context';
 import { takeSingleRow } from '../../db/database';
 import { presentAttachment } from './attachment-queries';
+import { replaceWithChatImage } from './chat-image';
 import { resolveMimeType, SIGNATURE_BYTES } from './media-types';
 import { readMultipartUpload, type MultipartUpload } from './multipart';
-import { attachments, type AttachmentRow } from './tables';
-
-type StoredFile = Pick<AttachmentRow, 'storageKey' | 'mimeType' | 'sizeBytes'>;
+import { deleteStoredFile, type StoredFile } from './stored-file';
+import { attachments } from './tables';
 
 async function storeUnchanged(
   context: ServerContext,
@@ -45,14 +45,16 @@ export async function receiveUpload(
     fileName: upload.partFileName,
     ...upload.fields,
   });
-  const file = await storeUnchanged(context, upload);
+  const original = await storeUnchanged(context, upload);
+  const isChatImage = fields.purpose === 'chat_image';
+  const file = isChatImage ? await replaceWithChatImage(context.fileStore, original) : original;
   try {
     const values = { ...fields, ...file, ownerId, uploadStartedAt };
     return presentAttachment(
       takeSingleRow(await context.db.insert(attachments).values(values).returning())
     );
   } catch (error) {
-    await context.fileStore.delete(file.storageKey);
+    await deleteStoredFile(context.fileStore, file);
     throw error;
   }
 }
