@@ -12,7 +12,7 @@ export function getChromiumLaunchOptions() {
       .flatMap(directory => EXECUTABLE_NAMES.map(name => join(directory, name)))
       .find(path => existsSync(path));
   return {
-    args: ['--disable-quic'],
+    args: ['--disable-quic', '--use-fake-device-for-media-stream'],
     ...(executablePath ? { executablePath } : { channel: 'chrome' }),
   };
 }

@@ -4,15 +4,26 @@ import { randomUUID } from 'node:crypto';
 /** Android cannot read back a larger value. */
 const MAX_VALUE_BYTES = 2 * 2 ** 20;
 
+async function fetchContent({ url, accessToken, signal }) {
+  const response = await fetch(url, {
+    signal,
+    headers: { Authorization: `Bearer ${accessToken}` },
+  });
+  if (!response.ok) throw new Error(`Download failed with HTTP status ${response.status}`);
+  return Buffer.from(await response.arrayBuffer());
+}
+
 export function createMemoryDevice() {
   const values = new Map<string, string>();
   const blobsByUri = new Map<string, Blob>();
+  const mediaByKey = new Map<string, { content: Buffer; storedAtMs: number }>();
   let downloads = [];
   let secret: string | null = null;
 
   return {
     values,
     listCopies: () => [...blobsByUri.keys()].filter(uri => uri.startsWith('copy:')),
+    mediaByKey,
     listDownloads: () => downloads,
     /** Creates a file as a picker would return it. */
     createFile(
@@ -42,6 +53,16 @@ export function createMemoryDevice() {
       removeItem: async (key: string) => void values.delete(key),
       getAllKeys: async () => [...values.keys()],
     },
+    mediaStore: {
+      list: async () => [...mediaByKey].map(([key, { storedAtMs }]) => ({ key, storedAtMs })),
+      find: async (key: string) => (mediaByKey.has(key) ? `media:${key}` : null),
+      async download(key: string, request) {
+        mediaByKey.set(key, { content: await fetchContent(request), storedAtMs: Date.now() });
+        return `media:${key}`;
+      },
+      delete: async (key: string) => void mediaByKey.delete(key),
+      clear: async () => mediaByKey.clear(),
+    },
     files: {
       async storeCopy(file) {
         const uri = `copy:${randomUUID()}`;
@@ -51,13 +72,10 @@ export function createMemoryDevice() {
       deleteCopy: async file => void blobsByUri.delete(file.uri),
       readUploadPart: async file =>
         blobsByUri.get(file.uri) ?? Promise.reject(new Error(`No file ${file.uri}`)),
-      async download({ url, accessToken, roomId, fileName, signal }) {
-        const response = await fetch(url, {
-          signal,
-          headers: { Authorization: `Bearer ${accessToken}` },
-        });
-        if (!response.ok) throw new Error(`Download failed with HTTP status ${response.status}`);
-        downloads.push({ roomId, fileName, content: Buffer.from(await response.arrayBuffer()) });
+      resolveCopyUri: async (uri: string) => uri,
+      async download({ roomId, fileName, ...request }) {
+        const content = await fetchContent(request);
+        downloads.push({ roomId, fileName, content });
       },
       async deleteDownloads(roomId?: string) {
         downloads = roomId ? downloads.filter(download => download.roomId !== roomId) : [];

@@ -16,6 +16,8 @@ export function createScreenDevice(server: TestServer) {
     server: { defaultUrl: server.url, isEditable: true, allowsCleartext: true },
     locale: { apply() {}, async reloadIfNeeded() {} },
     pickPhotos: async () => [],
+    canShareFile: () => true,
+    voiceRecorder: { recordsInBackground: false },
     pickDocuments: async () => [],
     copyText: async () => {},
     DateTimeInput: View,

@@ -6,5 +6,7 @@ vi.mock('react-native-localize', () => ({
   getTimeZone: () => 'UTC',
 }));
 
+vi.mock('expo-image', () => ({ Image: 'ExpoImage' }));
+
 // The package fails to load under vitest-native. The browser journeys use the real one.
 vi.mock('react-native-element-dropdown', () => ({ Dropdown: 'Dropdown' }));

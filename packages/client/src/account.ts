@@ -6,6 +6,7 @@ import type { AccountContext } from './context';
 import type { ClientDevice } from './device';
 import { createDownloads, type Downloads } from './downloads/downloads';
 import { openDrafts, type Drafts } from './drafts/drafts';
+import { openMediaCache, type MediaCache } from './media/media-cache';
 import { openOutbox, type Outbox } from './outbox/outbox';
 import { startProfileSync, type Profile } from './profile/profile';
 import { startQueryInvalidation } from './queries/query-invalidation';
@@ -27,6 +28,7 @@ export interface Account {
   outbox: Outbox;
   drafts: Drafts;
   downloads: Downloads;
+  media: MediaCache;
   markRead(roomId: string, seq: number): void;
   /** Returns a token that is not about to expire, for requests that the platform makes itself. */
   getAccessToken(): Promise<string>;
@@ -67,6 +69,7 @@ export async function openAccount(options: AccountOptions): Promise<Account> {
   async function eraseCache(): Promise<void> {
     await storage.removeAll('cache');
     await device.files.deleteDownloads();
+    await device.mediaStore.clear();
   }
 
   return {
@@ -79,6 +82,7 @@ export async function openAccount(options: AccountOptions): Promise<Account> {
     outbox,
     drafts,
     downloads: createDownloads(context, tokenManager),
+    media: openMediaCache(context, tokenManager),
     markRead,
     getAccessToken: () => tokenManager.getAccessToken(),
     close() {

@@ -29,20 +29,37 @@ export interface LocalFile {
 /** What the platform's `FormData` accepts as a file. */
 export type UploadPart = Blob | { uri: string; name: string; type: string };
 
-export interface DownloadRequest {
+export interface TransferRequest {
   url: string;
   accessToken: string;
-  roomId: string;
   fileName: string;
-  sizeBytes: number;
   signal: AbortSignal;
   onProgress(receivedBytes: number): void;
+}
+
+export interface DownloadRequest extends TransferRequest {
+  roomId: string;
+  sizeBytes: number;
+  /** With it a phone opens the file in a viewer; without it, in the share sheet. */
+  mimeType?: string;
+}
+
+/** The cached files of messages. The URIs that it returns can be displayed and played. */
+export interface MediaStore {
+  list(): Promise<{ key: string; storedAtMs: number }[]>;
+  find(key: string, fileName: string): Promise<string | null>;
+  /** After a failure or a cancellation nothing is stored under `key`. */
+  download(key: string, request: TransferRequest): Promise<string>;
+  delete(key: string): Promise<void>;
+  clear(): Promise<void>;
 }
 
 export interface DeviceFiles {
   /** Makes a private copy that survives a restart and later changes to the original. */
   storeCopy(file: LocalFile): Promise<LocalFile>;
   deleteCopy(file: LocalFile): Promise<void>;
+  /** Converts a stored copy's `uri` into one that can be displayed. */
+  resolveCopyUri(uri: string): Promise<string>;
   /** Accepts a picked file or a stored copy. Rejects if it can no longer be read. */
   readUploadPart(file: LocalFile): Promise<UploadPart>;
   /** Streams the response to disk and hands the file to the user. */
@@ -55,6 +72,7 @@ export interface ClientDevice {
   tokenVault: TokenVault;
   storage: KeyValueStore;
   files: DeviceFiles;
+  mediaStore: MediaStore;
   /** The IANA name of the device's current time zone. */
   getTimeZone(): string;
 }

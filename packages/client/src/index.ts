@@ -6,6 +6,8 @@ export { startClient, type Client, type ClientOptions } from './client';
 export { selectConnectionStatus, type ConnectionStatus } from './connection/connection-slice';
 export type * from './device';
 export { selectDownload, type DownloadState } from './downloads/downloads-slice';
+export type { PlaybackSource } from './media/media-cache';
+export { buildMediaUrl, selectIsMediaRemoved, type MediaFile } from './media/media-file';
 export { findFileError } from './outbox/outbox';
 export type { MessageEntry, OutboxEntry, OutboxFile, SubmissionEntry } from './outbox/outbox-entry';
 export * from './outbox/outbox-selectors';
