@@ -1,5 +1,6 @@
 export { HalaqaApp, type HalaqaAppProps } from './app/halaqa-app';
 export type * from './device/device';
+export type * from './device/media-device';
 export { useFormatters } from './i18n/formatters';
 export {
   AppText,

@@ -1,5 +1,4 @@
 /** Picks files of any type. */
-import { stat } from '@dr.pogodin/react-native-fs';
 import {
   errorCodes,
   isErrorWithCode,
@@ -8,7 +7,7 @@ import {
   type DocumentPickerResponse,
 } from '@react-native-documents/picker';
 import type { LocalFile } from '@halaqa/client';
-import { convertUriToPath } from './file-uri';
+import { moveToTemporaryFile } from './temporary-files';
 
 /** A picked URI is short-lived and may lack a size, so the file is copied into the cache. */
 async function importDocument({ uri, name, type }: DocumentPickerResponse): Promise<LocalFile> {
@@ -19,10 +18,9 @@ async function importDocument({ uri, name, type }: DocumentPickerResponse): Prom
   });
   if (copy.status === 'error') throw new Error(`keepLocalCopy failed: ${copy.copyError}`);
   return {
-    uri: copy.localUri,
+    ...(await moveToTemporaryFile(copy.localUri)),
     fileName: name ?? 'file',
     mimeType: type ?? 'application/octet-stream',
-    sizeBytes: (await stat(convertUriToPath(copy.localUri))).size,
   };
 }
 

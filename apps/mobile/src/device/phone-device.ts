@@ -6,11 +6,15 @@ import { getTimeZone } from 'react-native-localize';
 import type { Device } from '@halaqa/screens';
 import { DateTimeInput } from './date-time-input';
 import { pickDocuments } from './document-picker';
+import { openFile, saveFile, shareFile } from './file-sharing';
 import { phoneFiles } from './files';
 import { KeyboardSpacer } from './keyboard-spacer';
 import { phoneLocale } from './locale';
+import { phoneMediaStore } from './media-store';
 import { pickPhotos } from './photo-picker';
+import { AudioPlayer, VideoPlayer } from './players';
 import { tokenVault } from './token-vault';
+import { voiceRecorder } from './voice-recorder';
 
 export const phoneDevice: Device = {
   server: {
@@ -22,6 +26,14 @@ export const phoneDevice: Device = {
   tokenVault,
   storage: AsyncStorage,
   files: phoneFiles,
+  mediaStore: phoneMediaStore,
+  openFile,
+  saveFile,
+  canShareFile: () => true,
+  shareFile,
+  voiceRecorder,
+  AudioPlayer,
+  VideoPlayer,
   locale: phoneLocale,
   getTimeZone,
   pickPhotos,

@@ -1,11 +1,19 @@
 /** Picks photos from the library or the camera, and resizes them. */
-import { stat } from '@dr.pogodin/react-native-fs';
+import { CachesDirectoryPath } from '@dr.pogodin/react-native-fs';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import { Platform } from 'react-native';
 import { launchCamera, launchImageLibrary, type Asset } from 'react-native-image-picker';
 import { PermissionDeniedError, type LocalFile } from '@halaqa/client';
 import { choosePhotoFormat, fitPhotoDimensions, PHOTO_JPEG_QUALITY } from '@halaqa/contract';
 import type { PhotoPickOptions } from '@halaqa/screens';
 import { convertUriToPath } from './file-uri';
+import { requirePermission } from './permissions';
+import { moveToTemporaryFile } from './temporary-files';
+
+/** An old Android gallery may hand over the user's own file, which must stay where it is. */
+function isPickerCopy(uri: string): boolean {
+  return Platform.OS === 'ios' || convertUriToPath(uri).startsWith(`${CachesDirectoryPath}/`);
+}
 
 async function resizePhoto(original: LocalFile): Promise<LocalFile> {
   const context = ImageManipulator.manipulate(original.uri);
@@ -19,8 +27,7 @@ async function resizePhoto(original: LocalFile): Promise<LocalFile> {
     const { uri, width, height } = await resized
       .saveAsync({ format, compress: PHOTO_JPEG_QUALITY })
       .finally(() => resized.release());
-    const sizeBytes = (await stat(convertUriToPath(uri))).size;
-    return { uri, fileName, mimeType, sizeBytes, width, height };
+    return { ...(await moveToTemporaryFile(uri)), fileName, mimeType, width, height };
   } finally {
     decoded?.release();
     context.release();
@@ -34,11 +41,14 @@ async function preparePhoto({ uri, width, height, ...asset }: Asset): Promise<Lo
     fileName: asset.fileName ?? 'photo',
     mimeType: asset.type ?? 'application/octet-stream',
     sizeBytes: asset.fileSize ?? 0,
+    ...(isPickerCopy(uri) && (await moveToTemporaryFile(uri))),
   };
   return asset.type === 'image/gif' ? { ...original, width, height } : resizePhoto(original);
 }
 
 export async function pickPhotos({ source, limit }: PhotoPickOptions): Promise<LocalFile[]> {
+  // Without the permission, the iOS picker shows a black viewfinder instead of failing.
+  if (source === 'camera') await requirePermission('camera');
   // The picker's own maxWidth and quality would flatten a GIF on Android.
   const response = await (source === 'camera'
     ? launchCamera({ mediaType: 'photo', presentationStyle: 'fullScreen' })

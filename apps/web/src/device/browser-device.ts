@@ -4,15 +4,29 @@ import { getTimeZone } from 'react-native-localize';
 import type { Device } from '@halaqa/screens';
 import { DateTimeInput } from './date-time-input';
 import { pickDocuments } from './document-picker';
+import { canShareFile, saveFile, shareFile } from './file-sharing';
 import { browserFiles } from './files';
+import { subscribeToIncomingFiles } from './incoming-files';
+import { browserMediaStore } from './media-store';
 import { pickPhotos } from './photo-picker';
+import { AudioPlayer, VideoPlayer } from './players';
 import { browserStorage, tokenVault } from './storage';
+import { voiceRecorder } from './voice-recorder';
 
 export const browserDevice: Device = {
   server: { defaultUrl: location.origin, isEditable: false, allowsCleartext: false },
   tokenVault,
   storage: browserStorage,
   files: browserFiles,
+  mediaStore: browserMediaStore,
+  openFile: saveFile,
+  saveFile,
+  canShareFile,
+  shareFile,
+  subscribeToIncomingFiles,
+  voiceRecorder,
+  AudioPlayer,
+  VideoPlayer,
   locale: {
     apply: language => document.documentElement.setAttribute('lang', language),
     // The screens change direction in place.

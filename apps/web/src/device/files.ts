@@ -2,6 +2,7 @@
 import { createStore, del, get, set } from 'idb-keyval';
 import { v4 as createUuid } from 'uuid';
 import type { DeviceFiles, LocalFile } from '@halaqa/client';
+import { getObjectUrl, revokeObjectUrl } from './object-urls';
 
 const COPY_URI_PREFIX = 'outbox:';
 const copyStore = createStore('halaqa-outbox-files', 'files');
@@ -15,7 +16,7 @@ export function describeBrowserFile(file: File): LocalFile {
   };
 }
 
-async function readBytes({ uri }: LocalFile): Promise<ArrayBuffer> {
+async function readBytes({ uri }: Pick<LocalFile, 'uri'>): Promise<ArrayBuffer> {
   if (!uri.startsWith(COPY_URI_PREFIX)) return (await fetch(uri)).arrayBuffer();
   const bytes = await get<ArrayBuffer>(uri, copyStore);
   if (!bytes) throw new Error(`File ${uri} does not exist`);
@@ -29,7 +30,11 @@ export const browserFiles: DeviceFiles = {
     await set(uri, await readBytes(file), copyStore);
     return { ...file, uri };
   },
-  deleteCopy: file => del(file.uri, copyStore),
+  deleteCopy({ uri }) {
+    revokeObjectUrl(uri);
+    return del(uri, copyStore);
+  },
+  resolveCopyUri: async uri => getObjectUrl(uri, new Blob([await readBytes({ uri })])),
   readUploadPart: async file => new Blob([await readBytes(file)], { type: file.mimeType }),
   download({ url, fileName }) {
     // The download cookie authorizes this request, so no token appears in the address.

@@ -23,7 +23,8 @@ async function encodePhoto(original: File, bitmap: ImageBitmap): Promise<LocalFi
 }
 
 async function preparePhoto(file: File): Promise<LocalFile> {
-  const bitmap = await createImageBitmap(file).catch(() => null);
+  const bitmap =
+    file.type.startsWith('image/') && (await createImageBitmap(file).catch(() => null));
   if (!bitmap) return describeBrowserFile(file);
   try {
     const isGif = (await file.slice(0, 4).text()) === 'GIF8';
@@ -35,12 +36,14 @@ async function preparePhoto(file: File): Promise<LocalFile> {
   }
 }
 
-export async function pickPhotos({ source, limit }: PhotoPickOptions): Promise<LocalFile[]> {
-  const capture = source === 'camera' ? 'environment' : undefined;
+export async function preparePhotos(files: File[]): Promise<LocalFile[]> {
   const photos: LocalFile[] = [];
   // One at a time, because a decoded photo takes about 50 MB of memory.
-  for (const file of await chooseFiles({ multiple: limit > 1, accept: 'image/*', capture })) {
-    photos.push(await preparePhoto(file));
-  }
+  for (const file of files) photos.push(await preparePhoto(file));
   return photos;
+}
+
+export async function pickPhotos({ source, limit }: PhotoPickOptions): Promise<LocalFile[]> {
+  const capture = source === 'camera' ? 'environment' : undefined;
+  return preparePhotos(await chooseFiles({ multiple: limit > 1, accept: 'image/*', capture }));
 }

@@ -1,1 +1,27 @@
-export const composer = { placeholder: 'اكتب رسالة', send: 'إرسال' };
+export const composer = {
+  placeholder: 'اكتب رسالة',
+  send: 'إرسال',
+  attach: 'إرفاق',
+  library: 'صورة أو صورة متحركة',
+  libraryHint: 'تُرسل دون موقع التصوير واسم الملف',
+  camera: 'الكاميرا',
+  cameraHint: 'التقط صورة الآن',
+  documents: 'مستند أو صوت أو فيديو',
+  documentsHint: 'بأي صيغة، حتى {{limit}}',
+  dropFiles: 'أفلت الملفات لإرسالها',
+  sendFiles: 'إرسال إلى الغرفة',
+  fileName: 'اسم الملف',
+  filePrivacy: 'يرى كل من في الغرفة اسم الملف وكل ما فيه. تأكد من خلوّهما من اسمك الحقيقي.',
+  caption: 'تعليق (اختياري)',
+  record: 'تسجيل رسالة صوتية',
+  sendVoice: 'إرسال الرسالة الصوتية',
+  deleteRecording: 'حذف التسجيل',
+  noMicrophone: 'تعذّر تشغيل الميكروفون. تأكد من أن تطبيقًا آخر لا يستخدمه.',
+  recordingStatus: {
+    starting: 'جارٍ التجهيز…',
+    held: 'اسحب للإلغاء',
+    locked: 'جارٍ التسجيل',
+    limit: 'الحد الأقصى',
+    stopped: 'توقف التسجيل',
+  },
+};

@@ -1,5 +1,9 @@
 export const files = {
   download: 'تنزيل {{name}}',
+  open: 'فتح {{name}}',
+  share: 'مشاركة {{name}}',
+  cancelUpload: 'إلغاء الرفع',
+  uploadAgain: 'إعادة الرفع',
   remove: 'إزالة {{name}}',
   uploading: 'جارٍ الرفع',
   downloading: 'جارٍ التنزيل',

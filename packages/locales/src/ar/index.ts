@@ -8,6 +8,7 @@ export * from './connection';
 export * from './errors';
 export * from './files';
 export * from './mail';
+export * from './media';
 export * from './members';
 export * from './profile';
 export * from './rooms';

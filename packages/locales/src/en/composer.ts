@@ -1,1 +1,28 @@
-export const composer = { placeholder: 'Write a message', send: 'Send' };
+export const composer = {
+  placeholder: 'Write a message',
+  send: 'Send',
+  attach: 'Attach',
+  library: 'Photo or GIF',
+  libraryHint: 'Sent without its location or file name',
+  camera: 'Camera',
+  cameraHint: 'Take a photo now',
+  documents: 'Document, audio or video',
+  documentsHint: 'Any format, up to {{limit}}',
+  dropFiles: 'Drop files to send them',
+  sendFiles: 'Send to the room',
+  fileName: 'File name',
+  filePrivacy:
+    'Everyone in the room sees the name and all that the file holds. Check both for your real name.',
+  caption: 'Caption (optional)',
+  record: 'Record a voice note',
+  sendVoice: 'Send the voice note',
+  deleteRecording: 'Delete the recording',
+  noMicrophone: 'Could not start the microphone. Check that no other app is using it.',
+  recordingStatus: {
+    starting: 'Getting ready…',
+    held: 'Slide to cancel',
+    locked: 'Recording',
+    limit: 'Limit reached',
+    stopped: 'Stopped',
+  },
+};

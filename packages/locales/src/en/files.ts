@@ -1,5 +1,9 @@
 export const files = {
   download: 'Download {{name}}',
+  open: 'Open {{name}}',
+  share: 'Share {{name}}',
+  cancelUpload: 'Cancel upload',
+  uploadAgain: 'Upload again',
   remove: 'Remove {{name}}',
   uploading: 'Uploading',
   downloading: 'Downloading',

@@ -2,6 +2,7 @@
 import { useEffect, type ReactNode } from 'react';
 import { Provider } from 'react-redux';
 import { selectConnectionStatus, selectUser, type Account } from '@halaqa/client';
+import { MediaProvider } from '../features/media/media-provider';
 import { AccountNavigator } from '../navigation/account-navigator';
 import { useConnectionTriggers } from './connection-triggers';
 import { AccountContext, useAccount, useAccountSelector, usePreferences } from './contexts';
@@ -30,7 +31,9 @@ export function AccountRoot({ account }: { account: Account }): ReactNode {
     <AccountContext value={account}>
       <Provider store={account.store}>
         <AccountEffects />
-        <AccountNavigator />
+        <MediaProvider>
+          <AccountNavigator />
+        </MediaProvider>
       </Provider>
     </AccountContext>
   );

@@ -3,6 +3,7 @@ import type { ComponentType, ReactNode } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 import type { ClientDevice, LocalFile } from '@halaqa/client';
 import type { Language, WallClockTime } from '@halaqa/contract';
+import type { MediaDevice } from './media-device';
 
 export interface ServerAddressPolicy {
   /** Empty if the build names no server, in which case Welcome asks for one. */
@@ -36,7 +37,7 @@ export interface KeyboardSpacerProps {
   children?: ReactNode;
 }
 
-export interface Device extends ClientDevice {
+export interface Device extends ClientDevice, MediaDevice {
   server: ServerAddressPolicy;
   locale: PlatformLocale;
   /**

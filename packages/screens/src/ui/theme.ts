@@ -18,6 +18,8 @@ const LIGHT_COLORS = {
   divider: '#E1E3E8',
   outline: '#868C9C',
   scrim: '#0B0B1899',
+  mediaBackground: '#0B0B18',
+  onMedia: '#FFFFFF',
 };
 
 export type Colors = typeof LIGHT_COLORS;
@@ -44,6 +46,8 @@ const DARK_COLORS: Colors = {
   divider: '#2D3250',
   outline: '#6F7898',
   scrim: '#05050CB3',
+  mediaBackground: '#0B0B18',
+  onMedia: '#FFFFFF',
 };
 
 export const FONT_FAMILIES = {

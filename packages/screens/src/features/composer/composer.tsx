@@ -7,9 +7,16 @@ import type { TextInput } from 'react-native';
 import { findPostingRestriction, isBlank, MessageTextSchema, parseInput } from '@halaqa/contract';
 import { useAccount } from '../../app/contexts';
 import { translateError } from '../../i18n/error-texts';
-import { AppText, createStyles, Icon, IconButton, Row, useToast } from '../../ui';
+import { UnsavedChangesGuard } from '../../navigation/unsaved-changes-guard';
+import { AppText, Column, createStyles, Icon, IconButton, Row, useToast } from '../../ui';
+import { useMediaCleanup } from '../media/use-media-cleanup';
 import { useParticipation, useRoomId } from '../rooms/room-gate';
+import { AttachButton } from './attach-button';
 import { ComposerInput } from './composer-input';
+import type { QueueFile } from './outgoing-files';
+import { RecordButton } from './record-button';
+import { RecordingBar } from './recording-bar';
+import { useVoiceNote } from './use-voice-note';
 
 interface ComposerProps {
   inputRef?: Ref<TextInput>;
@@ -25,6 +32,13 @@ function ComposerForm({ inputRef, replyToId, onQueued }: ComposerProps): ReactNo
   const roomId = useRoomId();
   const { outbox, drafts } = useAccount();
   const [text, setText] = useState(() => drafts.get(roomId));
+
+  const queueFile: QueueFile = async (message, file) => {
+    await outbox.queueMessage({ ...message, roomId, replyToId }, file);
+    onQueued?.();
+  };
+  const voice = useVoiceNote(queueFile);
+  const hasRecording = voice.state.phase !== 'idle';
 
   function changeText(value: string): void {
     setText(value);
@@ -53,22 +67,35 @@ function ComposerForm({ inputRef, replyToId, onQueued }: ComposerProps): ReactNo
 
   return (
     <Row style={styles.bar}>
-      <ComposerInput
-        ref={inputRef}
-        aria-label={t('composer.placeholder')}
-        placeholder={t('composer.placeholder')}
-        value={text}
-        onChangeText={changeText}
-        onEnter={() => void sendText()}
-      />
-      <IconButton
-        variant="primary"
-        icon={SendHorizontal}
-        isDirectional
-        label={t('composer.send')}
-        disabled={isBlank(text)}
-        onPress={() => void sendText()}
-      />
+      <Column fill>
+        {/* The field stays mounted, so that a closing keyboard cannot move the held microphone. */}
+        <Row aria-hidden={hasRecording} style={[styles.field, hasRecording && styles.covered]}>
+          {!hasRecording && <AttachButton queueFile={queueFile} />}
+          <ComposerInput
+            ref={inputRef}
+            tabIndex={hasRecording ? -1 : 0}
+            aria-label={t('composer.placeholder')}
+            placeholder={t('composer.placeholder')}
+            value={text}
+            onChangeText={changeText}
+            onEnter={() => void sendText()}
+          />
+        </Row>
+        {hasRecording && <RecordingBar voice={voice} />}
+      </Column>
+      {hasRecording || isBlank(text) ? (
+        <RecordButton voice={voice} />
+      ) : (
+        <IconButton
+          variant="primary"
+          icon={SendHorizontal}
+          isDirectional
+          label={t('composer.send')}
+          onPress={() => void sendText()}
+        />
+      )}
+      {voice.permissionSheet}
+      <UnsavedChangesGuard hasChanges={hasRecording && voice.state.phase !== 'sending'} />
     </Row>
   );
 }
@@ -77,6 +104,7 @@ export const Composer = memo(function Composer(props: ComposerProps): ReactNode 
   const { t } = useTranslation();
   const styles = useStyles();
   const restriction = findPostingRestriction(useParticipation());
+  useMediaCleanup(useRoomId());
   if (!restriction) return <ComposerForm {...props} />;
   return (
     <Row role="status" style={[styles.bar, styles.restricted]}>
@@ -95,6 +123,8 @@ const useStyles = createStyles(({ colors, spacing }) => ({
     borderTopWidth: 1,
     borderColor: colors.divider,
   },
+  field: { alignItems: 'flex-end' },
+  covered: { opacity: 0 },
   restricted: { alignItems: 'center', justifyContent: 'center', padding: spacing.lg },
   reason: { flexShrink: 1 },
 }));

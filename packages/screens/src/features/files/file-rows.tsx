@@ -80,7 +80,7 @@ export function AttachmentRow({
     params: { attachmentId: attachment.id },
     query: { tz: useDevice().getTimeZone() },
   });
-  const download = useDownload(url, downloadName);
+  const download = useDownload(url, downloadName, attachment.mimeType);
   const button = download.state ? (
     <IconButton icon={X} label={t('files.cancelDownload')} onPress={download.cancel} />
   ) : (

@@ -11,12 +11,12 @@ export interface DownloadControls {
   cancel: () => void;
 }
 
-export function useDownload(url: string, fileName: string): DownloadControls {
+export function useDownload(url: string, fileName: string, mimeType?: string): DownloadControls {
   const roomId = useRoomId();
   const { downloads } = useAccount();
   return {
     state: useAccountSelector(state => selectDownload(state, url)),
-    start: useAction(() => downloads.start({ url, roomId, fileName })).run,
+    start: useAction(() => downloads.start({ url, roomId, fileName, mimeType })).run,
     cancel: () => downloads.cancel(url),
   };
 }

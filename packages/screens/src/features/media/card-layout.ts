@@ -1,0 +1,23 @@
+/** The size and colours of media inside a message card. */
+import { useWindowDimensions } from 'react-native';
+import { AVATAR_SIZES, useTheme, type ColorRole } from '../../ui';
+
+export interface CardColors {
+  /** Buttons and the played part of a track. */
+  accent: ColorRole;
+  onAccent: ColorRole;
+  text: ColorRole;
+  detail: ColorRole;
+}
+
+export const CARD_COLORS = {
+  own: { accent: 'onPrimary', onAccent: 'primary', text: 'onPrimary', detail: 'onPrimary' },
+  other: { accent: 'primary', onAccent: 'onPrimary', text: 'text', detail: 'secondaryText' },
+  picture: { accent: 'scrim', onAccent: 'onMedia', text: 'onMedia', detail: 'onMedia' },
+} satisfies Record<string, CardColors>;
+
+export function useMediaWidth(): number {
+  const { sizes, spacing } = useTheme();
+  const rowWidth = useWindowDimensions().width - 2 * spacing.md - AVATAR_SIZES.small - spacing.sm;
+  return Math.min(sizes.messageWidth, rowWidth) - 2 * spacing.xs;
+}
