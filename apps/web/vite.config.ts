@@ -25,5 +25,9 @@ export default defineConfig(({ mode }) => ({
   resolve: { alias: [{ find: /^react-native$/, replacement: 'react-native-web' }], extensions },
   // shimMissingExports is for libraries that import types as if they were values.
   optimizeDeps: { rolldownOptions: { resolve: { extensions }, shimMissingExports: true } },
-  build: { chunkSizeWarningLimit: 2000, rolldownOptions: { shimMissingExports: true } },
+  build: {
+    chunkSizeWarningLimit: 2000,
+    // gesture-handler requires reanimated only optionally, and the screens' gestures run without it.
+    rolldownOptions: { shimMissingExports: true, external: ['react-native-reanimated'] },
+  },
 }));
