@@ -12,12 +12,15 @@ import { describeFileRefusal } from '../files/file-refusal';
 import { usePhotoPicker } from '../files/use-photo-picker';
 import { AttachMenu, type AttachmentSource } from './attach-menu';
 import { DropOverlay } from './drop-overlay';
-import type { QueueFile } from './outgoing-files';
-import { SendFilesSheet, type FileSelection } from './send-files-sheet';
+import { SendFilesSheet, type FileSelection, type SendCallbacks } from './send-files-sheet';
 
 const MAX_PHOTOS_PER_PICK = 10;
 
-export function AttachButton({ queueFile }: { queueFile: QueueFile }): ReactNode {
+interface AttachButtonProps extends SendCallbacks {
+  disabled: boolean;
+}
+
+export function AttachButton({ disabled, ...callbacks }: AttachButtonProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const language = useLanguage();
@@ -63,6 +66,7 @@ export function AttachButton({ queueFile }: { queueFile: QueueFile }): ReactNode
         icon={Paperclip}
         color="secondaryText"
         label={t('composer.attach')}
+        disabled={disabled}
         isPending={pick.isPending}
         onPress={() => setIsMenuOpen(true)}
         style={styles.button}
@@ -72,7 +76,7 @@ export function AttachButton({ queueFile }: { queueFile: QueueFile }): ReactNode
         <SendFilesSheet
           key={selection.files[0]?.uri}
           {...selection}
-          queueFile={queueFile}
+          {...callbacks}
           onClose={() => setSelections(current => current.filter(other => other !== selection))}
         />
       )}

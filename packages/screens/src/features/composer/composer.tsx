@@ -70,7 +70,11 @@ function ComposerForm({ inputRef, replyToId, onQueued }: ComposerProps): ReactNo
       <Column fill>
         {/* The field stays mounted, so that a closing keyboard cannot move the held microphone. */}
         <Row aria-hidden={hasRecording} style={[styles.field, hasRecording && styles.covered]}>
-          {!hasRecording && <AttachButton queueFile={queueFile} />}
+          <AttachButton
+            disabled={hasRecording}
+            queueFile={queueFile}
+            onUnsentCaption={caption => changeText(`${text} ${caption}`.trim())}
+          />
           <ComposerInput
             ref={inputRef}
             tabIndex={hasRecording ? -1 : 0}

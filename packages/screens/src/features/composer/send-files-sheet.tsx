@@ -36,8 +36,13 @@ export interface FileSelection {
   refusals: string[];
 }
 
-interface SendFilesSheetProps extends FileSelection {
+export interface SendCallbacks {
   queueFile: QueueFile;
+  /** Receives what was typed as a caption when the sheet is dismissed. */
+  onUnsentCaption: (caption: string) => void;
+}
+
+interface SendFilesSheetProps extends FileSelection, SendCallbacks {
   onClose: () => void;
 }
 
@@ -45,6 +50,7 @@ export function SendFilesSheet({
   files,
   refusals,
   queueFile,
+  onUnsentCaption,
   onClose,
 }: SendFilesSheetProps): ReactNode {
   const { t } = useTranslation();
@@ -81,8 +87,14 @@ export function SendFilesSheet({
     setItems(current => current.filter(item => item.fieldName !== fieldName));
   }
 
+  function dismissSheet(): void {
+    const caption = form.getValues('caption');
+    if (caption && !form.isSubmitting) onUnsentCaption(caption);
+    onClose();
+  }
+
   return (
-    <Sheet title={t('composer.sendFiles')} onClose={onClose}>
+    <Sheet title={t('composer.sendFiles')} onClose={dismissSheet}>
       {refusals.length > 0 && <Notice tone="danger" text={refusals.join('\n')} />}
       {pictures.length > 0 && (
         <Row wrap>
