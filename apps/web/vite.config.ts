@@ -14,6 +14,9 @@ const extensions = [
   '.json',
 ];
 
+/** A direct `eval`, even one that never runs, stops the minifier from renaming in its chunk. */
+const MODULES_WITH_EVAL = /expo-modules-core.src.uuid.index|fetchThenEvalJs/;
+
 export default defineConfig(({ mode }) => ({
   base: '/app/',
   plugins: [react()],
@@ -27,7 +30,11 @@ export default defineConfig(({ mode }) => ({
   optimizeDeps: { rolldownOptions: { resolve: { extensions }, shimMissingExports: true } },
   build: {
     chunkSizeWarningLimit: 2000,
-    // gesture-handler requires reanimated only optionally, and the screens' gestures run without it.
-    rolldownOptions: { shimMissingExports: true, external: ['react-native-reanimated'] },
+    rolldownOptions: {
+      shimMissingExports: true,
+      // gesture-handler requires it only optionally, and the screens' gestures run without it.
+      external: ['react-native-reanimated'],
+      output: { codeSplitting: { groups: [{ name: 'expo-eval', test: MODULES_WITH_EVAL }] } },
+    },
   },
 }));
