@@ -19,7 +19,6 @@ function defineNativeProject(platform) {
         platform,
         presets: [
           presets.asyncStorage(),
-          presets.gestureHandler(),
           presets.netInfo(),
           presets.safeAreaContext(),
           presets.svg(),

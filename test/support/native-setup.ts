@@ -10,3 +10,14 @@ vi.mock('expo-image', () => ({ Image: 'ExpoImage' }));
 
 // The package fails to load under vitest-native. The browser journeys use the real one.
 vi.mock('react-native-element-dropdown', () => ({ Dropdown: 'Dropdown' }));
+
+// vitest-native's preset lacks most builder methods. The browser journeys drive the real gestures.
+vi.mock('react-native-gesture-handler', () => {
+  const gestureBuilder = new Proxy({}, { get: () => () => gestureBuilder });
+  return {
+    Gesture: gestureBuilder,
+    GestureDetector: ({ children }) => children,
+    GestureHandlerRootView: 'GestureHandlerRootView',
+    MouseButton: {},
+  };
+});
