@@ -20,9 +20,8 @@ export function DropOverlay(): ReactNode {
 const useStyles = createStyles(({ colors, spacing, radii }) => ({
   target: {
     position: 'absolute',
-    start: spacing.sm,
-    end: spacing.sm,
-    bottom: spacing.sm,
+    bottom: 0,
+    width: '100%',
     zIndex: 1,
     alignItems: 'center',
     gap: spacing.md,

@@ -24,11 +24,13 @@ interface AudioProps {
 
 function AudioTitle({ file, colors }: AudioProps): ReactNode {
   const { t } = useTranslation();
+  const styles = useStyles();
+  const isRtl = useDirection() === 'rtl';
   const { formatBytes } = useFormatters();
   const { run } = useFileActions(file);
   const { fileName: name, sizeBytes } = file.attachment;
   return (
-    <Row>
+    <Row style={isRtl && styles.unmirrored}>
       <Column fill>
         <UserText text={name} variant="label" color={colors.text} numberOfLines={1} />
         <AppText variant="caption" color={colors.detail}>
@@ -88,7 +90,7 @@ export function AudioCard({ file, colors, isVoice }: AudioProps & { isVoice: boo
           <ActivityIndicator aria-hidden color={theme.colors[colors.detail]} style={styles.time} />
         ) : (
           <AppText variant="caption" color={colors.detail} align="center" style={styles.time}>
-            {formatDuration(playback ? positionSec : durationSec)}
+            {(playback || durationSec > 0) && formatDuration(playback ? positionSec : durationSec)}
           </AppText>
         )}
       </Row>

@@ -18,6 +18,8 @@ export const CARD_COLORS = {
 
 export function useMediaWidth(): number {
   const { sizes, spacing } = useTheme();
-  const rowWidth = useWindowDimensions().width - 2 * spacing.md - AVATAR_SIZES.small - spacing.sm;
+  // A card shares its row with the sender's avatar and the menu button.
+  const avatarWidth = spacing.md + AVATAR_SIZES.small + spacing.sm;
+  const rowWidth = useWindowDimensions().width - avatarWidth - sizes.touchTarget;
   return Math.min(sizes.messageWidth, rowWidth) - 2 * spacing.xs;
 }
