@@ -1,3 +1,4 @@
+import { fireEvent, screen } from '@testing-library/react-native';
 import { describe, expect, it, vi } from 'vitest';
 import { PermissionDeniedError } from '@halaqa/client';
 import { createClass } from '@halaqa/test/builders';
@@ -29,7 +30,8 @@ describe('the composer on a phone', () => {
     const openSettings = vi.fn();
     const start = () => Promise.reject(new PermissionDeniedError('microphone'));
     await openRoom({ openSettings, voiceRecorder: { start } });
-    await pressButton('Record a voice note');
+    // Touches go to the gesture around the button; a screen reader clicks the button itself.
+    fireEvent(await screen.findByRole('button', { name: 'Record a voice note' }), 'click');
     await pressButton('Open settings');
     expect(openSettings).toHaveBeenCalledOnce();
   });
