@@ -12,6 +12,8 @@ export {
 export type * from './device';
 export { selectDownload, type DownloadState } from './downloads/downloads-slice';
 export { selectMessageAtSeq, type NotificationEvent } from './notifications/notifications';
+export type { PlaybackSource } from './media/media-cache';
+export { buildMediaUrl, selectIsMediaRemoved, type MediaFile } from './media/media-file';
 export { findFileError } from './outbox/outbox';
 export type { MessageEntry, OutboxEntry, OutboxFile, SubmissionEntry } from './outbox/outbox-entry';
 export * from './outbox/outbox-selectors';

@@ -64,6 +64,7 @@ export const FieldErrorSchema = z.object({
     'below_given_mark',
     'not_after_deadline',
     'empty_file',
+    'invalid_image',
     'domain_not_allowed',
     'teacher_domain_not_allowed',
   ]),

@@ -7,12 +7,16 @@ import type { Device } from '@halaqa/screens';
 import { DateTimeInput } from './date-time-input';
 import { pickDocuments } from './document-picker';
 import { EdgeFade } from './edge-fade';
+import { openFile, saveFile, shareFile } from './file-sharing';
 import { phoneFiles } from './files';
 import { KeyboardSpacer } from './keyboard-spacer';
 import { phoneLocale } from './locale';
+import { phoneMediaStore } from './media-store';
 import { pickPhotos } from './photo-picker';
+import { AudioPlayer, VideoPlayer } from './players';
 import { shareText } from './share-text';
 import { tokenVault } from './token-vault';
+import { voiceRecorder } from './voice-recorder';
 
 export const phoneDevice: Device = {
   server: {
@@ -24,6 +28,14 @@ export const phoneDevice: Device = {
   tokenVault,
   storage: AsyncStorage,
   files: phoneFiles,
+  mediaStore: phoneMediaStore,
+  openFile,
+  saveFile,
+  canShareFile: () => true,
+  shareFile,
+  voiceRecorder,
+  AudioPlayer,
+  VideoPlayer,
   locale: phoneLocale,
   getTimeZone,
   pickPhotos,

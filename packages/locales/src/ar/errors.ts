@@ -44,6 +44,7 @@ export const fieldErrors = {
   not_positive: 'أدخل رقمًا أكبر من 0، أو اترك الحقل فارغًا.',
   below_given_mark: 'حصل أحد الطلاب على الدرجة {{count}}. عدّل درجته أولًا.',
   not_after_deadline: 'اختر وقتًا بعد موعد التسليم العام.',
+  invalid_image: 'هذه الصورة تالفة أو أكبر من أن تُعرض. أرسلها ملفًا بدلًا من ذلك.',
   empty_file: 'الملف فارغ.',
   domain_not_allowed: 'أنشئ حسابك ببريدك الجامعي.',
   teacher_domain_not_allowed: 'حساب الأستاذ يتطلب بريد أعضاء هيئة التدريس.',

@@ -36,6 +36,7 @@ export const fieldErrors = {
   not_positive: 'Enter a number above 0, or leave this empty.',
   below_given_mark: 'A student already has a mark of {{count}}. Change that mark first.',
   not_after_deadline: 'Choose a time after the class deadline.',
+  invalid_image: 'This picture is damaged or too large to show. Send it as a file instead.',
   empty_file: 'The file is empty.',
   domain_not_allowed: 'Sign up with your university e-mail address.',
   teacher_domain_not_allowed: 'Teachers must sign up with a staff e-mail address.',

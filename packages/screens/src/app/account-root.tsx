@@ -2,6 +2,7 @@
 import { useEffect, type ReactNode } from 'react';
 import { Provider } from 'react-redux';
 import { selectConnectionStatus, selectUser, type Account } from '@halaqa/client';
+import { MediaProvider } from '../features/media/media-provider';
 import { NotificationsProvider } from '../features/notifications/notifications-provider';
 import type { PushService } from '../features/notifications/push-service';
 import { AccountNavigator } from '../navigation/account-navigator';
@@ -38,7 +39,9 @@ export function AccountRoot({ account, pushService }: AccountRootProps): ReactNo
       <Provider store={account.store}>
         <AccountEffects />
         <NotificationsProvider pushService={pushService}>
-          <AccountNavigator />
+          <MediaProvider>
+            <AccountNavigator />
+          </MediaProvider>
         </NotificationsProvider>
       </Provider>
     </AccountContext>
