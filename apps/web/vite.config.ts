@@ -1,6 +1,30 @@
 import react from '@vitejs/plugin-react';
 import { defineConfig, normalizePath, type Plugin } from 'vite';
+import { VitePWA, type VitePWAOptions } from 'vite-plugin-pwa';
 import { resolveEntryPoint } from '../entry-points.ts';
+
+/** The web app manifest, and the service worker that opens the app without a network. */
+const offlineOptions: Partial<VitePWAOptions> = {
+  // The app's own code registers the worker, so the page needs no inline script.
+  injectRegister: false,
+  manifest: {
+    name: 'Halaqa · حلقة',
+    short_name: 'Halaqa',
+    description: 'Class chat and assignment hand-in',
+    display: 'standalone',
+    theme_color: '#006B7A',
+    background_color: '#FAFAFA',
+  },
+  workbox: {
+    // Everything in the build, lazily loaded chunks and fonts included.
+    globPatterns: ['**/*'],
+    // The plugin adds the manifest itself.
+    globIgnores: ['manifest.webmanifest'],
+    maximumFileSizeToCacheInBytes: 8 * 2 ** 20,
+    clientsClaim: true,
+    inlineWorkboxRuntime: true,
+  },
+};
 
 /** React Native libraries ship their browser implementations as `.web.*` files. */
 const extensions = [
@@ -31,9 +55,12 @@ function injectEntryPoint(): Plugin {
   };
 }
 
+/** A direct `eval`, even one that never runs, stops the minifier from renaming in its chunk. */
+const MODULES_WITH_EVAL = /expo-modules-core.src.uuid.index|fetchThenEvalJs/;
+
 export default defineConfig(({ mode }) => ({
   base: '/app/',
-  plugins: [injectEntryPoint(), react()],
+  plugins: [injectEntryPoint(), react(), VitePWA(offlineOptions)],
   define: {
     __DEV__: JSON.stringify(mode !== 'production'),
     global: 'globalThis',
@@ -42,5 +69,13 @@ export default defineConfig(({ mode }) => ({
   resolve: { alias: [{ find: /^react-native$/, replacement: 'react-native-web' }], extensions },
   // shimMissingExports is for libraries that import types as if they were values.
   optimizeDeps: { rolldownOptions: { resolve: { extensions }, shimMissingExports: true } },
-  build: { chunkSizeWarningLimit: 2000, rolldownOptions: { shimMissingExports: true } },
+  build: {
+    chunkSizeWarningLimit: 2000,
+    rolldownOptions: {
+      shimMissingExports: true,
+      // gesture-handler requires it only optionally, and the screens' gestures run without it.
+      external: ['react-native-reanimated'],
+      output: { codeSplitting: { groups: [{ name: 'expo-eval', test: MODULES_WITH_EVAL }] } },
+    },
+  },
 }));

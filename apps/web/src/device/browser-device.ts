@@ -5,16 +5,32 @@ import type { Device } from '@halaqa/screens';
 import { DateTimeInput } from './date-time-input';
 import { pickDocuments } from './document-picker';
 import { EdgeFade } from './edge-fade';
+import { canShareFile, saveFile, shareFile } from './file-sharing';
 import { browserFiles } from './files';
+import { subscribeToIncomingFiles } from './incoming-files';
+import { browserMediaStore } from './media-store';
 import { pickPhotos } from './photo-picker';
+import { AudioPlayer, VideoPlayer } from './players';
 import { shareText } from './share-text';
-import { browserStorage, tokenVault } from './storage';
+import { browserStorage, browserTabs, tokenVault } from './storage';
+import { voiceRecorder } from './voice-recorder';
 
 export const browserDevice: Device = {
   server: { defaultUrl: location.origin, isEditable: false, allowsCleartext: false },
+  // Web Locks exist only in a secure context.
+  tabs: isSecureContext ? browserTabs : undefined,
   tokenVault,
   storage: browserStorage,
   files: browserFiles,
+  mediaStore: browserMediaStore,
+  openFile: saveFile,
+  saveFile,
+  canShareFile,
+  shareFile,
+  subscribeToIncomingFiles,
+  voiceRecorder,
+  AudioPlayer,
+  VideoPlayer,
   locale: {
     apply: language => document.documentElement.setAttribute('lang', language),
     // The screens change direction in place.

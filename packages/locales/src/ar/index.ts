@@ -11,6 +11,7 @@ export * from './files';
 export * from './invitations';
 export * from './mail';
 export * from './marks';
+export * from './media';
 export * from './members';
 export * from './moodle';
 export * from './notifications';

@@ -78,7 +78,7 @@ export function DownloadRow({
   downloadName = file.fileName,
 }: DownloadRowProps): ReactNode {
   const { t } = useTranslation();
-  const download = useDownload(url, downloadName);
+  const download = useDownload(url, downloadName, file.mimeType);
   const button = download.state ? (
     <IconButton icon={X} label={t('files.cancelDownload')} onPress={download.cancel} />
   ) : (
