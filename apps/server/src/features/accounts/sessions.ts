@@ -3,7 +3,7 @@
  * Its successor is derived from it, so a retry after a lost reply yields the same successor.
  */
 import { createHash, randomBytes, randomUUID } from 'node:crypto';
-import { and, eq, inArray, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, isNotNull, type SQL } from 'drizzle-orm';
 import { ApiError, type Tokens } from '@halaqa/contract';
 import { computeHmac, readSignedValue, signValue } from '../../config/keys';
 import type { ServerContext } from '../../context';
@@ -53,6 +53,9 @@ export async function startSession(context: ServerContext, user: UserRow): Promi
     createdAt: now,
     refreshedAt: now,
   });
+  // The account may have been disabled while its password was being verified.
+  const isDisabled = and(eq(users.id, user.id), isNotNull(users.disabledAt));
+  if ((await context.db.$count(users, isDisabled)) > 0) throw new ApiError('wrong_credentials');
   return issueTokens(context, user, id, refreshToken);
 }
 
