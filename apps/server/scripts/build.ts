@@ -1,13 +1,14 @@
-/** Bundles the server with the workspace packages inlined, and copies its migrations beside it. */
+/** Bundles the server and its command line with the workspace packages, and copies the migrations. */
 import { cp, rm } from 'node:fs/promises';
 import { build } from 'esbuild';
 import manifest from '../package.json';
 
 await rm('dist', { recursive: true, force: true });
 await build({
-  entryPoints: ['src/main.ts'],
+  entryPoints: ['src/main.ts', 'src/admin.ts'],
   outdir: 'dist',
   bundle: true,
+  splitting: true,
   platform: 'node',
   format: 'esm',
   target: 'node20',

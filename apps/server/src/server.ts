@@ -1,34 +1,15 @@
 /** Starts the HTTP API, the realtime server and the job runner. */
-import { once } from 'node:events';
-import { createServer } from 'node:http';
-import type { AddressInfo } from 'node:net';
-import { getRequestListener } from '@hono/node-server';
-import type { Logger } from 'pino';
-import { deriveKeys } from './config/keys';
-import type { Settings } from './config/settings-schema';
-import type { Clock, ServerContext } from './context';
-import { openDatabase } from './db/database';
 import { migrateDatabase } from './db/migrate';
 import { FEATURES } from './features';
+import { startDownloadAuditor } from './http/download-auditor';
 import { createHttpApp } from './http/http-app';
+import { createHttpServer } from './http/http-server';
 import { startJobRunner } from './jobs/job-runner';
-import { createRateLimits } from './limits/rate-limits';
-import { openLog } from './log';
-import type { Mailer } from './mail/mailer';
-import { createSmtpMailer } from './mail/smtp-mailer';
-import { createSocketServer, serveSockets } from './realtime/socket-server';
-import { openDiskFileStore } from './storage/disk-file-store';
-import type { FileStore } from './storage/file-store';
+import { openContext, type ContextOptions } from './open-context';
+import { startMetrics } from './operations/metrics';
+import { serveSockets } from './realtime/socket-server';
 
-const IDLE_CONNECTION_TIMEOUT_MS = 120_000;
-const SHUTDOWN_TIMEOUT_MS = 20_000;
-
-export interface ServerOptions {
-  settings: Settings;
-  mailer?: Mailer;
-  fileStore?: FileStore;
-  clock?: Clock;
-  logger?: Logger;
+export interface ServerOptions extends ContextOptions {
   /** The built browser app, served at `/app/`. */
   browserAppDirectory?: string;
 }
@@ -40,46 +21,31 @@ export interface RunningServer {
 }
 
 export async function startServer(options: ServerOptions): Promise<RunningServer> {
-  const { settings } = options;
-  const logger = options.logger ?? openLog(settings.LOG_LEVEL);
-  const db = openDatabase(settings.DATABASE_URL, logger);
-  await migrateDatabase(db.$client);
+  const { settings, browserAppDirectory } = options;
+  const { context, redis, closeContext } = await openContext(options);
+  await migrateDatabase(context.db.$client);
 
-  const context: ServerContext = {
-    settings,
-    logger,
-    db,
-    io: createSocketServer(),
-    keys: deriveKeys(settings.AUTH_SECRET),
-    rateLimits: createRateLimits(),
-    clock: options.clock ?? { now: () => new Date() },
-    mailer: options.mailer ?? createSmtpMailer(settings),
-    fileStore: options.fileStore ?? (await openDiskFileStore(settings.STORAGE_DIR)),
-  };
-
+  const metrics = await startMetrics(context, redis);
+  const downloadAuditor = startDownloadAuditor(context);
   const routes = FEATURES.flatMap(feature => feature.routes);
-  const app = createHttpApp(context, routes, options.browserAppDirectory);
-  const handleRequest = getRequestListener(app.fetch);
-  // A transfer on a slow network may take any time; only a stalled connection times out.
-  const httpServer = createServer({ requestTimeout: 0 }, (request, response) => {
-    void handleRequest(request, response);
-  });
-  httpServer.setTimeout(IDLE_CONNECTION_TIMEOUT_MS);
+  const app = createHttpApp(context, { routes, metrics, downloadAuditor, browserAppDirectory });
+  const httpServer = createHttpServer(app.fetch);
   const socketRoutes = FEATURES.flatMap(feature => feature.createSocketRoutes?.(context) ?? []);
-  const sockets = serveSockets(context, httpServer, socketRoutes);
+  const sockets = serveSockets(context, httpServer.nodeServer, {
+    routes: socketRoutes,
+    metrics,
+    redis,
+  });
   const jobs = FEATURES.flatMap(feature => feature.jobs ?? []);
   const jobRunner = await startJobRunner(context, jobs);
 
-  await once(httpServer.listen(settings.PORT, settings.HOST), 'listening');
-  const { address, family, port } = httpServer.address() as AddressInfo;
-  const url = `http://${family === 'IPv6' ? `[${address}]` : address}:${port}`;
-  logger.info({ url }, 'Server is listening');
+  const url = await httpServer.listen(settings.HOST, settings.PORT);
+  context.logger.info({ url }, 'Server is listening');
 
   async function close(): Promise<void> {
-    const timer = setTimeout(() => httpServer.closeAllConnections(), SHUTDOWN_TIMEOUT_MS);
-    await Promise.all([sockets.close(), jobRunner.stop()]);
-    clearTimeout(timer);
-    await db.$client.end();
+    await Promise.all([httpServer.close(), sockets.close(), jobRunner.stop(), metrics.close()]);
+    await downloadAuditor.stop();
+    await closeContext();
   }
 
   return { url, close };

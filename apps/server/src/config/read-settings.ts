@@ -1,6 +1,6 @@
 /** Reads and validates the settings. */
 import { existsSync } from 'node:fs';
-import { SettingsSchema, type Settings } from './settings-schema';
+import { S3SettingsSchema, SettingsSchema, type Settings } from './settings-schema';
 
 export class SettingsError extends Error {
   override readonly name = 'SettingsError';
@@ -11,7 +11,10 @@ export function readSettings(variables: Record<string, string | undefined>): Set
   const values = Object.fromEntries(
     Object.entries(variables).map(([name, value]) => [name, value?.trim() || undefined])
   );
-  const result = SettingsSchema.safeParse(values);
+  const usesS3 = Object.keys(SettingsSchema.shape).some(
+    name => name.startsWith('S3_') && values[name]
+  );
+  const result = (usesS3 ? S3SettingsSchema : SettingsSchema).safeParse(values);
   if (result.success) return result.data;
   const problems = result.error.issues.map(({ path, message }) => {
     const name = String(path[0]);

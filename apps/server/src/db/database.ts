@@ -8,20 +8,45 @@ import { foldForSearch } from '@halaqa/contract';
 import { unwrapQueryError } from '../log';
 
 const UNIQUE_VIOLATION = '23505';
+const CASING = 'snake_case';
 
 export type Database = NodePgDatabase & { $client: pg.Pool };
 
 /** The pool or an open transaction. */
 export type Executor = PgDatabase<NodePgQueryResultHKT>;
 
+/**
+ * Drizzle never releases a pooled client whose `begin` failed, so dropped connections would
+ * exhaust the pool. This checks the client out itself and gives Drizzle only that client.
+ */
+function createTransactionRunner(pool: pg.Pool): Database['transaction'] {
+  const databasesByClient = new WeakMap<pg.PoolClient, NodePgDatabase>();
+  return async (run, config) => {
+    const client = await pool.connect();
+    const db = databasesByClient.get(client) ?? drizzle({ client, casing: CASING });
+    databasesByClient.set(client, db);
+    return db.transaction(run, config).finally(() => client.release());
+  };
+}
+
 export function openDatabase(connectionString: string, logger: Logger): Database {
-  const pool = new pg.Pool({ connectionString, max: 12, connectionTimeoutMillis: 10_000 });
+  const pool = new pg.Pool({
+    connectionString,
+    max: 12,
+    connectionTimeoutMillis: 10_000,
+    keepAlive: true,
+    keepAliveInitialDelayMillis: 10_000,
+    // Releases the room locks of a node that vanished in the middle of a transaction.
+    idle_in_transaction_session_timeout: 60_000,
+  });
   const logLostConnection = (error: Error): void =>
     logger.warn({ err: error }, 'Database connection lost');
   // The pool reports errors of idle clients only; a checked-out client needs its own listener.
   pool.on('error', logLostConnection);
   pool.on('connect', client => client.on('error', logLostConnection));
-  return drizzle({ client: pool, casing: 'snake_case' });
+  const db = drizzle({ client: pool, casing: CASING });
+  db.transaction = createTransactionRunner(pool);
+  return db;
 }
 
 /** Returns the only row of a statement that always produces one. */

@@ -4,6 +4,7 @@ import { assignmentsFeature } from './assignments/routes';
 import { attachmentsFeature } from './attachments/routes';
 import { changesFeature } from './changes/routes';
 import type { Feature } from './feature';
+import { fileWritesFeature } from './file-writes/file-write-journal';
 import { healthFeature } from './health/routes';
 import { membersFeature } from './members/routes';
 import { messagesFeature } from './messages/routes';
@@ -15,6 +16,7 @@ export const FEATURES: Feature[] = [
   assignmentsFeature,
   attachmentsFeature,
   changesFeature,
+  fileWritesFeature,
   healthFeature,
   membersFeature,
   messagesFeature,

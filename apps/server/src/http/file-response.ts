@@ -15,7 +15,10 @@ export interface FileResponse {
   openContent(): Promise<Readable>;
 }
 
-/** If the content fails midway the connection is destroyed, so a short file never looks whole. */
+/**
+ * If the content fails midway the connection is destroyed, so a short file never looks whole.
+ * While the file is sent, access is rechecked by running the calling route as a HEAD request.
+ */
 export async function sendFile(http: HttpContext, file: FileResponse): Promise<Response> {
   const status = file.status ?? 200;
   const headers = {

@@ -13,9 +13,20 @@ import {
 } from '@halaqa/contract';
 import type { ServerContext } from '../context';
 import { authenticateRequest } from '../features/accounts/authentication';
+import type { Metrics } from '../operations/metrics';
 import { serveBrowserApp } from './browser-app';
+import type { DownloadAuditor } from './download-auditor';
 import { convertToApiError } from './error-conversion';
+import { buildOpenApiDocument } from './openapi';
+import { trackRequests } from './request-tracking';
 import type { HttpContext, HttpEnvironment, Route } from './route';
+
+interface HttpAppOptions {
+  routes: Route[];
+  metrics: Metrics;
+  downloadAuditor: DownloadAuditor;
+  browserAppDirectory?: string;
+}
 
 const limitJsonBody = bodyLimit({
   maxSize: LIMITS.maxJsonBytes,
@@ -42,16 +53,32 @@ async function readJsonBody(http: HttpContext): Promise<unknown> {
   }
 }
 
-function createHandler(context: ServerContext, route: Route): Handler<HttpEnvironment> {
+function createHandler(
+  context: ServerContext,
+  route: Route,
+  downloadAuditor: DownloadAuditor
+): Handler<HttpEnvironment> {
   const { endpoint } = route;
   return async http => {
-    const result = await route.handle(context, {
-      caller: await authenticateRequest(context, http, endpoint),
+    const caller = await authenticateRequest(context, http, endpoint);
+    http.set('userId', caller?.id);
+    const request = {
+      caller,
       params: parsePathParams(http),
       query: endpoint.query && parseInput(endpoint.query, readQuery(http)),
       body: endpoint.body && parseInput(endpoint.body, await readJsonBody(http)),
       http,
-    });
+    };
+    function checkAccess(): Promise<unknown> {
+      http.req.raw = new Request(http.req.url, { method: 'HEAD' });
+      return route.handle(context, request);
+    }
+    const result = await route.handle(context, request);
+    const response = http.env.outgoing;
+    // Only `sendFile` writes the headers before its route returns.
+    if (caller && response.headersSent) {
+      downloadAuditor.track({ sessionId: caller.sessionId, response, checkAccess });
+    }
     if (endpoint.response) return http.json(result, 200, { 'Cache-Control': 'no-store' });
     return (result as Response | undefined) ?? http.body(null, 204);
   };
@@ -70,19 +97,28 @@ function respondWithError(http: HttpContext, error: ApiError): Response {
 
 export function createHttpApp(
   context: ServerContext,
-  routes: Route[],
-  browserAppDirectory?: string
+  { routes, metrics, downloadAuditor, browserAppDirectory }: HttpAppOptions
 ): Hono<HttpEnvironment> {
   const app = new Hono<HttpEnvironment>();
+  app.use(trackRequests(context.logger, metrics));
   app.use(secureHeaders({ strictTransportSecurity: false }));
   for (const route of routes) {
     const { method, path, body, response } = route.endpoint;
     if (body) app.on(method, path, limitJsonBody);
     if (response && method === 'GET') app.on(method, path, compress());
-    app.on(method, path, createHandler(context, route));
+    app.on(method, path, createHandler(context, route, downloadAuditor));
   }
+  let openApiDocument: object | undefined;
+  app.get('/openapi.json', compress(), http => {
+    const endpoints = routes.map(route => route.endpoint);
+    openApiDocument ??= buildOpenApiDocument(endpoints, context.settings.PUBLIC_URL);
+    return http.json(openApiDocument);
+  });
   if (browserAppDirectory) serveBrowserApp(app, browserAppDirectory);
   app.notFound(http => respondWithError(http, new ApiError('not_found')));
-  app.onError((error, http) => respondWithError(http, convertToApiError(error, context.logger)));
+  app.onError((error, http) => {
+    const logFields = { requestId: http.get('requestId') };
+    return respondWithError(http, convertToApiError(error, context.logger, logFields));
+  });
   return app;
 }

@@ -8,6 +8,7 @@ import type { Caller } from '../features/accounts/authentication';
 
 export interface HttpEnvironment {
   Bindings: HttpBindings;
+  Variables: { requestId: string; userId?: string };
 }
 
 export type HttpContext = Context<HttpEnvironment>;

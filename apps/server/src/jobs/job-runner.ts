@@ -1,22 +1,37 @@
 /** Runs the background jobs on graphile-worker. */
-import { Logger, parseCronItems, run, type Runner, type Task } from 'graphile-worker';
+import { EventEmitter } from 'node:events';
+import { Logger, parseCronItems, run, type Task, type WorkerEvents } from 'graphile-worker';
 import type { ServerContext } from '../context';
-import { unwrapQueryError } from '../log';
+import { serializeError } from '../log';
 import type { Job } from './job';
+import { startJobRecovery } from './job-recovery';
 
 function createTask(context: ServerContext, job: Job): Task {
   return payload =>
     job.run(context, payload).catch((error: unknown) => {
       context.logger.warn({ err: error, job: job.name }, 'Job attempt failed');
-      throw unwrapQueryError(error);
+      // graphile-worker stores and logs what is thrown.
+      throw new Error(serializeError(error).message);
     });
 }
 
-export function startJobRunner(context: ServerContext, jobs: Job[]): Promise<Runner> {
-  return run({
+export async function startJobRunner(
+  context: ServerContext,
+  jobs: Job[]
+): Promise<{ stop(): Promise<void> }> {
+  const events: WorkerEvents = new EventEmitter();
+  const poolId = new Promise<string>(resolve =>
+    events.once('pool:create', ({ workerPool }) => resolve(workerPool.id))
+  );
+  let runningCount = 0;
+  events.on('job:start', () => (runningCount += 1));
+  events.on('job:complete', () => (runningCount -= 1));
+
+  const runner = await run({
     pgPool: context.db.$client,
     concurrency: 8,
     noHandleSignals: true,
+    events,
     logger: new Logger(() => (_level, message) => context.logger.debug(message)),
     taskList: Object.fromEntries(jobs.map(job => [job.name, createTask(context, job)])),
     parsedCronItems: parseCronItems(
@@ -25,4 +40,12 @@ export function startJobRunner(context: ServerContext, jobs: Job[]): Promise<Run
       )
     ),
   });
+  const recovery = await startJobRecovery(context, await poolId, () => runningCount === 0);
+
+  return {
+    async stop() {
+      await runner.stop();
+      await recovery.stop();
+    },
+  };
 }

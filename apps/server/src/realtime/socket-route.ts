@@ -11,13 +11,13 @@ export interface SocketData {
 /** A client may emit any arguments; each route's schema validates them. */
 type UnvalidatedEvents = Record<string, (...args: unknown[]) => void>;
 
-export type SocketServer = Server<
-  UnvalidatedEvents,
-  ServerEvents,
-  Record<string, never>,
-  SocketData
->;
-export type UserSocket = Socket<UnvalidatedEvents, ServerEvents, Record<string, never>, SocketData>;
+interface NodeEvents {
+  /** The sending node can publish to Redis again. */
+  'node:reconnected': () => void;
+}
+
+export type SocketServer = Server<UnvalidatedEvents, ServerEvents, NodeEvents, SocketData>;
+export type UserSocket = Socket<UnvalidatedEvents, ServerEvents, NodeEvents, SocketData>;
 
 export interface SocketRoute {
   event: keyof ClientRequests;

@@ -1,17 +1,27 @@
 /** The Socket.IO server: authenticates handshakes and dispatches events to their routes. */
 import type { Server as HttpServer } from 'node:http';
 import { Server } from 'socket.io';
-import { ApiError, LIMITS, parseInput, type Ack } from '@halaqa/contract';
+import { ApiError, LIMITS } from '@halaqa/contract';
+import { startOutageRecovery } from '../cluster/outage-recovery';
+import { createRedisAdapter } from '../cluster/redis-adapter';
+import type { RedisConnection } from '../cluster/redis-connection';
 import type { ServerContext } from '../context';
 import { verifyAccessToken } from '../features/accounts/access-tokens';
 import { convertToApiError } from '../http/error-conversion';
+import type { Metrics } from '../operations/metrics';
 import { audiences } from './audiences';
+import { corkBatchedWrites, dropSlowReader } from './connection-tuning';
+import { createEventDispatcher } from './event-dispatcher';
 import { startSocketAuditor } from './socket-auditor';
 import type { SocketRoute, SocketServer, UserSocket } from './socket-route';
 import { loadSubscriptions } from './subscriptions';
 
-export function createSocketServer(): SocketServer {
+const HANDSHAKE_TIMEOUT_MS = 15_000;
+
+export function createSocketServer(redis?: RedisConnection): SocketServer {
   return new Server({
+    adapter: redis && createRedisAdapter(redis),
+    connectTimeout: HANDSHAKE_TIMEOUT_MS,
     transports: ['websocket'],
     serveClient: false,
     maxHttpBufferSize: LIMITS.maxJsonBytes,
@@ -30,39 +40,27 @@ async function acceptHandshake(context: ServerContext, socket: UserSocket): Prom
   ]);
 }
 
-/** Sends the packets of one Engine.IO flush in a single TCP write. */
-function corkBatchedWrites({ conn }: UserSocket): void {
-  const tcpSocket = conn.request.socket;
-  conn.on('flush', (packets: unknown[]) => {
-    if (packets.length < 2) return;
-    tcpSocket.cork();
-    conn.once('drain', () => tcpSocket.uncork());
+interface SocketOptions {
+  routes: SocketRoute[];
+  metrics: Metrics;
+  redis?: RedisConnection;
+}
+
+/** Closes the connection once its queued packets, such as acks, have been written. */
+function flushAndClose(socket: UserSocket): Promise<unknown> {
+  return new Promise(resolve => {
+    socket.once('disconnect', resolve);
+    socket.conn.close();
   });
 }
 
-async function dispatchEvent(
-  context: ServerContext,
-  socket: UserSocket,
-  route: SocketRoute,
-  args: unknown[]
-): Promise<void> {
-  let ack: Ack;
-  try {
-    ack = { ok: true, ...(await route.handle(socket, parseInput(route.schema, args[0]))) };
-  } catch (error) {
-    ack = { ok: false, error: convertToApiError(error, context.logger).toPayload() };
-  }
-  const callback = args.at(-1);
-  if (typeof callback === 'function') (callback as (ack: Ack) => void)(ack);
-}
-
-/** Closing the returned handle also closes `httpServer`. */
 export function serveSockets(
   context: ServerContext,
   httpServer: HttpServer,
-  routes: SocketRoute[]
+  { routes, metrics, redis }: SocketOptions
 ): { close(): Promise<void> } {
   const { io } = context;
+  const dispatcher = createEventDispatcher(context, routes, metrics);
   io.attach(httpServer);
   io.use((socket, next) => {
     acceptHandshake(context, socket).then(
@@ -72,15 +70,17 @@ export function serveSockets(
   });
   io.on('connection', socket => {
     corkBatchedWrites(socket);
-    for (const route of routes) {
-      socket.on(route.event, (...args) => void dispatchEvent(context, socket, route, args));
-    }
+    dropSlowReader(socket);
+    dispatcher.attach(socket);
   });
   const auditor = startSocketAuditor(context);
+  const outageRecovery = redis && startOutageRecovery(context, redis, auditor);
 
   return {
     async close() {
       auditor.stop();
+      await Promise.all([dispatcher.drain(), outageRecovery?.stop()]);
+      await Promise.all([...io.sockets.sockets.values()].map(flushAndClose));
       await io.close();
     },
   };

@@ -6,6 +6,7 @@ import { pipeline } from 'node:stream/promises';
 import type { FileStore } from './file-store';
 
 const READ_CHUNK_BYTES = 2 ** 18;
+const TEMPORARY_SUFFIX = '.partial';
 
 async function syncDirectory(path: string): Promise<void> {
   // Windows cannot open a directory for flushing; NTFS journals the rename itself.
@@ -21,7 +22,7 @@ export async function openDiskFileStore(rootDirectory: string): Promise<FileStor
   return {
     async write(key, content) {
       const path = resolvePath(key);
-      const temporaryPath = `${path}.partial`;
+      const temporaryPath = path + TEMPORARY_SUFFIX;
       if (await mkdir(dirname(path), { recursive: true })) await syncDirectory(rootDirectory);
       const handle = await open(temporaryPath, 'w', 0o600);
       try {
@@ -47,6 +48,7 @@ export async function openDiskFileStore(rootDirectory: string): Promise<FileStor
     },
     async delete(key) {
       await rm(resolvePath(key), { force: true });
+      await rm(resolvePath(key) + TEMPORARY_SUFFIX, { force: true });
     },
   };
 }

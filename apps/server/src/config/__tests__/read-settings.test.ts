@@ -27,6 +27,12 @@ describe('readSettings', () => {
     ).toThrow(/AUTH_SECRET: must have.*PORT: must be/s);
   });
 
+  it('requires the other S3 settings once one is set', () => {
+    expect(() => readSettings({ ...REQUIRED_SETTINGS, S3_BUCKET: 'halaqa' })).toThrow(
+      /S3_ENDPOINT: is required.*S3_ACCESS_KEY_ID.*S3_SECRET_ACCESS_KEY/s
+    );
+  });
+
   it('reads a domain list as people write it', () => {
     const settings = readSettings({
       ...REQUIRED_SETTINGS,

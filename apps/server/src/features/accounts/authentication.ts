@@ -9,7 +9,7 @@ import { verifyAccessToken } from './access-tokens';
 import { SESSION_IDLE_LIFETIME_MS } from './sessions';
 import { sessions, users, type UserRow } from './tables';
 
-const DOWNLOAD_COOKIE_NAME = 'halaqa_download';
+export const DOWNLOAD_COOKIE_NAME = 'halaqa_download';
 
 export interface Caller extends UserRow {
   sessionId: string;
