@@ -86,6 +86,11 @@ CREATE TABLE "attachments" (
 	"upload_started_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "file_writes" (
+	"storage_key" text NOT NULL,
+	"started_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "marks" (
 	"assignment_id" uuid NOT NULL,
 	"student_id" uuid NOT NULL,
