@@ -46,13 +46,9 @@ export async function receiveUpload(
     ...upload.fields,
   });
   const file = await storeUnchanged(context, upload);
-  try {
-    const values = { ...fields, ...file, ownerId, uploadStartedAt };
-    return presentAttachment(
-      takeSingleRow(await context.db.insert(attachments).values(values).returning())
-    );
-  } catch (error) {
-    await context.fileStore.delete(file.storageKey);
-    throw error;
-  }
+  // An insert that throws may still have committed, so the file is left to the write journal.
+  const values = { ...fields, ...file, ownerId, uploadStartedAt };
+  return presentAttachment(
+    takeSingleRow(await context.db.insert(attachments).values(values).returning())
+  );
 }
