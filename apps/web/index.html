@@ -7,6 +7,7 @@
       content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
     />
     <meta name="color-scheme" content="light dark" />
+    <script type="module" src="/src/configure-zod.ts"></script>
     <title>Halaqa</title>
     <link rel="icon" href="data:," />
     <script type="module" src="/src/main.ts"></script>

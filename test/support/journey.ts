@@ -62,6 +62,13 @@ export function createAppDriver(page: Page, language: Language) {
   };
 }
 
+/** Runs in the page, so that a violation of the content security policy fails any journey. */
+function throwOnPolicyViolation() {
+  addEventListener('securitypolicyviolation', ({ effectiveDirective, blockedURI, sourceFile }) => {
+    throw new Error(`${effectiveDirective} blocked ${blockedURI} in ${sourceFile}`);
+  });
+}
+
 export type App = ReturnType<typeof createAppDriver> & {
   network: Awaited<ReturnType<typeof startTcpProxy>>;
 };
@@ -97,6 +104,7 @@ export const test = base.extend<
         server.addCleanup(() => network.close());
         server.addCleanup(() => context.close());
         context.on('weberror', error => pageErrors.push(error.error()));
+        await context.addInitScript(throwOnPolicyViolation);
         const app = { ...createAppDriver(await context.newPage(), language), network };
         await app.page.goto(network.url + path);
         if (user) await app.signIn(user);

@@ -2,12 +2,14 @@
 import { serveStatic } from '@hono/node-server/serve-static';
 import type { Hono } from 'hono';
 import { compress } from 'hono/compress';
+import { CONTENT_SECURITY_POLICY } from './content-security-policy';
 import type { HttpEnvironment } from './route';
 
 export function serveBrowserApp(app: Hono<HttpEnvironment>, root: string): void {
   app.on('GET', ['/', '/app'], http => http.redirect('/app/'));
   app.use('/app/*', compress(), async (http, next) => {
     await next();
+    http.header('Content-Security-Policy', CONTENT_SECURITY_POLICY);
     // Asset names contain a content hash.
     const isImmutable = http.res.ok && http.req.path.startsWith('/app/assets/');
     http.header('Cache-Control', isImmutable ? 'public, max-age=31536000, immutable' : 'no-cache');
