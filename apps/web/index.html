@@ -7,6 +7,7 @@
       content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
     />
     <meta name="color-scheme" content="light dark" />
+    <script type="module" src="/src/configure-zod.ts"></script>
     <title>Halaqa</title>
     <link rel="icon" href="data:," />
     <!-- vite.config.ts adds the script of the entry point that PUSH_SERVICE chooses. -->

@@ -4,6 +4,7 @@ import { assignmentsFeature } from './assignments/routes';
 import { attachmentsFeature } from './attachments/routes';
 import { changesFeature } from './changes/routes';
 import type { Feature } from './feature';
+import { fileWritesFeature } from './file-writes/file-write-journal';
 import { gradebookFeature } from './gradebook/routes';
 import { healthFeature } from './health/routes';
 import { marksFeature } from './marks/routes';
@@ -24,6 +25,7 @@ export const FEATURES: Feature[] = [
   assignmentsFeature,
   attachmentsFeature,
   changesFeature,
+  fileWritesFeature,
   gradebookFeature,
   healthFeature,
   marksFeature,
