@@ -20,6 +20,7 @@ async function cachePhoto() {
   const shared = await sharePhoto();
   await shared.reader.account.media.load(shared.file);
   await shared.reader.account.media.load({ ...shared.file, variant: 'thumbnail' });
+  await shared.reader.account.flushCache();
   expect(shared.countCachedFiles()).toBe(2);
   return shared;
 }

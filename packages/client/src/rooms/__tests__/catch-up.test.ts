@@ -29,7 +29,7 @@ describe('an app that starts offline', () => {
     await app.account.flushCache();
     await app.restart();
     expect(selectRoomContent(app.getState(), roomId)).toMatchObject({
-      messages: [{ text: 'Read chapter 2', pinned: true }],
+      messages: [{ text: 'Read chapter 2', pinned: true }, { systemKey: 'assignment_posted' }],
       assignments: [{ title: 'Exercise 1' }],
     });
   });
