@@ -1,0 +1,67 @@
+/** Saves every scene as `screenshots/<language>-<scheme>-<size>/<tour>-<scene>.png`. */
+import { fileURLToPath } from 'node:url';
+import sharp from 'sharp';
+import { LAPTOP, PHONE } from '../support/journey';
+import { COLOR_SCHEMES, LANGUAGES, test, waitForStableLayout } from './tour';
+import { TOURS } from './tours';
+
+const ROOT_DIRECTORY = fileURLToPath(new URL('../..', import.meta.url));
+const SIZES = [
+  { name: '390', viewport: PHONE.viewport, textScale: 1 },
+  { name: '320', viewport: { width: 320, height: 640 }, textScale: 1 },
+  { name: 'large-text', viewport: PHONE.viewport, textScale: 2 },
+  { name: 'laptop', viewport: LAPTOP.viewport, textScale: 1 },
+];
+/** The pictures that are also saved in `docs/screenshots/`, with their names there. */
+const README_PICTURES = {
+  'ar-light-390/student-chat-chat': 'chat-arabic',
+  'en-dark-390/student-chat-chat': 'chat-dark',
+  'ar-light-390/student-assignments-marked': 'assignment',
+  'en-light-390/student-assignments-due': 'due',
+  'en-light-laptop/teacher-assignments-submissions': 'submissions-laptop',
+};
+const PICTURE_FILTER = new RegExp(process.env.PICTURES ?? '');
+
+/** Runs in the page. Scales text alone, as a phone's text size setting does. */
+function scaleText(factor: number) {
+  const rules = [...document.styleSheets].flatMap(sheet => [...sheet.cssRules]);
+  for (const { style } of rules) {
+    for (const property of ['fontSize', 'lineHeight']) {
+      if (style?.[property]?.endsWith('px')) {
+        style[property] = `${parseFloat(style[property]) * factor}px`;
+      }
+    }
+  }
+}
+
+async function savePicture(page, pictureName: string, colorScheme, { viewport, textScale }) {
+  await page.setViewportSize(viewport);
+  await page.emulateMedia({ colorScheme });
+  await page.evaluate(scaleText, textScale);
+  await waitForStableLayout(page);
+  const png = await page.screenshot({ path: `${ROOT_DIRECTORY}screenshots/${pictureName}.png` });
+  await page.evaluate(scaleText, 1 / textScale);
+  if (pictureName in README_PICTURES) {
+    await sharp(png)
+      .png({ palette: true })
+      .toFile(`${ROOT_DIRECTORY}docs/screenshots/${README_PICTURES[pictureName]}.png`);
+  }
+}
+
+for (const language of LANGUAGES) {
+  for (const tour of TOURS) {
+    test(`${tour.name} @${language}`, ({ runTour }) =>
+      runTour(tour, language, async (page, sceneName) => {
+        // Removes the hover state that the last click left.
+        await page.mouse.move(0, 0);
+        for (const size of SIZES) {
+          for (const scheme of COLOR_SCHEMES) {
+            const name = `${language}-${scheme}-${size.name}/${tour.name}-${sceneName}`;
+            if (PICTURE_FILTER.test(name)) await savePicture(page, name, scheme, size);
+          }
+        }
+        await page.setViewportSize(PHONE.viewport);
+        await waitForStableLayout(page);
+      }));
+  }
+}

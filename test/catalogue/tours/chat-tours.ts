@@ -1,0 +1,86 @@
+import { attachFiles } from '../../support/media-journey';
+import type { Tour } from '../tour';
+
+function openMessageMenu({ page, t }, text: string) {
+  const row = page.getByTestId('message-row').filter({ hasText: text }).last();
+  return row.getByRole('button', { name: t('chat.messageMenu') }).click();
+}
+
+export const CHAT_TOURS: Tour[] = [
+  {
+    name: 'student-chat',
+    person: 'student',
+    async run(app, { room, largeRoom, archivedRoom, moodleRoom, messages, texts }) {
+      const { t, openPath, showScene, showSheet, pressButton } = app;
+      await showScene('rooms', texts.roomTitle);
+      await openPath(`${room.path}?seq=${messages.pinned.seq}`);
+      await showScene('texts', texts.foreignText);
+      await openPath(`${room.path}?seq=${messages.alert.seq}`);
+      await showScene('alert-and-assignments', texts.alertNote);
+      await openPath(`${room.path}?seq=${messages.voiceNote.seq}`);
+      await showScene('files-and-audio', texts.audioName);
+      await openPath(`${room.path}?seq=${messages.videoMessage.seq}`);
+      await showScene('video-and-gif', texts.videoName);
+      await openPath(largeRoom.path);
+      await showScene('teacher-only', t('restrictions.teacher_only'));
+      await openPath(archivedRoom.path);
+      await showScene('archived', t('restrictions.archived'));
+      await openPath(moodleRoom.path);
+      await showScene('moodle-announcement', texts.announcement[1]);
+
+      await openPath(room.path);
+      await showScene('chat', texts.answer);
+      await showSheet('photo-viewer', t('media.viewPhoto'));
+      await showSheet('attach-menu', t('composer.attach'));
+      const buffer = Buffer.alloc(52_000);
+      await attachFiles(app, 'documents', { name: texts.solutionName, mimeType: '', buffer });
+      await app.getField(t('composer.caption')).waitFor();
+      await showSheet('send-files');
+      await openMessageMenu(app, texts.caption);
+      await showSheet('report-message', t('reports.report'));
+      await app.getButton(t('composer.record')).press('Enter');
+      await showScene('recording', t('composer.recordingStatus.locked'));
+      await pressButton(t('composer.deleteRecording'));
+      await openMessageMenu(app, texts.answer);
+      await app.pressSheetButton(t('chat.reply'));
+      await app.fillField(t('composer.placeholder'), texts.mixedText);
+      await showScene('reply');
+
+      await app.page.context().setOffline(true);
+      app.network.goOffline();
+      await pressButton(t('composer.send'));
+      await showScene('offline', t('chat.sendStates.pending'));
+    },
+  },
+  {
+    name: 'teacher-chat',
+    person: 'teacher',
+    async run(app, { room, emptyRoom, messages, texts }) {
+      const { t, openPath, openTab, showScene, showSheet, fillField } = app;
+      await openPath(`${room.path}?seq=${messages.latest.seq}`);
+      await showSheet('room-menu', t('chat.roomMenu'));
+      await showSheet('send-alert', t('chat.roomMenu'), t('alerts.send'));
+      await openMessageMenu(app, texts.thanks);
+      await showSheet('message-menu');
+      await openMessageMenu(app, texts.thanks);
+      await showSheet('delete-message', t('chat.delete'));
+
+      await openPath(`${room.path}/search`);
+      await showScene('search-start', t('messageSearch.start'));
+      await fillField(t('messageSearch.label'), texts.searchQuery);
+      await showScene('search-results', texts.question);
+      await openPath(`${room.path}/files`);
+      await showScene('shared-documents', texts.handoutName);
+      await openTab(t('sharedFiles.kinds.photos'));
+      await showScene('shared-photos');
+      await openPath(`${room.path}/questions`);
+      await showScene('questions-open', texts.mixedText);
+      await openTab(t('questions.tabs.answered.title'));
+      await showScene('questions-answered', texts.answer);
+      await openPath(`${room.path}/reports`);
+      await showScene('reports', texts.spam);
+      await openPath(`${emptyRoom.path}/reports`);
+      await showScene('reports-empty', t('reports.empty'));
+    },
+  },
+];

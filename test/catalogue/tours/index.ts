@@ -1,0 +1,7 @@
+/** Every screen, sheet and state of the app. The screenshots and the accessibility journey use it. */
+import { ACCOUNT_TOURS } from './account-tours';
+import { ASSIGNMENT_TOURS } from './assignment-tours';
+import { CHAT_TOURS } from './chat-tours';
+import { ROOM_TOURS } from './room-tours';
+
+export const TOURS = [...CHAT_TOURS, ...ASSIGNMENT_TOURS, ...ROOM_TOURS, ...ACCOUNT_TOURS];
