@@ -1,13 +1,15 @@
 /** The rooms of the sample class, with their conversations and assignments. */
-import type { RoomCreate } from '@halaqa/contract';
+import type { AlertSend, RoomCreate } from '@halaqa/contract';
 import type { PersonName } from './people';
+
+export type SampleMessage = [sender: PersonName, text: string, kind?: 'pinned' | 'question' | 'photo'];
 
 export interface SampleRoom {
   details: RoomCreate;
   owner: PersonName;
   students: PersonName[];
-  /** The first message is pinned. */
-  messages: [sender: PersonName, text: string][];
+  messages: SampleMessage[];
+  alert?: Omit<AlertSend, 'clientId'>;
   assignments: {
     title: string;
     instructions: string;
@@ -25,7 +27,7 @@ export const SAMPLE_ROOMS: SampleRoom[] = [
     },
     owner: 'daniel',
     students: ['maya'],
-    messages: [['daniel', 'Bring one paragraph and one question. We meet on Mondays at noon.']],
+    messages: [['daniel', 'Bring one paragraph and one question. We meet on Mondays at noon.', 'pinned']],
     assignments: [],
   },
   {
@@ -37,13 +39,15 @@ export const SAMPLE_ROOMS: SampleRoom[] = [
     owner: 'daniel',
     students: ['omar', 'maya', 'layla', 'yusuf'],
     messages: [
-      ['daniel', 'Welcome! Ask anything about the course here, but do not post full solutions.'],
+      ['daniel', 'Welcome! Ask anything about the course here, but do not post full solutions.', 'pinned'],
       ['maya', 'For lab 3, may we use the built-in list as the backing array?'],
       ['daniel', 'Yes, as long as you write the resizing yourself.'],
       ['omar', 'Why is appending O(1) if resizing copies everything?'],
       ['yusuf', 'The capacity doubles, so copies get rarer. Averaged out, it is constant.'],
       ['omar', 'That makes sense, thanks!'],
+      ['maya', 'Should the array also shrink after removals?', 'question'],
     ],
+    alert: { preset: 'deadline_reminder', note: 'Lab 3 is due next week.' },
     assignments: [
       {
         title: 'Lab 2: Linked lists',
@@ -68,14 +72,16 @@ export const SAMPLE_ROOMS: SampleRoom[] = [
     owner: 'sara',
     students: ['layla', 'yusuf', 'omar', 'maya'],
     messages: [
-      ['sara', 'أهلًا بكم. هذه الغرفة لأسئلة المقرر، ولا يوجد سؤال بسيط أكثر من اللازم.'],
+      ['sara', 'أهلًا بكم. هذه الغرفة لأسئلة المقرر، ولا يوجد سؤال بسيط أكثر من اللازم.', 'pinned'],
       ['layla', 'متى نستخدم الوسيط بدل المتوسط الحسابي؟'],
       ['sara', 'عندما تكون في البيانات قيم متطرفة، مثل الرواتب أو أسعار المنازل.'],
       ['sara', 'ستجدون مثالًا محلولًا في آخر الفصل الثاني.'],
       ['omar', 'Can I hand in the exercises in English?'],
       ['sara', 'نعم، بالعربية أو بالإنجليزية.'],
-      ['yusuf', 'هل يكفي ملف PDF واحد لكل التمارين؟'],
+      ['layla', 'سبورة محاضرة اليوم', 'photo'],
+      ['yusuf', 'هل يكفي ملف PDF واحد لكل التمارين؟', 'question'],
     ],
+    alert: { preset: 'deadline_reminder', note: 'آخر موعد للتمارين بعد يومين.' },
     assignments: [
       {
         title: 'تمارين مقاييس النزعة المركزية',

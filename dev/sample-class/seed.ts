@@ -2,46 +2,19 @@
 import { randomUUID } from 'node:crypto';
 import { EventEmitter, once } from 'node:events';
 import pg from 'pg';
-import { io } from 'socket.io-client';
 import { createApi, type Api } from '@halaqa/client';
 import {
   accountEndpoints,
   assignmentEndpoints,
   attachmentEndpoints,
-  messageEndpoints,
   roomEndpoints,
   submissionEndpoints,
-  type Ack,
-  type Message,
 } from '@halaqa/contract';
 import { startServer, type Mail, type Settings } from '@halaqa/server';
+import { postConversation } from './conversation';
 import { PEOPLE, SAMPLE_PASSWORD, type PersonName } from './people';
 import { SAMPLE_ROOMS, type SampleRoom } from './rooms';
-
-interface SeedContext {
-  serverUrl: string;
-  api: Api;
-  accessTokens: Record<PersonName, string>;
-}
-
-function authorizeAs(context: SeedContext, name: PersonName): { headers: Record<string, string> } {
-  return { headers: { Authorization: `Bearer ${context.accessTokens[name]}` } };
-}
-
-async function sendText(
-  context: SeedContext,
-  sender: PersonName,
-  roomId: string,
-  text: string
-): Promise<Message> {
-  const auth = { token: context.accessTokens[sender] };
-  const socket = io(context.serverUrl, { transports: ['websocket'], forceNew: true, auth });
-  const payload = { roomId, clientId: randomUUID(), type: 'text', text };
-  const ack = (await socket.emitWithAck('message:send', payload)) as Ack<{ message: Message }>;
-  socket.disconnect();
-  if (!ack.ok) throw new Error(`message:send failed with ${ack.error.code}`);
-  return ack.message;
-}
+import { authorizeAs, type SeedContext } from './seed-context';
 
 async function submitWork(
   context: SeedContext,
@@ -84,11 +57,7 @@ async function createRoom(context: SeedContext, sample: SampleRoom): Promise<voi
     if (code) await api.call(roomEndpoints.joinByCode, { body: { code } }, asStudent);
     else await api.call(roomEndpoints.joinOpenRoom, { params }, asStudent);
   }
-  for (const [index, [sender, text]] of sample.messages.entries()) {
-    const { id: messageId } = await sendText(context, sender, roomId, text);
-    if (index === 0)
-      await api.call(messageEndpoints.pinMessage, { params: { messageId }, body: {} }, asOwner);
-  }
+  await postConversation(context, roomId, sample);
   for (const { dueInDays, submitters, ...details } of sample.assignments) {
     const deadline = new Date();
     deadline.setDate(deadline.getDate() + dueInDays);
