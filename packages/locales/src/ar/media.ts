@@ -3,6 +3,7 @@ export const media = {
   gif: 'صورة متحركة',
   voiceNote: 'رسالة صوتية',
   viewPhoto: 'عرض الصورة',
+  zoom: 'تكبير أو تصغير',
   viewGif: 'عرض الصورة المتحركة',
   gifBadge: 'متحركة · {{size}}',
   play: 'تشغيل {{name}}',

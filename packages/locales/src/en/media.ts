@@ -3,6 +3,7 @@ export const media = {
   gif: 'GIF',
   voiceNote: 'Voice note',
   viewPhoto: 'View the photo',
+  zoom: 'Zoom in or out',
   viewGif: 'View the GIF',
   gifBadge: 'GIF · {{size}}',
   play: 'Play {{name}}',

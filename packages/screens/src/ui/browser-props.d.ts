@@ -3,8 +3,12 @@ import 'react-native';
 
 declare module 'react-native' {
   interface ViewProps {
-    onKeyDown?: (event: { nativeEvent: { key: string } }) => void;
+    onKeyDown?: (event: GestureResponderEvent & { nativeEvent: { key: string } }) => void;
     dir?: 'ltr' | 'rtl' | 'auto';
+    'aria-controls'?: string;
+  }
+  interface ViewStyle {
+    visibility?: 'hidden';
   }
   interface TextProps {
     href?: string;

@@ -6,6 +6,7 @@ import { Column } from './card';
 import { Icon, type IconSource } from './icon';
 import { createStyles, getWashColor } from './theme';
 import { Touchable } from './touchable';
+import { useArrowKeys } from './use-arrow-keys';
 
 export interface Choice<Value> {
   value: Value;
@@ -28,6 +29,8 @@ export function ChoiceRows<Value extends string>({
   onChange,
 }: ChoiceProps<Value>): ReactNode {
   const styles = useStyles();
+  const values = choices.map(choice => choice.value);
+  const getItemProps = useArrowKeys(values, value, onChange);
   return (
     <Column role="radiogroup" aria-label={label} gap="sm">
       {choices.map(choice => {
@@ -35,6 +38,7 @@ export function ChoiceRows<Value extends string>({
         return (
           <Touchable
             key={choice.value}
+            {...getItemProps(choice.value)}
             role="radio"
             aria-checked={isChosen}
             onPress={() => onChange(choice.value)}

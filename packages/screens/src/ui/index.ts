@@ -23,3 +23,4 @@ export * from './text-field';
 export * from './theme';
 export * from './toast';
 export * from './touchable';
+export * from './use-arrow-keys';

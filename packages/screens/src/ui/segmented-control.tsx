@@ -5,6 +5,7 @@ import { AppText } from './app-text';
 import type { ChoiceProps } from './choice-row';
 import { createStyles } from './theme';
 import { Touchable } from './touchable';
+import { useArrowKeys } from './use-arrow-keys';
 
 export function SegmentedControl<Value extends string>({
   label,
@@ -13,6 +14,8 @@ export function SegmentedControl<Value extends string>({
   onChange,
 }: ChoiceProps<Value>): ReactNode {
   const styles = useStyles();
+  const values = choices.map(choice => choice.value);
+  const getItemProps = useArrowKeys(values, value, onChange);
   return (
     <View role="tablist" aria-label={label} style={styles.track}>
       {choices.map(choice => {
@@ -20,6 +23,7 @@ export function SegmentedControl<Value extends string>({
         return (
           <Touchable
             key={choice.value}
+            {...getItemProps(choice.value)}
             role="tab"
             aria-selected={isSelected}
             onPress={() => onChange(choice.value)}

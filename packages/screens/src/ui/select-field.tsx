@@ -1,15 +1,43 @@
-/** A dropdown. */
+/**
+ * A dropdown. The library's trigger and rows accept no role or state, so it positions and shows the
+ * list, while the trigger and the rows are the app's own controls.
+ */
 import Check from 'lucide-react-native/icons/check';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import type { ReactNode } from 'react';
-import { Dropdown } from 'react-native-element-dropdown';
-import { useDirection } from '../i18n/language';
-import { AppText, getAlignmentStyle } from './app-text';
-import type { Choice, ChoiceProps } from './choice-row';
+import { useId, useRef, useState, type ReactNode } from 'react';
+import { StyleSheet, View, type CellRendererProps } from 'react-native';
+import { Dropdown, type IDropdownRef } from 'react-native-element-dropdown';
+import { AppText } from './app-text';
+import type { ChoiceProps } from './choice-row';
 import { DirectionView } from './direction-view';
 import { Field, useFieldStyles, type FieldProps } from './field';
 import { Icon } from './icon';
-import { createStyles, getWashColor, useTheme } from './theme';
+import { createStyles, getWashColor } from './theme';
+import { Touchable, type TouchableProps } from './touchable';
+import { useArrowKeys } from './use-arrow-keys';
+
+interface Option {
+  label: string;
+  isSelected: boolean;
+  controlProps: TouchableProps;
+}
+
+function OptionCell({ item, onLayout }: CellRendererProps<Option>): ReactNode {
+  const styles = useStyles();
+  return (
+    <DirectionView onLayout={onLayout}>
+      <Touchable
+        {...item.controlProps}
+        role="radio"
+        aria-checked={item.isSelected}
+        style={[styles.row, item.isSelected && styles.selected]}
+      >
+        <AppText style={styles.label}>{item.label}</AppText>
+        {item.isSelected && <Icon source={Check} color="primary" />}
+      </Touchable>
+    </DirectionView>
+  );
+}
 
 export function SelectField<Value extends string>({
   choices,
@@ -19,34 +47,72 @@ export function SelectField<Value extends string>({
 }: ChoiceProps<Value> & FieldProps): ReactNode {
   const styles = useStyles();
   const fieldStyles = useFieldStyles();
-  const { colors } = useTheme();
+  const listId = useId();
+  const dropdownRef = useRef<IDropdownRef>(null);
+  const [isOpen, setIsOpen] = useState(false);
+  const selectedLabel = choices.find(choice => choice.value === value)?.label;
+  const getItemProps = useArrowKeys(
+    choices.map(choice => choice.value),
+    value
+  );
+
+  function selectValue(nextValue: Value): void {
+    onChange(nextValue);
+    dropdownRef.current?.close();
+  }
+
   return (
     <Field {...field}>
-      <Dropdown
-        accessibilityLabel={field.label}
-        data={choices}
-        labelField="label"
-        valueField="value"
-        value={value}
-        onChange={(choice: Choice<Value>) => onChange(choice.value)}
-        autoScroll={false}
-        style={fieldStyles.box}
-        selectedTextStyle={[fieldStyles.text, getAlignmentStyle('start', useDirection())]}
-        containerStyle={styles.list}
-        activeColor={getWashColor(colors.primary)}
-        renderRightIcon={() => <Icon source={ChevronDown} color="secondaryText" />}
-        renderItem={(choice: Choice<Value>, isSelected) => (
-          <DirectionView style={styles.option}>
-            <AppText>{choice.label}</AppText>
-            {isSelected && <Icon source={Check} color="primary" />}
-          </DirectionView>
-        )}
-      />
+      <View>
+        <View aria-hidden style={[StyleSheet.absoluteFill, styles.anchor]}>
+          <Dropdown
+            ref={dropdownRef}
+            data={choices.map(
+              (choice): Option => ({
+                label: choice.label,
+                isSelected: choice.value === value,
+                controlProps: {
+                  ...getItemProps(choice.value),
+                  onPress: () => selectValue(choice.value),
+                },
+              })
+            )}
+            labelField="label"
+            valueField="label"
+            onChange={() => undefined}
+            onFocus={() => setIsOpen(true)}
+            onBlur={() => setIsOpen(false)}
+            autoScroll={false}
+            style={StyleSheet.absoluteFill}
+            containerStyle={styles.list}
+            flatListProps={{
+              id: listId,
+              role: 'radiogroup',
+              accessibilityLabel: field.label,
+              CellRendererComponent: OptionCell,
+            }}
+          />
+        </View>
+        <Touchable
+          role="combobox"
+          aria-label={field.label}
+          aria-expanded={isOpen}
+          aria-controls={listId}
+          accessibilityValue={{ text: selectedLabel }}
+          onPress={() => dropdownRef.current?.open()}
+          style={[fieldStyles.box, styles.row]}
+        >
+          <AppText style={styles.label}>{selectedLabel}</AppText>
+          <Icon source={ChevronDown} color="secondaryText" />
+        </Touchable>
+      </View>
     </Field>
   );
 }
 
 const useStyles = createStyles(({ colors, spacing, radii, sizes }) => ({
+  // Hidden visibility removes the library's trigger from a browser's tab order.
+  anchor: { opacity: 0, visibility: 'hidden' },
   list: {
     overflow: 'hidden',
     borderRadius: radii.control,
@@ -54,11 +120,12 @@ const useStyles = createStyles(({ colors, spacing, radii, sizes }) => ({
     borderColor: colors.outline,
     backgroundColor: colors.surface,
   },
-  option: {
+  row: {
     minHeight: sizes.control,
     flexDirection: 'row',
     alignItems: 'center',
-    justifyContent: 'space-between',
     paddingHorizontal: spacing.md,
   },
+  label: { flex: 1 },
+  selected: { backgroundColor: getWashColor(colors.primary) },
 }));

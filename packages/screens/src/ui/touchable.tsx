@@ -1,14 +1,16 @@
 /** The base of everything that can be pressed: a role, and hover, pressed and disabled feedback. */
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import {
   Pressable,
   StyleSheet,
   type PressableProps,
   type StyleProp,
+  type View,
   type ViewStyle,
 } from 'react-native';
 
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'children'> {
+  ref?: Ref<View>;
   style?: StyleProp<ViewStyle>;
   children?: ReactNode;
 }
@@ -18,6 +20,13 @@ export function Touchable({ style, role = 'button', ...props }: TouchableProps):
     <Pressable
       {...props}
       role={role}
+      onKeyDown={event => {
+        props.onKeyDown?.(event);
+        // react-native-web handles the space bar only for buttons.
+        if (event.nativeEvent.key !== ' ' || role === 'button' || props.disabled) return;
+        event.preventDefault();
+        props.onPress?.(event);
+      }}
       style={({ pressed, hovered }) => [
         style,
         hovered && styles.hovered,

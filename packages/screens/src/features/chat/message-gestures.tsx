@@ -1,7 +1,7 @@
 /** A long press or a right click opens a message's menu, and a swipe replies to it. */
 import Reply from 'lucide-react-native/icons/reply';
 import { useMemo, useRef, useState, type ReactNode } from 'react';
-import { Animated, Platform, View } from 'react-native';
+import { AccessibilityInfo, Animated, Platform, View } from 'react-native';
 import { Gesture, GestureDetector, MouseButton, PointerType } from 'react-native-gesture-handler';
 import { findPostingRestriction, type Message } from '@halaqa/contract';
 import { useDirection } from '../../i18n/language';
@@ -20,6 +20,12 @@ interface MessageGesturesProps {
   /** Undefined while the message is in the outbox. */
   message: Message | undefined;
   children: ReactNode;
+}
+
+async function resetOffset(offset: Animated.Value): Promise<void> {
+  const useNativeDriver = Platform.OS !== 'web';
+  if (await AccessibilityInfo.isReduceMotionEnabled()) offset.setValue(0);
+  else Animated.spring(offset, { toValue: 0, bounciness: 0, useNativeDriver }).start();
 }
 
 export function MessageGestures({ message, children }: MessageGesturesProps): ReactNode {
@@ -61,8 +67,7 @@ export function MessageGestures({ message, children }: MessageGesturesProps): Re
         const isFarEnough = swipeSign * translationX >= SWIPE_REPLY_DISTANCE;
         if (messageId && isCompleted && isFarEnough) startReply(messageId);
         setIsReplyArmed(false);
-        const useNativeDriver = Platform.OS !== 'web';
-        Animated.spring(translateX, { toValue: 0, bounciness: 0, useNativeDriver }).start();
+        void resetOffset(translateX);
       });
     const longPress = Gesture.LongPress()
       .runOnJS(true)

@@ -4,6 +4,7 @@ import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import type { MediaFile } from '@halaqa/client';
+import { useReducedMotion } from '../../hooks/use-reduced-motion';
 import { useFormatters } from '../../i18n/formatters';
 import { Touchable, useTheme } from '../../ui';
 import { CARD_COLORS, type CardColors } from './card-layout';
@@ -29,8 +30,9 @@ export function ImageCard({ file, colors, previewUri }: ImageCardProps): ReactNo
   const viewer = useMediaViewer();
   const { id, mimeType, sizeBytes } = file.attachment;
   const isGif = mimeType === 'image/gif';
+  const mayAutoplay = !useReducedMotion() && isGif && sizeBytes <= MAX_AUTOPLAY_BYTES;
   // The open viewer owns the download of the original, and cancels it on closing.
-  const autoplays = isGif && sizeBytes <= MAX_AUTOPLAY_BYTES && viewer.file?.attachment.id !== id;
+  const autoplays = mayAutoplay && viewer.file?.attachment.id !== id;
   const thumbnail = useLoadedMedia(useMemo(() => ({ ...file, variant: 'thumbnail' }), [file]));
   const animation = useLoadedMedia(autoplays ? file : null);
   const uri = animation.uri ?? thumbnail.uri ?? previewUri;

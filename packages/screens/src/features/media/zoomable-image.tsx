@@ -1,8 +1,16 @@
-/** An image that zooms by pinch or double tap, pans while zoomed, and is dismissed by a swipe. */
+/**
+ * An image that zooms by pinch, double tap or button, and is dismissed by a swipe. While zoomed, it
+ * pans by a drag, or by a tap on the point to centre.
+ */
 import { Image } from 'expo-image';
+import ZoomIn from 'lucide-react-native/icons/zoom-in';
 import { useRef, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Animated, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { createStyles } from '../../ui';
+import { CARD_COLORS } from './card-layout';
+import { MediaButton } from './media-button';
 
 const MAX_SCALE = 6;
 const DOUBLE_TAP_SCALE = 2.5;
@@ -35,6 +43,8 @@ export function ZoomableImage({
   label,
   onDismiss,
 }: ZoomableImageProps): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
   const [frame, setFrame] = useState({ width: 0, height: 0 });
   const [animatedScale] = useState(() => new Animated.Value(1));
   const [animatedOffset] = useState(() => new Animated.ValueXY());
@@ -64,6 +74,15 @@ export function ZoomableImage({
     });
   }
 
+  function toggleZoom(focalX: number, focalY: number): void {
+    zoomTo(transform.current.scale > 1 ? 1 : DOUBLE_TAP_SCALE, focalX, focalY);
+  }
+
+  function centerPoint(pointX: number, pointY: number): void {
+    const { scale, x, y } = transform.current;
+    applyTransform({ scale, x: x + frame.width / 2 - pointX, y: y + frame.height / 2 - pointY });
+  }
+
   const pinch = Gesture.Pinch()
     .runOnJS(true)
     .onChange(({ scaleChange, focalX, focalY }) =>
@@ -72,7 +91,10 @@ export function ZoomableImage({
   const doubleTap = Gesture.Tap()
     .runOnJS(true)
     .numberOfTaps(2)
-    .onStart(({ x, y }) => zoomTo(transform.current.scale > 1 ? 1 : DOUBLE_TAP_SCALE, x, y));
+    .onStart(({ x, y }) => toggleZoom(x, y));
+  const singleTap = Gesture.Tap()
+    .runOnJS(true)
+    .onStart(({ x, y }) => centerPoint(x, y));
   const pan = Gesture.Pan()
     .runOnJS(true)
     .averageTouches(true)
@@ -90,8 +112,10 @@ export function ZoomableImage({
   const animatedStyle = {
     transform: [...animatedOffset.getTranslateTransform(), { scale: animatedScale }],
   };
+  const taps = Gesture.Exclusive(doubleTap, singleTap);
   return (
-    <GestureDetector gesture={Gesture.Race(doubleTap, Gesture.Simultaneous(pinch, pan))}>
+    <>
+    <GestureDetector gesture={Gesture.Race(taps, Gesture.Simultaneous(pinch, pan))}>
       <View
         style={StyleSheet.absoluteFill}
         onLayout={({ nativeEvent }) => setFrame(nativeEvent.layout)}
@@ -109,8 +133,15 @@ export function ZoomableImage({
         </Animated.View>
       </View>
     </GestureDetector>
+    <View style={styles.zoomButton}>
+      <MediaButton icon={ZoomIn} label={t('media.zoom')} colors={CARD_COLORS.picture} onPress={() => toggleZoom(frame.width / 2, frame.height / 2)} />
+    </View>
+    </>
   );
 }
 
-// Without pointer events a browser cannot start its own image drag in place of the pan.
-const styles = StyleSheet.create({ image: { flex: 1, pointerEvents: 'none' } });
+const useStyles = createStyles(({ spacing }) => ({
+  // Without pointer events a browser cannot start its own image drag in place of the pan.
+  image: { flex: 1, pointerEvents: 'none' },
+  zoomButton: { position: 'absolute', end: spacing.xs, bottom: spacing.lg },
+}));

@@ -2,7 +2,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { RosterEntry } from '@halaqa/contract';
-import { AppText, createStyles, Row, Touchable, useIsWideLayout } from '../../ui';
+import { AppText, createStyles, Row, Touchable, useArrowKeys, useIsWideLayout } from '../../ui';
 import { filterRoster, ROSTER_FILTERS, type RosterFilter } from './roster-filters';
 
 interface RosterFilterBarProps {
@@ -15,6 +15,7 @@ export function RosterFilterBar({ entries, value, onChange }: RosterFilterBarPro
   const { t } = useTranslation();
   const styles = useStyles();
   const isWide = useIsWideLayout();
+  const getItemProps = useArrowKeys(ROSTER_FILTERS, value, onChange);
   return (
     <Row wrap role="tablist" aria-label={t('roster.filterLabel')}>
       {ROSTER_FILTERS.map(filter => {
@@ -22,6 +23,7 @@ export function RosterFilterBar({ entries, value, onChange }: RosterFilterBarPro
         return (
           <Touchable
             key={filter}
+            {...getItemProps(filter)}
             role="tab"
             aria-selected={isSelected}
             onPress={() => onChange(filter)}
