@@ -17,6 +17,8 @@ interface ButtonProps extends Omit<TouchableProps, 'children' | 'onPress'> {
   label: string;
   onPress?: () => void;
   icon?: IconSource;
+  /** Mirrors the icon in a right-to-left layout. */
+  isDirectional?: boolean;
   variant?: keyof typeof CONTENT_COLORS;
   /** Shows a spinner and ignores presses. */
   isPending?: boolean;
@@ -25,6 +27,7 @@ interface ButtonProps extends Omit<TouchableProps, 'children' | 'onPress'> {
 export function Button({
   label,
   icon,
+  isDirectional,
   variant = 'primary',
   isPending,
   onPress,
@@ -43,7 +46,7 @@ export function Button({
       style={[styles.button, styles[variant], style]}
     >
       {isPending && <ActivityIndicator aria-hidden color={colors[color]} />}
-      {!isPending && icon && <Icon source={icon} color={color} />}
+      {!isPending && icon && <Icon source={icon} color={color} isDirectional={isDirectional} />}
       <AppText variant="bodyStrong" color={color} align="center" style={styles.label}>
         {label}
       </AppText>
@@ -54,7 +57,6 @@ export function Button({
 interface IconButtonProps extends ButtonProps {
   icon: IconSource;
   color?: ColorRole;
-  isDirectional?: boolean;
 }
 
 /** `label` is what a screen reader announces. */

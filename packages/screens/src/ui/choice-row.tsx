@@ -1,5 +1,6 @@
 /** A single choice among a few options, each with room for an explanation. */
-import Check from 'lucide-react-native/icons/check';
+import Circle from 'lucide-react-native/icons/circle';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactNode } from 'react';
 import { AppText } from './app-text';
 import { Column } from './card';
@@ -59,7 +60,7 @@ export function ChoiceRows<Value extends string>({
                 </AppText>
               )}
             </Column>
-            {isChosen && <Icon source={Check} color="primary" />}
+            <Icon source={isChosen ? CircleCheck : Circle} color={isChosen ? 'primary' : 'outline'} />
           </Touchable>
         );
       })}

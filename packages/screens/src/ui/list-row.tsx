@@ -12,6 +12,7 @@ export interface ListRowProps {
   title: ReactNode;
   description?: ReactNode;
   icon?: IconSource;
+  isIconDirectional?: boolean;
   leading?: ReactNode;
   /** Must not be pressable itself if the row has `onPress`. */
   trailing?: ReactNode;
@@ -33,7 +34,7 @@ export function ListRow({
   const content = (
     <>
       {props.leading}
-      {icon && <Icon source={icon} color={isDestructive ? 'danger' : 'primary'} />}
+      {icon && <Icon source={icon} color={isDestructive ? 'danger' : 'primary'} isDirectional={props.isIconDirectional} />}
       <Column fill>
         {typeof title === 'string' ? (
           <UserText text={title} color={isDestructive ? 'danger' : 'text'} />

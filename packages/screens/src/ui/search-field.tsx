@@ -2,9 +2,9 @@ import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { LIMITS } from '@halaqa/contract';
 import { IconButton } from './button';
-import { Row } from './card';
 import { Icon } from './icon';
 import { BareTextInput } from './text-field';
 import { createStyles } from './theme';
@@ -20,8 +20,7 @@ export function SearchField({ label, ...props }: SearchFieldProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   return (
-    <Row style={styles.box}>
-      <Icon source={Search} color="secondaryText" />
+    <View style={styles.box}>
       <BareTextInput
         {...props}
         aria-label={label}
@@ -31,29 +30,31 @@ export function SearchField({ label, ...props }: SearchFieldProps): ReactNode {
         maxLength={LIMITS.searchQueryLength.max}
         style={styles.input}
       />
+      <View style={styles.icon}>
+        <Icon source={Search} color="secondaryText" />
+      </View>
       {props.value !== '' && (
         <IconButton
           icon={X}
           color="secondaryText"
           label={t('common.clear')}
           onPress={() => props.onChangeText('')}
+          style={styles.clearButton}
         />
       )}
-    </Row>
+    </View>
   );
 }
 
 const useStyles = createStyles(({ colors, spacing, radii, sizes }) => ({
-  box: {
-    paddingStart: spacing.md,
+  box: { justifyContent: 'center' },
+  // The input is the whole box, so that its focus ring encloses both icons.
+  input: {
+    minHeight: sizes.touchTarget,
+    paddingHorizontal: sizes.touchTarget,
     borderRadius: radii.control,
     backgroundColor: colors.mutedSurface,
   },
-  input: {
-    flex: 1,
-    minWidth: 0,
-    minHeight: sizes.touchTarget,
-    paddingHorizontal: spacing.xs,
-    borderRadius: radii.control,
-  },
+  icon: { position: 'absolute', start: spacing.md, pointerEvents: 'none' },
+  clearButton: { position: 'absolute', end: 0 },
 }));

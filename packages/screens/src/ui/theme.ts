@@ -101,9 +101,12 @@ export function useIsWideLayout(): boolean {
   return useWindowDimensions().width >= WIDE_LAYOUT_MIN_WIDTH;
 }
 
-/** Returns a six-digit hex colour at 12% opacity. */
+/** A wash of the light theme's dark warning colour would be beige, so it takes amber. */
+const WASH_HUES = { [LIGHT_COLORS.warning]: '#F5A000' };
+
+/** Returns the background for content of a six-digit hex colour: its hue at 12% opacity. */
 export function getWashColor(color: string): string {
-  return `${color}1F`;
+  return `${WASH_HUES[color] ?? color}1F`;
 }
 
 /** Returns a hook that gives the styles for the current theme, built once per theme. */

@@ -40,8 +40,7 @@ const useStyles = createStyles(({ colors, spacing, radii }) => ({
     paddingStart: spacing.md,
     paddingVertical: spacing.md,
     borderRadius: radii.card,
-    borderWidth: 1,
-    borderColor: colors.warning,
+
     backgroundColor: getWashColor(colors.warning),
   },
   texts: { paddingStart: spacing.md },

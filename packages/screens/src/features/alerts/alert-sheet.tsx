@@ -7,7 +7,7 @@ import { v4 as createUuid } from 'uuid';
 import { ALERT_PRESETS, AlertSendSchema, messageEndpoints, type AlertSend } from '@halaqa/contract';
 import { useAccount } from '../../app/contexts';
 import { useSchemaForm } from '../../hooks/use-schema-form';
-import { ChoiceRows, FormTextField, ListRow, Sheet, SubmitButton, Touchable } from '../../ui';
+import { ChoiceRows, createStyles, FormTextField, ListRow, Sheet, SubmitButton, Touchable } from '../../ui';
 import { useSetTeacherOnly } from '../chat/teacher-only';
 import { useParticipation, useRoomId } from '../rooms/room-gate';
 import { ALERT_ICONS } from './alert-icons';
@@ -21,6 +21,7 @@ interface AlertSheetProps {
 
 export function AlertSheet({ isOpen, onClose }: AlertSheetProps): ReactNode {
   const { t } = useTranslation();
+  const styles = useStyles();
   const { api, rooms } = useAccount();
   const params = { roomId: useRoomId() };
   const { teacherOnly } = useParticipation();
@@ -66,6 +67,7 @@ export function AlertSheet({ isOpen, onClose }: AlertSheetProps): ReactNode {
           role="checkbox"
           aria-checked={isTeacherOnlyChecked}
           onPress={() => setIsTeacherOnlyChecked(!isTeacherOnlyChecked)}
+          style={styles.checkbox}
         >
           <ListRow
             icon={isTeacherOnlyChecked ? SquareCheck : Square}
@@ -78,3 +80,5 @@ export function AlertSheet({ isOpen, onClose }: AlertSheetProps): ReactNode {
     </Sheet>
   );
 }
+
+const useStyles = createStyles(({ spacing }) => ({ checkbox: { marginHorizontal: -spacing.lg } }));

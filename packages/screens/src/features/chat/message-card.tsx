@@ -7,7 +7,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useFormatters } from '../../i18n/formatters';
-import { AppText, createStyles, Icon, Row } from '../../ui';
+import { AppText, createStyles, Icon, Row, type ColorRole } from '../../ui';
 import { MessageAttachment } from '../media/message-attachment';
 import type { ChatItem } from './chat-items';
 import { LinkedText } from './linked-text';
@@ -20,14 +20,19 @@ function getSendState({ entry }: ChatItem): keyof typeof SEND_STATE_ICONS {
   return entry.error ? 'failed' : 'pending';
 }
 
-function MessageStatus({ item }: { item: ChatItem }): ReactNode {
+/** Without a caption, the status lies on a picture, or in the free corner of a file's row. */
+function getStatusPlacement({ message, entry }: ChatItem): 'afterText' | 'onPicture' | 'inCorner' {
+  if ((message ?? entry).text || message?.attachment?.mimeType.startsWith('video/')) return 'afterText';
+  const isPicture = Boolean(message?.attachment?.width) || entry?.files[0]?.purpose === 'chat_image';
+  return isPicture ? 'onPicture' : 'inCorner';
+}
+
+function MessageStatus({ item, color }: { item: ChatItem; color: ColorRole }): ReactNode {
   const { t } = useTranslation();
-  const styles = useStyles();
   const { formatTime } = useFormatters();
   const sendState = getSendState(item);
-  const color = item.isOwn ? 'onPrimary' : 'secondaryText';
   return (
-    <Row gap="xs" style={styles.status}>
+    <Row gap="xs">
       {item.message?.pinned && <Icon source={Pin} size="small" color={color} />}
       <AppText variant="caption" color={color}>
         {sendState === 'sent' ? formatTime(item.createdAt) : t(`chat.sendStates.${sendState}`)}
@@ -50,16 +55,21 @@ export function MessageCard({ item }: { item: ChatItem }): ReactNode {
     );
   }
   const { type, text, replyToId } = item.message ?? item.entry;
+  const placement = getStatusPlacement(item);
+  const statusColor = item.isOwn ? 'onPrimary' : 'secondaryText';
+  const runStartStyle = item.isOwn ? styles.ownRunStart : styles.otherRunStart;
   return (
-    <View style={[styles.card, item.isOwn ? styles.own : styles.other]}>
+    <View style={[styles.card, item.isOwn ? styles.own : styles.other, item.startsRun && runStartStyle]}>
       {replyToId ? <ReplyQuote originalId={replyToId} reply={item} /> : null}
       {type !== 'text' && <MessageAttachment item={item} />}
       {/* The status shares a short text's line, and wraps below a long one. */}
-      <View style={styles.textAndStatus}>
+      <View style={placement === 'afterText' && styles.textAndStatus}>
         {text ? (
           <LinkedText text={text} color={item.isOwn ? 'onPrimary' : 'text'} style={styles.text} />
         ) : null}
-        <MessageStatus item={item} />
+        <View style={styles[placement]}>
+          <MessageStatus item={item} color={placement === 'onPicture' ? 'onMedia' : statusColor} />
+        </View>
       </View>
     </View>
   );
@@ -69,6 +79,8 @@ const useStyles = createStyles(({ colors, spacing, radii }) => ({
   card: { maxWidth: '100%', padding: spacing.xs, borderRadius: radii.card },
   own: { backgroundColor: colors.primary },
   other: { backgroundColor: colors.mutedSurface },
+  ownRunStart: { borderTopEndRadius: spacing.xs },
+  otherRunStart: { borderTopStartRadius: spacing.xs },
   removed: {
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm + spacing.xxs,
@@ -85,5 +97,21 @@ const useStyles = createStyles(({ colors, spacing, radii }) => ({
     paddingVertical: spacing.xs + spacing.xxs,
   },
   text: { maxWidth: '100%', marginEnd: 'auto' },
-  status: { marginBottom: -spacing.xs },
+  afterText: { marginBottom: -spacing.xs },
+  inCorner: {
+    alignSelf: 'flex-end',
+    marginTop: -spacing.sm,
+    marginBottom: spacing.xxs,
+    marginEnd: spacing.md,
+    pointerEvents: 'none',
+  },
+  onPicture: {
+    position: 'absolute',
+    end: spacing.sm,
+    bottom: spacing.sm,
+    paddingHorizontal: spacing.sm,
+    borderRadius: radii.full,
+    backgroundColor: colors.scrim,
+    pointerEvents: 'none',
+  },
 }));

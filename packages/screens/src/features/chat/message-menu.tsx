@@ -9,7 +9,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LIMITS, messageEndpoints, type Message } from '@halaqa/contract';
 import { useAccount, useDevice } from '../../app/contexts';
-import { Icon, useToast } from '../../ui';
+import { useToast } from '../../ui';
 import { useMemberAlias } from '../members/member-name';
 import { ReplacePinSheet } from '../pins/replace-pin-sheet';
 import { usePinnedMessages } from '../pins/use-pinned-messages';
@@ -67,7 +67,8 @@ export function MessageMenu({ message, onClose }: MessageSheetProps): ReactNode 
       onClose={onClose}
       actions={[
         isAllowed('reply') && {
-          leading: <Icon source={Reply} color="primary" isDirectional />,
+          icon: Reply,
+          isIconDirectional: true,
           title: t('chat.reply'),
           onPress: () => startReply(message.id),
         },

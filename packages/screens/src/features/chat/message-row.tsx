@@ -128,7 +128,7 @@ export const MessageRow = memo(
 
 const useStyles = createStyles(({ colors, spacing, sizes }) => ({
   separator: { alignItems: 'center', paddingHorizontal: spacing.md, paddingTop: spacing.md },
-  rule: { flex: 1, height: 1, backgroundColor: colors.primary },
+  rule: { flex: 1, height: 1, opacity: 0.3, backgroundColor: colors.primary },
   body: { paddingVertical: spacing.xxs },
   runStart: { marginTop: spacing.sm },
   highlighted: { backgroundColor: getWashColor(colors.primary) },

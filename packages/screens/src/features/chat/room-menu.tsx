@@ -49,6 +49,7 @@ export function RoomMenu(): ReactNode {
           actions={[
             canPublish && {
               icon: Megaphone,
+              isIconDirectional: true,
               title: t('alerts.send'),
               onPress: () => setOpenSheet('alert'),
             },

@@ -13,7 +13,7 @@ import {
 } from '@halaqa/client';
 import type { Assignment } from '@halaqa/contract';
 import { useAccountSelector } from '../../app/contexts';
-import { EmptyState, LoadingState, Screen, SectionTitle, useContentStyle } from '../../ui';
+import { EmptyState, LoadingState, Screen, SectionTitle, useContentStyle, useTheme } from '../../ui';
 import { AssignmentCard } from '../assignments/assignment-card';
 import { useServerTime } from '../assignments/use-server-time';
 import { groupAssignments } from './due-groups';
@@ -56,7 +56,7 @@ export function DueScreen(): ReactNode {
           <SectionTitle>{t(`due.groups.${section.key}`)}</SectionTitle>
         )}
         stickySectionHeadersEnabled={false}
-        contentContainerStyle={useContentStyle()}
+        contentContainerStyle={[useContentStyle(), { gap: useTheme().spacing.sm }]}
         ListEmptyComponent={DuePlaceholder}
       />
     </Screen>

@@ -33,7 +33,7 @@ export function MarkForm({ editor, entry, maxPoints }: MarkFormProps): ReactNode
       {feedbackFile.canAdd && (
         <Button
           icon={Paperclip}
-          variant="plain"
+          variant="secondary"
           label={t('marks.addFile')}
           onPress={feedbackFile.pickDocuments}
         />

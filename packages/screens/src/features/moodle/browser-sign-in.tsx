@@ -36,6 +36,7 @@ export function BrowserSignIn({ onConnect }: BrowserSignInProps): ReactNode {
   return (
     <Button
       icon={LogIn}
+      isDirectional
       label={t('moodle.browserSignIn')}
       isPending={start.isPending || finish.isPending}
       onPress={start.run}

@@ -13,7 +13,7 @@ export function AccountSection(): ReactNode {
   return (
     <>
       <Section>
-        <ListRow icon={LogOut} title={t('profile.signOut')} onPress={() => setIsSigningOut(true)} />
+        <ListRow icon={LogOut} isIconDirectional title={t('profile.signOut')} onPress={() => setIsSigningOut(true)} />
         <ListRow
           isDestructive
           hasChevron

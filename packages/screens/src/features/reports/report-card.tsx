@@ -29,7 +29,7 @@ export function ReportCard({ message, reportCount, onDismissed }: ReportCardProp
     <Card testID="report-card">
       <Row wrap>
         <Tag tone="danger" label={t('reports.count', { count: reportCount })} />
-        {author?.status === 'suspended' && <Tag tone="warning" label={t('members.suspended')} />}
+        {author?.status === 'suspended' && <Tag tone="danger" label={t('members.suspended')} />}
       </Row>
       <MessageExcerpt message={message} numberOfLines={8} />
       <Row wrap>
