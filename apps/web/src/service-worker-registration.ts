@@ -26,7 +26,7 @@ function holdOpenTabLock(): Promise<void> {
 
 export async function registerServiceWorker(): Promise<void> {
   // Only a build has a worker.
-  if (!import.meta.env.PROD || !isSecureContext) return;
+  if (!import.meta.env.PROD) return;
   await holdOpenTabLock();
   const waitingWorker = (await navigator.serviceWorker.getRegistration())?.waiting;
   if (waitingWorker) await activateIfOnlyTab(waitingWorker);

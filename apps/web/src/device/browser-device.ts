@@ -8,17 +8,19 @@ import { EdgeFade } from './edge-fade';
 import { canShareFile, saveFile, shareFile } from './file-sharing';
 import { browserFiles } from './files';
 import { subscribeToIncomingFiles } from './incoming-files';
+import { browserKeyboard } from './keyboard';
 import { browserMediaStore } from './media-store';
 import { pickPhotos } from './photo-picker';
 import { AudioPlayer, VideoPlayer } from './players';
 import { shareText } from './share-text';
-import { browserStorage, browserTabs, tokenVault } from './storage';
+import { browserStorage, browserTabs, requestPersistentStorage, tokenVault } from './storage';
 import { voiceRecorder } from './voice-recorder';
 
 export const browserDevice: Device = {
   server: { defaultUrl: location.origin, isEditable: false, allowsCleartext: false },
-  // Web Locks exist only in a secure context.
-  tabs: isSecureContext ? browserTabs : undefined,
+  keyboard: browserKeyboard,
+  tabs: browserTabs,
+  requestPersistentStorage,
   tokenVault,
   storage: browserStorage,
   files: browserFiles,
@@ -33,7 +35,7 @@ export const browserDevice: Device = {
   VideoPlayer,
   locale: {
     apply: language => document.documentElement.setAttribute('lang', language),
-    // The screens change direction in place.
+    switchesInPlace: true,
     reloadIfNeeded: () => Promise.resolve(),
   },
   getTimeZone,

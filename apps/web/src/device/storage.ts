@@ -13,6 +13,13 @@ export const browserStorage: KeyValueStore = {
   getAllKeys: () => keys<string>(valueStore),
 };
 
+let persistenceRequest: Promise<boolean> | undefined;
+
+/** Asks once per page load. After a refusal the storage still works, but may be evicted. */
+export function requestPersistentStorage(): void {
+  persistenceRequest ??= navigator.storage.persist().catch(() => false);
+}
+
 export const browserTabs: DeviceTabs = {
   runExclusive: async (lockName, task) => navigator.locks.request(lockName, task),
   announceChange: key => changeBroadcast.postMessage(key),

@@ -1,6 +1,7 @@
 export * from './accounts';
 export * from './alerts';
 export * from './assignments';
+export * from './browser';
 export * from './chat';
 export * from './common';
 export * from './composer';

@@ -1,13 +1,24 @@
 /** The part of the app behind sign-in. */
 import { useEffect, type ReactNode } from 'react';
 import { Provider } from 'react-redux';
-import { selectConnectionStatus, selectUser, type Account } from '@halaqa/client';
+import {
+  selectConnectionStatus,
+  selectPendingCount,
+  selectUser,
+  type Account,
+} from '@halaqa/client';
 import { MediaProvider } from '../features/media/media-provider';
 import { NotificationsProvider } from '../features/notifications/notifications-provider';
 import type { PushService } from '../features/notifications/push-service';
 import { AccountNavigator } from '../navigation/account-navigator';
 import { useConnectionTriggers } from './connection-triggers';
-import { AccountContext, useAccount, useAccountSelector, usePreferences } from './contexts';
+import {
+  AccountContext,
+  useAccount,
+  useAccountSelector,
+  useDevice,
+  usePreferences,
+} from './contexts';
 
 /** Reports the language chosen on this device, which the server uses for mail. */
 function useLanguageSync(): void {
@@ -22,7 +33,19 @@ function useLanguageSync(): void {
   }, [account, accountLanguage, chosenLanguage, isOnline]);
 }
 
+/** Waits until the device holds the only copy of something, because a browser may prompt. */
+function usePersistentStorage(): void {
+  const { requestPersistentStorage } = useDevice();
+  const hasQueuedOffline = useAccountSelector(
+    state => selectConnectionStatus(state) !== 'online' && selectPendingCount(state) > 0
+  );
+  useEffect(() => {
+    if (hasQueuedOffline) requestPersistentStorage?.();
+  }, [hasQueuedOffline, requestPersistentStorage]);
+}
+
 function AccountEffects(): null {
+  usePersistentStorage();
   useConnectionTriggers();
   useLanguageSync();
   return null;

@@ -12,7 +12,15 @@ export interface ServerAddressPolicy {
   allowsCleartext: boolean;
 }
 
+export interface DeviceKeyboard {
+  isPhysical(): boolean;
+  /** Skips the Escape that closes a modal. Returns the function that unsubscribes. */
+  subscribeToEscape(listener: () => void): () => void;
+}
+
 export interface PlatformLocale {
+  /** Whether a change of language never needs a reload, so that open forms keep their input. */
+  switchesInPlace?: boolean;
   /** Tells the platform the interface language and its layout direction. */
   apply(language: Language): void;
   /** Reloads the app if the platform needs that to complete a change of direction. */
@@ -47,6 +55,10 @@ export interface Device extends ClientDevice, MediaDevice {
   /** Whether the system opens the app for a `halaqa://` address. */
   handlesAppUrlScheme?: boolean;
   locale: PlatformLocale;
+  /** Unset on a phone. */
+  keyboard?: DeviceKeyboard;
+  /** Asks the platform not to evict `storage`. Unset where it never does. */
+  requestPersistentStorage?: () => void;
   /**
    * Resolves with JPEGs or PNGs of at most 2048 px, and unchanged GIFs. An image that the device
    * cannot decode comes unchanged and without `width`. May reject with `PermissionDeniedError`.

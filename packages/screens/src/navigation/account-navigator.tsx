@@ -1,15 +1,21 @@
 /** The screens behind sign-in, and the links that open them. */
-import type { LinkingOptions } from '@react-navigation/native';
+import { getPathFromState, getStateFromPath, type LinkingOptions } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ComponentType, ReactNode } from 'react';
+import { selectRoomList, type AccountState } from '@halaqa/client';
+import { useAccountSelector } from '../app/contexts';
 import { ConnectionBanner } from '../features/connection/connection-banner';
 import { NotificationRouter } from '../features/notifications/notification-router';
+import { RoomListFilterProvider } from '../features/rooms/room-list-filter';
 import { ScreenBannerContext } from '../ui';
 import { ACCOUNT_SCREENS, type StackRouteName } from './account-screens';
 import { HomeTabs, TAB_PATHS } from './home-tabs';
 import { NavigationRoot } from './navigation-root';
 import { getPendingUrl, useClearedPendingUrl } from './pending-url';
 import type { AccountRoutes } from './routes';
+import { getPathAfterSignIn, HOME_PATH } from './signed-out-linking';
+import { SplitLayout } from './split-layout';
+import { StackScene } from './stack-scene';
 
 const Stack = createNativeStackNavigator<AccountRoutes>();
 const ROUTE_NAMES = Object.keys(ACCOUNT_SCREENS) as StackRouteName[];
@@ -18,6 +24,9 @@ const BANNER = <ConnectionBanner />;
 const LINKING: LinkingOptions<AccountRoutes> = {
   prefixes: ['halaqa://'],
   getInitialURL: getPendingUrl,
+  getStateFromPath: (path, config) => getStateFromPath(getPathAfterSignIn(path), config),
+  getPathFromState: (state, config) =>
+    getPathFromState(state, config).replace(/^\/app$/, HOME_PATH),
   config: {
     path: 'app',
     initialRouteName: 'Home',
@@ -28,12 +37,31 @@ const LINKING: LinkingOptions<AccountRoutes> = {
   },
 };
 
+function selectUnmutedUnreadCount(state: AccountState): number {
+  return selectRoomList(state)
+    .filter(({ summary }) => !summary.muted)
+    .reduce((total, { summary }) => total + summary.unreadCount, 0);
+}
+
+/** A component of its own, so that a new unread count does not render the navigator again. */
+function AccountNavigationRoot({ children }: { children: ReactNode }): ReactNode {
+  return (
+    <NavigationRoot linking={LINKING} unreadCount={useAccountSelector(selectUnmutedUnreadCount)}>
+      <RoomListFilterProvider>{children}</RoomListFilterProvider>
+    </NavigationRoot>
+  );
+}
+
 export function AccountNavigator(): ReactNode {
   useClearedPendingUrl();
   return (
     <ScreenBannerContext value={BANNER}>
-      <NavigationRoot linking={LINKING}>
-        <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <AccountNavigationRoot>
+        <Stack.Navigator
+          screenOptions={{ headerShown: false }}
+          layout={({ state, children }) => <SplitLayout state={state}>{children}</SplitLayout>}
+          screenLayout={({ route, children }) => <StackScene route={route}>{children}</StackScene>}
+        >
           <Stack.Screen name="Home" component={HomeTabs} />
           {ROUTE_NAMES.map(name => (
             <Stack.Screen
@@ -44,7 +72,7 @@ export function AccountNavigator(): ReactNode {
           ))}
         </Stack.Navigator>
         <NotificationRouter />
-      </NavigationRoot>
+      </AccountNavigationRoot>
     </ScreenBannerContext>
   );
 }

@@ -1,19 +1,18 @@
-/** The bottom tabs. */
+/** The tabs. A wide window has the navigation rail instead of their bottom bar. */
 import {
   createBottomTabNavigator,
   type BottomTabNavigationOptions,
 } from '@react-navigation/bottom-tabs';
-import CalendarCheck from 'lucide-react-native/icons/calendar-check';
-import MessagesSquare from 'lucide-react-native/icons/messages-square';
-import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { DueScreen } from '../features/due/due-screen';
 import { ProfileScreen } from '../features/profile/profile-screen';
+import { NoOpenRoom } from '../features/rooms/no-open-room';
 import { RoomsScreen } from '../features/rooms/rooms-screen';
-import { Icon, useTheme, type IconSource } from '../ui';
+import { Icon, useIsWideLayout, useTheme, type IconSource } from '../ui';
 import type { TabRoutes } from './routes';
+import { TABS } from './tabs';
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
 
@@ -22,6 +21,12 @@ export const TAB_PATHS: Record<keyof TabRoutes, string> = {
   Due: 'due',
   Profile: 'profile',
 };
+
+function RoomsTab(): ReactNode {
+  return useIsWideLayout() ? <NoOpenRoom /> : <RoomsScreen />;
+}
+
+const TAB_SCREENS = { Rooms: RoomsTab, Due: DueScreen, Profile: ProfileScreen };
 
 function describeTab(title: string, icon: IconSource): BottomTabNavigationOptions {
   return {
@@ -37,8 +42,11 @@ export function HomeTabs(): ReactNode {
   const { t } = useTranslation();
   const { colors, typography, sizes, spacing } = useTheme();
   const { bottom } = useSafeAreaInsets();
+  const isWide = useIsWideLayout();
   return (
     <Tabs.Navigator
+      backBehavior={isWide ? 'none' : 'firstRoute'}
+      tabBar={isWide ? () => null : undefined}
       screenOptions={{
         headerShown: false,
         tabBarHideOnKeyboard: true,
@@ -47,21 +55,14 @@ export function HomeTabs(): ReactNode {
         tabBarStyle: { height: sizes.header + spacing.xs + bottom },
       }}
     >
-      <Tabs.Screen
-        name="Rooms"
-        component={RoomsScreen}
-        options={describeTab(t('rooms.title'), MessagesSquare)}
-      />
-      <Tabs.Screen
-        name="Due"
-        component={DueScreen}
-        options={describeTab(t('due.title'), CalendarCheck)}
-      />
-      <Tabs.Screen
-        name="Profile"
-        component={ProfileScreen}
-        options={describeTab(t('profile.title'), UserRound)}
-      />
+      {TABS.map(({ name, titleKey, icon }) => (
+        <Tabs.Screen
+          key={name}
+          name={name}
+          component={TAB_SCREENS[name]}
+          options={describeTab(t(titleKey), icon)}
+        />
+      ))}
     </Tabs.Navigator>
   );
 }

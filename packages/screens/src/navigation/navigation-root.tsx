@@ -12,11 +12,14 @@ import { useTheme } from '../ui';
 
 interface NavigationRootProps<Routes extends object> {
   linking?: LinkingOptions<Routes>;
+  /** Shown in the title of the browser's tab. */
+  unreadCount?: number;
   children: ReactNode;
 }
 
 export function NavigationRoot<Routes extends object>({
   linking,
+  unreadCount = 0,
   children,
 }: NavigationRootProps<Routes>): ReactNode {
   const { t } = useTranslation();
@@ -29,12 +32,18 @@ export function NavigationRoot<Routes extends object>({
       colors: { primary, background, text, card: surface, border: divider, notification: primary },
     };
   }, [isDark, colors]);
+
+  function formatTitle(options: { title?: string } | undefined): string {
+    const title = [options?.title, t('common.appName')].filter(Boolean).join(' · ');
+    return unreadCount > 0 ? `(${unreadCount}) ${title}` : title;
+  }
+
   return (
     <NavigationContainer
       theme={theme}
       direction={useDirection()}
       linking={linking}
-      documentTitle={{ formatter: () => t('common.appName') }}
+      documentTitle={{ formatter: formatTitle }}
     >
       {children}
     </NavigationContainer>

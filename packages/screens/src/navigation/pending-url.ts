@@ -6,6 +6,12 @@ import { useEffect, useState } from 'react';
 import { Linking } from 'react-native';
 
 let pendingUrl: Promise<string | null | undefined> | undefined;
+let hasSignedIn = false;
+
+/** Whether an account has already opened the address that the app started with. */
+export function isLaunchUrlConsumed(): boolean {
+  return hasSignedIn;
+}
 
 export function getPendingUrl(): Promise<string | null | undefined> {
   return (pendingUrl ??= Linking.getInitialURL());
@@ -31,5 +37,8 @@ export function usePendingUrl(): string | null {
 
 /** For the navigator that opens the link, so that a later sign-in does not open it again. */
 export function useClearedPendingUrl(): void {
-  useEffect(() => setPendingUrl(null), []);
+  useEffect(() => {
+    hasSignedIn = true;
+    setPendingUrl(null);
+  }, []);
 }

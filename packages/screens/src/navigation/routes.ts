@@ -48,7 +48,8 @@ export type AccountRoutes = {
 };
 
 export type SignedOutRoutes = {
-  Welcome: undefined;
+  /** `nextPath` is the browser address to open after sign-in. */
+  Welcome: { nextPath: string } | undefined;
   SignIn: undefined;
   SignUp: undefined;
   ResetPassword: { email: string };

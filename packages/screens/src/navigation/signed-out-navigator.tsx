@@ -1,18 +1,20 @@
-/** The screens before sign-in. They leave the address alone, so a link opens after sign-in. */
+/** The screens before sign-in. On a phone they open no links: pending-url.ts keeps those. */
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
+import { Platform } from 'react-native';
 import { ResetPasswordScreen } from '../features/accounts/reset-password-screen';
 import { SignInScreen } from '../features/accounts/sign-in-screen';
 import { SignUpScreen } from '../features/accounts/sign-up-screen';
 import { WelcomeScreen } from '../features/accounts/welcome-screen';
 import { NavigationRoot } from './navigation-root';
 import type { SignedOutRoutes } from './routes';
+import { SIGNED_OUT_LINKING } from './signed-out-linking';
 
 const Stack = createNativeStackNavigator<SignedOutRoutes>();
 
 export function SignedOutNavigator(): ReactNode {
   return (
-    <NavigationRoot>
+    <NavigationRoot linking={Platform.OS === 'web' ? SIGNED_OUT_LINKING : undefined}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Welcome" component={WelcomeScreen} />
         <Stack.Screen name="SignIn" component={SignInScreen} />

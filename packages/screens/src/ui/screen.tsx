@@ -1,7 +1,7 @@
 /** The frame of a screen: header, safe areas and room for the keyboard. */
-import { useNavigation } from '@react-navigation/native';
+import { NavigationRouteContext, useNavigation } from '@react-navigation/native';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
-import { createContext, useContext, type ReactNode } from 'react';
+import { createContext, useContext, useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View, type ViewStyle } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
@@ -14,6 +14,9 @@ import { Touchable } from './touchable';
 /** What every screen shows under its header, such as the connection state. */
 export const ScreenBannerContext = createContext<ReactNode>(null);
 
+/** False for a screen that is reached from the pane beside it. */
+export const HasBackButtonContext = createContext(true);
+
 export interface ScreenProps {
   title: string;
   subtitle?: string;
@@ -23,6 +26,15 @@ export interface ScreenProps {
   /** A tab has a large title and no back button, and leaves the bottom inset to the tab bar. */
   isTab?: boolean;
   children: ReactNode;
+}
+
+/** Names the route, for the title of the browser's tab. The side pane's screen has no route. */
+function useRouteTitle(title: string): void {
+  const navigation = useNavigation();
+  const hasRoute = useContext(NavigationRouteContext) !== undefined;
+  useEffect(() => {
+    if (hasRoute) navigation.setOptions({ title });
+  }, [hasRoute, navigation, title]);
 }
 
 function Header({
@@ -35,6 +47,8 @@ function Header({
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
+  const hasBackButton = useContext(HasBackButtonContext) && !isTab;
+  useRouteTitle(title);
   const titles = (
     <>
       <UserText
@@ -51,7 +65,7 @@ function Header({
   return (
     <SafeAreaView edges={['top', 'left', 'right']} style={styles.headerSurface}>
       <View style={[styles.header, isTab && styles.tabHeader]}>
-        {!isTab && (
+        {hasBackButton && (
           <IconButton
             icon={ArrowLeft}
             isDirectional

@@ -7,7 +7,7 @@ import { useLanguage } from '../../i18n/language';
 import { SegmentedControl, type Choice } from '../../ui';
 
 /** Each language is named in itself, so that a reader of either can find theirs. */
-const LANGUAGE_CHOICES: Choice<Language>[] = [
+export const LANGUAGE_CHOICES: Choice<Language>[] = [
   { value: 'ar', label: 'العربية' },
   { value: 'en', label: 'English' },
 ];

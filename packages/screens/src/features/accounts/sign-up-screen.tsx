@@ -19,6 +19,7 @@ import {
   ScreenScroll,
   SubmitButton,
 } from '../../ui';
+import { LanguageButton } from './language-button';
 import { VerifyCodeStep } from './verify-code-step';
 
 type SignUpValues = z.input<typeof SignUpSchema>;
@@ -101,7 +102,8 @@ export function SignUpScreen(): ReactNode {
   const language = useLanguage();
   const [challengeId, setChallengeId] = useState<string | null>(null);
 
-  async function requestCode(body: SignUpValues): Promise<void> {
+  async function requestCode(values: SignUpValues): Promise<void> {
+    const body = { ...values, language };
     setChallengeId((await publicApi.call(accountEndpoints.signUp, { body })).challengeId);
   }
 
@@ -112,7 +114,7 @@ export function SignUpScreen(): ReactNode {
   });
 
   return (
-    <Screen title={t('accounts.createAccount')}>
+    <Screen title={t('accounts.createAccount')} actions={<LanguageButton />}>
       <ScreenScroll>
         {challengeId ? (
           <VerifyCodeStep

@@ -3,6 +3,7 @@ import Reply from 'lucide-react-native/icons/reply';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useEscapeKey } from '../../hooks/use-escape-key';
 import { AppText, Column, createStyles, Icon, IconButton, Row, UserText } from '../../ui';
 import { useMemberAlias } from '../members/member-name';
 import { useMessage } from './message-hooks';
@@ -18,6 +19,7 @@ export function ReplyBar({ originalId, onCancel }: ReplyBarProps): ReactNode {
   const styles = useStyles();
   const original = useMessage(originalId);
   const name = useMemberAlias(original?.senderId ?? '');
+  useEscapeKey(onCancel);
   return (
     <Row gap="md" style={styles.bar}>
       <Icon source={Reply} color="primary" isDirectional />

@@ -1,13 +1,9 @@
 /** The composer's text field. It grows with its text, up to four lines. */
-import type { ReactNode } from 'react';
-import { View, type TextInputKeyPressEvent } from 'react-native';
-import {
-  AppText,
-  BareTextInput,
-  createStyles,
-  useIsWideLayout,
-  type BareTextInputProps,
-} from '../../ui';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useImperativeHandle, useRef, type ReactNode } from 'react';
+import { View, type TextInput, type TextInputKeyPressEvent } from 'react-native';
+import { useDevice } from '../../app/contexts';
+import { AppText, BareTextInput, createStyles, type BareTextInputProps } from '../../ui';
 
 const MAX_VISIBLE_LINES = 4;
 
@@ -22,12 +18,21 @@ function isSendShortcut({ nativeEvent }: TextInputKeyPressEvent): boolean {
   return key === 'Enter' && shiftKey === false && !isComposing;
 }
 
-export function ComposerInput({ onEnter, ...props }: ComposerInputProps): ReactNode {
+export function ComposerInput({ ref, onEnter, ...props }: ComposerInputProps): ReactNode {
   const styles = useStyles();
-  const isWide = useIsWideLayout();
+  const { keyboard } = useDevice();
+  const inputRef = useRef<TextInput>(null);
+  useImperativeHandle(ref, () => inputRef.current as TextInput, []);
+
+  // The field empties on sending, when the Send button may have taken the focus.
+  const isEmpty = props.value === '';
+  const isScreenFocused = useIsFocused();
+  useEffect(() => {
+    if (isScreenFocused && keyboard?.isPhysical()) inputRef.current?.focus();
+  }, [isEmpty, isScreenFocused, keyboard]);
 
   function handleKeyPress(event: TextInputKeyPressEvent): void {
-    if (!isWide || !isSendShortcut(event)) return;
+    if (!isSendShortcut(event) || !keyboard?.isPhysical()) return;
     event.preventDefault();
     onEnter();
   }
@@ -38,7 +43,13 @@ export function ComposerInput({ onEnter, ...props }: ComposerInputProps): ReactN
       <AppText aria-hidden numberOfLines={MAX_VISIBLE_LINES} style={styles.sizer}>
         {`${props.value}\u00A0`}
       </AppText>
-      <BareTextInput {...props} multiline onKeyPress={handleKeyPress} style={styles.input} />
+      <BareTextInput
+        {...props}
+        ref={inputRef}
+        multiline
+        onKeyPress={handleKeyPress}
+        style={styles.input}
+      />
     </View>
   );
 }

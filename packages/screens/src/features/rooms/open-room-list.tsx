@@ -22,6 +22,7 @@ import {
   SearchField,
   UserText,
 } from '../../ui';
+import { useRoomListFilter } from './room-list-filter';
 
 function OpenRoomCard({ room }: { room: RoomListing }): ReactNode {
   const { t } = useTranslation();
@@ -98,7 +99,7 @@ function OpenRoomPage({ q, cursor }: { q: string; cursor?: string }): ReactNode 
 
 export function OpenRoomList(): ReactNode {
   const { t } = useTranslation();
-  const [searchText, setSearchText] = useState('');
+  const { searchText, setSearchText } = useRoomListFilter();
   const q = useDebouncedValue(searchText.trim());
   return (
     <ScreenScroll>

@@ -1,15 +1,17 @@
 /** One of the user's rooms: title, teacher, last message, its time, and the unread count. */
-import { memo, type ReactNode } from 'react';
+import { memo, useContext, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { CachedRoom } from '@halaqa/client';
 import { useFormatters } from '../../i18n/formatters';
 import { useAppNavigation } from '../../navigation/routes';
+import { OpenRoomIdContext } from '../../navigation/side-pane-routes';
 import {
   AppText,
   Avatar,
   Column,
   CountBadge,
   createStyles,
+  getWashColor,
   Row,
   Tag,
   Touchable,
@@ -30,8 +32,13 @@ export const RoomRow = memo(function RoomRow({
   const { id, title, ownerAlias, joinCode, unreadCount, lastMessageAt } = summary;
   const lastMessage = content?.messages.at(-1);
   const emptyPreview = lastMessageAt ? '…' : t('chat.empty');
+  const isOpen = useContext(OpenRoomIdContext) === id;
   return (
-    <Touchable onPress={() => navigation.navigate('RoomChat', { roomId: id })} style={styles.row}>
+    <Touchable
+      aria-current={isOpen ? 'page' : undefined}
+      onPress={() => navigation.navigate('RoomChat', { roomId: id })}
+      style={[styles.row, isOpen && styles.openRow]}
+    >
       <Avatar id={id} name={title} size="large" />
       <Column fill>
         <Row>
@@ -67,7 +74,8 @@ export const RoomRow = memo(function RoomRow({
   );
 });
 
-const useStyles = createStyles(({ spacing }) => ({
+const useStyles = createStyles(({ colors, spacing }) => ({
+  openRow: { backgroundColor: getWashColor(colors.primary) },
   row: {
     flexDirection: 'row',
     alignItems: 'center',

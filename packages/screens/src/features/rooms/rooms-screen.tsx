@@ -2,7 +2,7 @@
 import KeyRound from 'lucide-react-native/icons/key-round';
 import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import Plus from 'lucide-react-native/icons/plus';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { selectUser } from '@halaqa/client';
@@ -11,13 +11,14 @@ import { useAppNavigation } from '../../navigation/routes';
 import { createStyles, IconButton, Screen, SegmentedControl } from '../../ui';
 import { MyRoomList } from './my-room-list';
 import { OpenRoomList } from './open-room-list';
+import { useRoomListFilter } from './room-list-filter';
 
 export function RoomsScreen(): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useAppNavigation();
   const isTeacher = useAccountSelector(state => selectUser(state).role === 'teacher');
-  const [tab, setTab] = useState<'mine' | 'open'>('mine');
+  const { tab, setTab } = useRoomListFilter();
   return (
     <Screen
       isTab

@@ -1,0 +1,14 @@
+import type { DeviceKeyboard } from '@halaqa/screens';
+
+export const browserKeyboard: DeviceKeyboard = {
+  // Browsers do not report keyboards. A mouse or a trackpad implies one.
+  isPhysical: () => matchMedia('(pointer: fine)').matches,
+  subscribeToEscape(listener) {
+    function handleKeyDown({ key, isComposing }: KeyboardEvent): void {
+      if (key === 'Escape' && !isComposing && !document.querySelector('[aria-modal]')) listener();
+    }
+    // react-native-web's text fields stop key events from bubbling.
+    addEventListener('keydown', handleKeyDown, { capture: true });
+    return () => removeEventListener('keydown', handleKeyDown, { capture: true });
+  },
+};
