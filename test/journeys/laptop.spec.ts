@@ -98,7 +98,7 @@ test('the submissions table takes the width of the room list', async ({ server, 
   await createAssignment();
   await app.openItem('Statistics');
   await app.pressButton('Assignments');
-  await app.openItem('Exercise 1');
+  await page.getByTestId('main-pane').getByRole('button', { name: 'Exercise 1' }).click();
 
   await expect(app.getField(app.t('roster.search'))).toBeVisible();
   await expect(page.getByRole('navigation', { name: 'Rooms' })).toBeHidden();

@@ -3,6 +3,7 @@ import 'react-native';
 
 declare module 'react-native' {
   interface ViewProps {
+    'aria-current'?: 'page';
     onKeyDown?: (event: { nativeEvent: { key: string } }) => void;
     dir?: 'ltr' | 'rtl' | 'auto';
   }

@@ -64,7 +64,7 @@ function Header({
   );
   return (
     <SafeAreaView edges={['top', 'left', 'right']} style={styles.headerSurface}>
-      <View style={[styles.header, isTab && styles.tabHeader]}>
+      <View style={[styles.header, !hasBackButton && styles.insetHeader]}>
         {hasBackButton && (
           <IconButton
             icon={ArrowLeft}
@@ -131,7 +131,7 @@ const useStyles = createStyles(({ colors, spacing, sizes }) => ({
     alignItems: 'center',
     paddingHorizontal: spacing.xs,
   },
-  tabHeader: { paddingStart: spacing.md },
+  insetHeader: { paddingStart: spacing.md },
   titles: {
     flex: 1,
     minHeight: sizes.touchTarget,

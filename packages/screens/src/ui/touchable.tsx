@@ -20,7 +20,7 @@ export function Touchable({ style, role = 'button', ...props }: TouchableProps):
       role={role}
       style={({ pressed, hovered }) => [
         style,
-        hovered && styles.hovered,
+        hovered && !props['aria-current'] && styles.hovered,
         pressed && styles.pressed,
         props.disabled && styles.disabled,
       ]}

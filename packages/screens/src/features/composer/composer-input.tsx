@@ -1,6 +1,6 @@
 /** The composer's text field. It grows with its text, up to four lines. */
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useImperativeHandle, useRef, type ReactNode } from 'react';
+import { useEffect, useImperativeHandle, useRef, useState, type ReactNode } from 'react';
 import { View, type TextInput, type TextInputKeyPressEvent } from 'react-native';
 import { useDevice } from '../../app/contexts';
 import { AppText, BareTextInput, createStyles, type BareTextInputProps } from '../../ui';
@@ -23,6 +23,8 @@ export function ComposerInput({ ref, onEnter, ...props }: ComposerInputProps): R
   const { keyboard } = useDevice();
   const inputRef = useRef<TextInput>(null);
   useImperativeHandle(ref, () => inputRef.current as TextInput, []);
+  // A browser would put the caret before a restored draft. It applies this selection only once.
+  const [initialSelection] = useState(keyboard && { start: props.value.length });
 
   // The field empties on sending, when the Send button may have taken the focus.
   const isEmpty = props.value === '';
@@ -46,6 +48,7 @@ export function ComposerInput({ ref, onEnter, ...props }: ComposerInputProps): R
       <BareTextInput
         {...props}
         ref={inputRef}
+        selection={initialSelection}
         multiline
         onKeyPress={handleKeyPress}
         style={styles.input}
