@@ -28,7 +28,7 @@ test("the teacher deletes a student's image for everyone", async ({ server, open
   const teacherChat = await openChat(await openApp({ user: teacher, ...LAPTOP }));
   const studentChat = await openChat(await openApp({ user: student }));
 
-  await teacherChat.getText('My cat').click({ button: 'right' });
+  await teacherChat.getRow('My cat').getByText('My cat').click({ button: 'right' });
   await teacherChat.pressSheetButton('Delete');
   await teacherChat.pressSheetButton('Delete for everyone');
 

@@ -50,7 +50,9 @@ test('a new message does not move a reader who has scrolled up', async ({ server
 
   await teacher.sendMessage(room.id);
 
-  await expect(page.getByRole('img', { name: '1 unread message' })).toBeVisible();
+  await expect(
+    page.getByTestId('main-pane').getByRole('img', { name: '1 unread message' })
+  ).toBeVisible();
   await expect(chat.getRow('Message 1')).toBeInViewport();
 });
 

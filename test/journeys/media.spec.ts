@@ -135,7 +135,7 @@ test('a pasted picture and a dropped file reach a classmate', async ({ server, o
 
   await dispatchFile('drop', 'notes.txt', 'text/plain', Buffer.from('notes'));
   await sender.pressSheetButton('Send');
-  await expect(reader.getText('notes.txt')).toBeVisible();
+  await expect(reader.page.getByTestId('message-row').getByText('notes.txt')).toBeVisible();
 });
 
 test('an oversized file is refused, and an upload can be cancelled', async ({
