@@ -4,6 +4,7 @@ import 'react-native';
 declare module 'react-native' {
   interface ViewProps {
     onKeyDown?: (event: GestureResponderEvent & { nativeEvent: { key: string } }) => void;
+    'aria-current'?: 'page';
     dir?: 'ltr' | 'rtl' | 'auto';
     'aria-controls'?: string;
   }

@@ -29,7 +29,7 @@ export function Touchable({ style, role = 'button', ...props }: TouchableProps):
       }}
       style={({ pressed, hovered }) => [
         style,
-        hovered && styles.hovered,
+        hovered && !props['aria-current'] && styles.hovered,
         pressed && styles.pressed,
         props.disabled && styles.disabled,
       ]}
