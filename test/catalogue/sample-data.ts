@@ -80,6 +80,11 @@ async function createMainRoom(sample) {
     ...(await postMedia(sample, room.id)),
     ...(await postAnsweredQuestion(sample, room.id)),
   };
+  await student.post(`${room.path}/read`, { seq: messages.latest.seq });
+  await sample.server.query(
+    `update messages set created_at = created_at - ($2 - seq) * interval '2 minutes' where room_id = $1`,
+    [room.id, messages.latest.seq]
+  );
   return { room, assignments, messages };
 }
 

@@ -2,7 +2,7 @@
 import { fileURLToPath } from 'node:url';
 import sharp from 'sharp';
 import { LAPTOP, PHONE } from '../support/journey';
-import { COLOR_SCHEMES, LANGUAGES, test, waitForStableLayout } from './tour';
+import { applyColorScheme, COLOR_SCHEMES, LANGUAGES, test, waitForStableLayout } from './tour';
 import { TOURS } from './tours';
 
 const ROOT_DIRECTORY = fileURLToPath(new URL('../..', import.meta.url));
@@ -36,9 +36,8 @@ function scaleText(factor: number) {
 
 async function savePicture(page, pictureName: string, colorScheme, { viewport, textScale }) {
   await page.setViewportSize(viewport);
-  await page.emulateMedia({ colorScheme });
   await page.evaluate(scaleText, textScale);
-  await waitForStableLayout(page);
+  await applyColorScheme(page, colorScheme);
   const png = await page.screenshot({ path: `${ROOT_DIRECTORY}screenshots/${pictureName}.png` });
   await page.evaluate(scaleText, 1 / textScale);
   if (pictureName in README_PICTURES) {

@@ -8,7 +8,8 @@ import { createSampleData } from './sample-data';
 export const LANGUAGES: Language[] = ['ar', 'en'];
 export const COLOR_SCHEMES = ['light', 'dark'] as const;
 
-const STABLE_FRAME_COUNT = 4;
+const STABLE_FRAME_COUNT = 3;
+const BACKGROUND_STYLES = { light: 'background: #FAFAFA', dark: 'background: #1A1A2E' };
 
 interface TourDriver extends App {
   /** Goes to an address under `/app` without a reload. */
@@ -41,6 +42,22 @@ export function waitForStableLayout(page: Page) {
     }
     observer.disconnect();
   }, STABLE_FRAME_COUNT);
+}
+
+/** Chromium drops the change event if the page reads the media query first, so this checks the result. */
+export async function applyColorScheme(page: Page, colorScheme: 'light' | 'dark') {
+  const isApplied = async () =>
+    (await page.evaluate(() => document.documentElement.style.cssText)).includes(BACKGROUND_STYLES[colorScheme]);
+  const switchScheme = async scheme => {
+    await page.emulateMedia({ colorScheme: scheme });
+    await waitForStableLayout(page);
+  };
+  await expect(async () => {
+    await switchScheme(colorScheme);
+    if (await isApplied()) return;
+    await switchScheme(COLOR_SCHEMES.find(scheme => scheme !== colorScheme));
+    throw new Error(`The page did not apply colorScheme ${colorScheme}`);
+  }).toPass();
 }
 
 function createTourDriver(app: App, inspectScene): TourDriver {

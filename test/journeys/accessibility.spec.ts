@@ -1,5 +1,5 @@
 import axe from 'axe-core';
-import { COLOR_SCHEMES, LANGUAGES, test, waitForStableLayout } from '../catalogue/tour';
+import { applyColorScheme, COLOR_SCHEMES, LANGUAGES, test } from '../catalogue/tour';
 import { TOURS } from '../catalogue/tours';
 import { expect } from '../support/journey';
 
@@ -42,8 +42,7 @@ for (const language of LANGUAGES) {
       return runTour(tour, language, async (page, sceneName) => {
         expect.soft(await findSmallTargets(page), `targets of ${sceneName}`).toEqual([]);
         for (const colorScheme of colorSchemes) {
-          await page.emulateMedia({ colorScheme });
-          await waitForStableLayout(page);
+          await applyColorScheme(page, colorScheme);
           expect.soft(await findViolations(page), `${sceneName}, ${colorScheme}`).toEqual([]);
         }
         // The next scene starts in the current scheme, which saves one render.

@@ -39,14 +39,14 @@ export const CHAT_TOURS: Tour[] = [
       await openMessageMenu(app, texts.caption);
       await showSheet('report-message', t('reports.report'));
       await app.getButton(t('composer.record')).press('Enter');
-      await showScene('recording', t('composer.recordingStatus.locked'));
+      await app.getText(t('composer.recordingStatus.locked')).waitFor();
+      await showScene('recording');
       await pressButton(t('composer.deleteRecording'));
       await openMessageMenu(app, texts.answer);
       await app.pressSheetButton(t('chat.reply'));
       await app.fillField(t('composer.placeholder'), texts.mixedText);
       await showScene('reply');
 
-      await app.page.context().setOffline(true);
       app.network.goOffline();
       await pressButton(t('composer.send'));
       await showScene('offline', t('chat.sendStates.pending'));

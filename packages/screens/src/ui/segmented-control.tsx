@@ -46,12 +46,15 @@ export function SegmentedControl<Value extends string>({
 const useStyles = createStyles(({ colors, spacing, radii, sizes }) => ({
   track: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     padding: spacing.xxs,
     borderRadius: radii.control + spacing.xxs,
     backgroundColor: colors.mutedSurface,
   },
   segment: {
-    flex: 1,
+    // Sized from its label, so that large text wraps the segments instead of breaking a word.
+    flexGrow: 1,
+    minWidth: '30%',
     minHeight: sizes.touchTarget,
     justifyContent: 'center',
     paddingHorizontal: spacing.sm,

@@ -38,7 +38,8 @@ export function Touchable({ style, role = 'button', ...props }: TouchableProps):
 }
 
 const styles = StyleSheet.create({
-  hovered: { opacity: 0.9 },
+  // A lower opacity would take text below a contrast of 4.5:1.
+  hovered: { filter: 'brightness(0.95)' },
   pressed: { opacity: 0.65 },
   disabled: { opacity: 0.45 },
 });

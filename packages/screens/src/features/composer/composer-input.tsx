@@ -43,7 +43,7 @@ export function ComposerInput({ ref, onEnter, ...props }: ComposerInputProps): R
     <View style={styles.box}>
       {/* An invisible copy of the text gives the field the same height on every platform. */}
       <AppText aria-hidden numberOfLines={MAX_VISIBLE_LINES} style={styles.sizer}>
-        {`${props.value}\u00A0`}
+        {`${props.value}\u200B`}
       </AppText>
       <BareTextInput
         {...props}
