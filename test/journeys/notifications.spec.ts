@@ -25,7 +25,7 @@ async function pressNotification({ page }: App) {
 }
 
 async function openStudentApp(server, openApp, student, permissions = ['notifications']) {
-  const app = await openApp({ user: student, permissions });
+  const app = await openApp({ user: student, permissions, serviceWorkers: 'allow' });
   await expect(app.getText('Statistics')).toBeVisible();
   await waitForRegistration(server, student);
   return app;
