@@ -68,7 +68,7 @@ test('a course comes in from Moodle, and work and its mark go back', async ({
 
   await test.step('the student connects, is offered the room and joins with its code', async () => {
     await connectMoodle(student, moodleStudent);
-    await student.pressButton(`${student.t('moodle.enterCode')}: ${COURSE_NAME}`);
+    await student.pressButton(`${student.t('rooms.enterCode')}: ${COURSE_NAME}`);
     await student.fillField(student.t('rooms.code'), code);
     await student.pressButton(student.t('rooms.join'));
   });
@@ -77,7 +77,7 @@ test('a course comes in from Moodle, and work and its mark go back', async ({
     await student.openItem(ASSIGNMENT_NAME);
     const file = { name: 'answers.zip', mimeType: 'application/zip', buffer: Buffer.from('zip') };
     await student.chooseFiles(student.t('submissions.addFiles'), file);
-    await expect(student.getText(/It takes only .TXT/)).toBeVisible();
+    await expect(student.getText(/It accepts only .TXT/)).toBeVisible();
     await student.pressButton(student.t('files.remove', { name: file.name }));
   });
 

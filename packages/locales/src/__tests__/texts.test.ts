@@ -57,6 +57,16 @@ describe('texts', () => {
     expect(mismatches).toEqual([]);
   });
 
+  it('keep the placeholders in the Arabic plural forms that English lacks', () => {
+    const mismatches = [...arabic].filter(
+      ([key, text]) =>
+        /_(few|many)$/.test(key) &&
+        listPlaceholders(text) !==
+          listPlaceholders(arabic.get(key.replace(PLURAL_SUFFIX, '_other')))
+    );
+    expect(mismatches).toEqual([]);
+  });
+
   it('are all used by the source', () => {
     const source = readSource();
     const computedPrefixes = [...source.matchAll(/\bt\(\s*`([\w.]+\.)\$\{/g)].map(

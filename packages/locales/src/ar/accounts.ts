@@ -1,13 +1,13 @@
 export const welcome = {
-  tagline: 'صفّك كلّه في حلقة واحدة',
+  tagline: 'شعبتك كلها في حلقة واحدة',
   chatTitle: 'اسأل بحرية',
   chatText: 'لا يرى زملاؤك إلا اسمك المستعار.',
   workTitle: 'سلّم واجباتك',
-  workText: 'حتى مع اتصال ضعيف، ومعك إيصال.',
+  workText: 'ولو كان الاتصال ضعيفًا، مع إيصال لكل تسليم.',
   chooseServer: 'اختر خادم جامعتك',
   serverAddress: 'عنوان الخادم',
   serverHint: 'تحصل على هذا العنوان من جامعتك أو أستاذك.',
-  serverInvalid: 'اكتب عنوانًا آمنًا مثل https://halaqa.university.edu',
+  serverInvalid: 'أدخل عنوانًا آمنًا مثل https://halaqa.university.edu',
   serverUnreachable: 'لم يستجب خادم حلقة. تحقّق من العنوان ومن اتصالك.',
 };
 
@@ -32,9 +32,9 @@ export const accounts = {
   verify: 'تأكيد',
   resendCode: 'إرسال رمز جديد',
   changeEmail: 'استخدام بريد آخر',
-  forgotPassword: 'نسيت كلمة المرور؟',
+  forgotPassword: 'هل نسيت كلمة المرور؟',
   resetPassword: 'إعادة تعيين كلمة المرور',
-  resetIntro: 'اكتب البريد الإلكتروني لحسابك لنرسل إليك رمزًا.',
+  resetIntro: 'أدخل البريد الإلكتروني لحسابك لنرسل إليك رمزًا.',
   sendCode: 'إرسال الرمز',
   resetCodeSent:
     'إن كان للبريد {{email, isolate}} حساب فقد أرسلنا إليه رمزًا من ستة أرقام، صالحًا لعشر دقائق.',

@@ -1,8 +1,8 @@
 export const alerts = {
   send: 'إرسال تنبيه',
   preset: 'نوع التنبيه',
-  note: 'ملاحظة (اختيارية)',
-  noteHint: 'حتى 140 حرفًا.',
+  note: 'ملاحظة (اختياري)',
+  noteHint: '140 حرفًا على الأكثر.',
   byline: 'من الأستاذ · {{time}}',
   presets: {
     quiet_please: 'الهدوء من فضلكم',

@@ -14,9 +14,9 @@ export const chat = {
   copyText: 'نسخ النص',
   delete: 'حذف',
   deleteTitle: 'هل تريد حذف هذه الرسالة؟',
-  deleteWarning: 'ستُحذف عند جميع أعضاء الغرفة، ولا يمكن التراجع عن ذلك.',
-  deleteWithFileWarning: 'ستُحذف مع ملفها عند الجميع، ولا يمكن التراجع عن ذلك.',
-  deleteForEveryone: 'حذف عند الجميع',
+  deleteWarning: 'ستُحذف لدى جميع أعضاء الغرفة، ولا يمكن التراجع عن ذلك.',
+  deleteWithFileWarning: 'ستُحذف مع ملفها لدى الجميع، ولا يمكن التراجع عن ذلك.',
+  deleteForEveryone: 'حذف لدى الجميع',
   sendStates: { pending: 'قيد الإرسال', failed: 'تعذّر الإرسال' },
   messageTypes: {
     text: 'رسالة',
@@ -36,7 +36,7 @@ export const pins = {
   pin: 'تثبيت',
   unpin: 'إلغاء التثبيت',
   replaceTitle: 'استبدال رسالة مثبّتة',
-  replaceHint: 'تتسع الغرفة لثلاث رسائل مثبّتة. اختر الرسالة التي تريد إلغاء تثبيتها.',
+  replaceHint: 'يمكن تثبيت ثلاث رسائل على الأكثر. اختر الرسالة التي تريد إلغاء تثبيتها.',
 };
 
 export const teacherOnly = {

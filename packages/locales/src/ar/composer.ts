@@ -6,7 +6,7 @@ export const composer = {
   libraryHint: 'تُرسل دون موقع التصوير واسم الملف',
   camera: 'الكاميرا',
   cameraHint: 'التقط صورة الآن',
-  documents: 'مستند أو صوت أو فيديو',
+  documents: 'مستند أو مقطع صوتي أو فيديو',
   documentsHint: 'بأي صيغة، حتى {{limit}}',
   dropFiles: 'أفلت الملفات لإرسالها',
   sendFiles: 'إرسال إلى الغرفة',
@@ -16,12 +16,12 @@ export const composer = {
   record: 'تسجيل رسالة صوتية',
   sendVoice: 'إرسال الرسالة الصوتية',
   deleteRecording: 'حذف التسجيل',
-  noMicrophone: 'تعذّر تشغيل الميكروفون. تأكد من أن تطبيقًا آخر لا يستخدمه.',
+  noMicrophone: 'تعذّر تشغيل الميكروفون. تأكد من أنه غير مستخدم في تطبيق آخر.',
   recordingStatus: {
     starting: 'جارٍ التجهيز…',
     held: 'اسحب للإلغاء',
     locked: 'جارٍ التسجيل',
-    limit: 'الحد الأقصى',
+    limit: 'انتهت المدة',
     stopped: 'توقف التسجيل',
   },
 };

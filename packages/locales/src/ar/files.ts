@@ -11,10 +11,10 @@ export const files = {
   cancelDownload: 'إلغاء التنزيل',
   empty: 'الملف {{name, isolate}} فارغ.',
   tooLarge: 'حجم الملف {{name, isolate}} هو {{size}}، والحد الأقصى {{limit}}.',
-  tooManyPhotos: 'عدد الصور أكبر من المسموح: أُضيف {{limit}} من {{total}}.',
+  tooManyPhotos: 'عدد الصور أكبر من المسموح به: أُضيف {{limit}} من {{total}}.',
   openSettings: 'فتح الإعدادات',
   browserPermissionSteps:
-    'اضغط الرمز المجاور للعنوان في المتصفح، وامنح الإذن لهذا الموقع، ثم أعد المحاولة.',
+    'اضغط الأيقونة المجاورة للعنوان في المتصفح، وامنح الإذن لهذا الموقع، ثم أعد المحاولة.',
   permissionTitles: {
     camera: 'اسمح باستخدام الكاميرا',
     photos: 'اسمح بالوصول إلى الصور',

@@ -12,7 +12,7 @@ export const composer = {
   sendFiles: 'Send to the room',
   fileName: 'File name',
   filePrivacy:
-    'Everyone in the room sees the name and all that the file holds. Check both for your real name.',
+    'Everyone in the room sees the name and contents of the file. Check both for your real name.',
   caption: 'Caption (optional)',
   record: 'Record a voice note',
   sendVoice: 'Send the voice note',

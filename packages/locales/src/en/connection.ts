@@ -10,5 +10,4 @@ export const connection = {
   unsentHint:
     'You are no longer in the room. What was not sent stays on this device until you discard it, and you can send it if you rejoin.',
   submission: 'Submission',
-  copyText: 'Copy text',
 };

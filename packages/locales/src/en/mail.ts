@@ -9,7 +9,7 @@ export const mail = {
       body: 'Enter this code in Halaqa to choose a new password:',
     },
   },
-  codeExpiry: 'The code works for ten minutes. If you did not ask for it, ignore this message.',
+  codeExpiry: 'The code works for 10 minutes. If you did not ask for it, ignore this message.',
   accountExists: {
     subject: 'You already have a Halaqa account',
     body: 'Someone tried to create a Halaqa account with this address, which already has one. If that was you, sign in instead. Otherwise, ignore this message.',

@@ -20,7 +20,7 @@ export const marks = {
   returned_one: 'Mark returned',
   returned_other: '{{count}} marks returned',
   resubmittedNotice: 'Version {{version}} was submitted after this mark was given.',
-  feedback: 'Your teacher’s feedback',
+  feedback: "Your teacher's feedback",
   feedbackTag: 'Feedback',
   previous: 'Previous student',
   next: 'Next student',

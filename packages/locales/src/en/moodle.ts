@@ -6,7 +6,7 @@ export const moodle = {
   connectHint: 'Courses, materials, submissions and marks, with nothing typed twice.',
   connected: 'Connected',
   reconnect: 'Reconnect Moodle',
-  expiredHint: 'Your Moodle sign-in has expired. Waiting work goes on once you reconnect.',
+  expiredHint: 'Your Moodle sign-in has expired. Anything waiting is sent once you reconnect.',
   disconnect: 'Disconnect',
   disconnectTitle: 'Disconnect Moodle?',
   disconnectMessage:
@@ -25,7 +25,6 @@ export const moodle = {
   noCourses: 'No courses to link',
   noCoursesHint: 'Only the courses that you teach and that students can see are listed.',
   offeredRooms: 'Rooms of your Moodle courses',
-  enterCode: 'Enter code',
   linkCourse: 'Link a Moodle course',
   linkCourseHint: 'Brings in its assignments, announcements and materials.',
   unlink: 'Unlink course',
@@ -58,7 +57,6 @@ export const moodle = {
   hiddenInMoodle: 'Hidden, restricted or removed in Moodle',
   needsDeadline: 'Set a deadline to publish it',
   needsDeadlineMessage: 'It has no due date in Moodle. This deadline applies only in Halaqa.',
-  deadline: 'Deadline',
   omittedHandouts: 'This assignment has more files in Moodle.',
 };
 
@@ -73,15 +71,15 @@ export const moodleHandIn = {
     disconnected: 'No Moodle account is connected.',
     expired: 'The Moodle sign-in has expired, and needs reconnecting.',
     unreachable: 'Moodle is not available. Halaqa keeps trying.',
-    moodle_only: 'Group work, typed answers and timed work count only when handed in on Moodle.',
+    moodle_only: 'Group work, typed answers and timed work count only when submitted in Moodle.',
     no_access: 'The connected Moodle account cannot open this assignment.',
-    too_many_files: 'It has more files than Moodle takes for this assignment.',
-    file_too_large: 'A file is larger than Moodle takes.',
-    file_type: 'Moodle does not take one of the file types.',
+    too_many_files: 'It has more files than Moodle accepts for this assignment.',
+    file_too_large: 'A file is larger than Moodle accepts.',
+    file_type: 'Moodle does not accept one of the file types.',
     statement_required: 'The submission statement has not been accepted.',
     other_files: 'Moodle already has other files, which this submission would replace.',
     draft: 'It is saved in Moodle as a draft, which does not count until it is made final.',
-    not_open: 'Moodle is not taking submissions yet.',
+    not_open: 'Moodle is not accepting submissions yet.',
     past_cutoff: "Moodle's cut-off date has passed.",
     already_submitted: 'An earlier submission is already final in Moodle.',
     locked: 'The submission or its grade is locked in Moodle.',
@@ -91,11 +89,11 @@ export const moodleHandIn = {
   fileProblems: {
     too_many_files: "{{name, isolate}} is over Moodle's limit on the number of files ({{limit}}).",
     file_too_large: "{{name, isolate}} is over Moodle's limit of {{limit}}.",
-    file_type: 'Moodle does not take {{name, isolate}}. It takes only {{limit, isolate}}.',
+    file_type: 'Moodle does not accept {{name, isolate}}. It accepts only {{limit, isolate}}.',
   },
   fileProblemResult: 'As it is, this submission would reach Halaqa but not Moodle.',
-  handInOnMoodle: 'Hand in on Moodle',
-  connectFirst: 'Connect your Moodle account, and what you submit here is handed in there too.',
+  handInOnMoodle: 'Submit in Moodle',
+  connectFirst: 'Connect your Moodle account, and what you submit here is sent there too.',
   statement: "Moodle's submission statement",
   acceptStatement: 'I accept this statement',
   finalize: 'Make final in Moodle',
@@ -105,7 +103,7 @@ export const moodleHandIn = {
   listTitle: 'Submissions in Moodle',
   progress: '{{sentCount}} of {{totalCount}} in Moodle',
   empty: 'No submissions yet',
-  emptyHint: 'What connected students submit here is handed in to Moodle too.',
+  emptyHint: 'What connected students submit here is sent to Moodle too.',
 };
 
 export const moodleMarks = {
@@ -139,6 +137,6 @@ export const moodleMarks = {
     workflow: 'This assignment uses a marking workflow.',
     ungraded: 'This assignment has no grade in Moodle.',
     points_differ: "Its maximum points differ from Moodle's. Make them equal to send marks.",
-    removed: 'Your Moodle account no longer finds this assignment.',
+    removed: 'Your Moodle account can no longer see this assignment.',
   },
 };

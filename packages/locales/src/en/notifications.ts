@@ -32,7 +32,7 @@ export const notifications = {
     muteHint: 'Alerts and deadlines still reach you.',
   },
   mail: {
-    subject: '{{headline}} – {{room}}',
+    subject: '{{headline}} – {{room, isolate}}',
     room: 'Room: {{room, isolate}}',
     open: 'Open in Halaqa',
     unsubscribe: 'Stop these e-mails',

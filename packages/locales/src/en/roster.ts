@@ -24,7 +24,7 @@ export const roster = {
   noStudentsHint: 'Students appear here when they join the room.',
   unknownStudent: 'This student is no longer on the list',
   remind: 'Remind missing ({{missingCount}})',
-  reminded_one: 'One student was reminded',
+  reminded_one: '1 student was reminded',
   reminded_other: '{{count}} students were reminded',
   extend: 'Extend deadline',
   extended: 'Extended',
@@ -35,7 +35,7 @@ export const roster = {
   version: 'Version {{version}}',
   uploadStarted: 'Upload began: {{time}}',
   earlierVersions: 'Earlier versions ({{versionCount}})',
-  zipSize_one: 'One file · {{size}}',
+  zipSize_one: '1 file · {{size}}',
   zipSize_other: '{{count}} files · {{size}}',
   zipProgress: '{{received}} of {{size}}',
 };

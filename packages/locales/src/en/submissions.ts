@@ -10,7 +10,7 @@ export const submissions = {
   submit: 'Submit',
   resubmit: 'Submit a new version',
   limits: 'Up to 5 files of any type, 25 MB each.',
-  lateWarning: 'The deadline has passed. Your work will be marked late, and you cannot replace it.',
+  lateWarning: 'The deadline has passed. Your work will count as late, and you cannot replace it.',
   pendingHint: 'Not submitted yet. It is sent automatically while the app is open and online.',
   blocked: '{{reason}}, so you cannot submit.',
   receipt: 'Receipt',

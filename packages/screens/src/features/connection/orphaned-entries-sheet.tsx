@@ -36,7 +36,7 @@ function OrphanedEntryCard({ entry }: { entry: OutboxEntry }): ReactNode {
         {text ? (
           <Button
             variant="secondary"
-            label={isCopied ? t('common.copied') : t('connection.copyText')}
+            label={isCopied ? t('common.copied') : t('chat.copyText')}
             onPress={() => copy.run(text)}
           />
         ) : null}

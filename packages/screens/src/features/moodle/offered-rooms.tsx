@@ -20,7 +20,7 @@ function OfferedRoomRow({ room }: { room: OfferedRoom }): ReactNode {
     navigation.navigate('RoomChat', params);
   });
   const isOpen = room.visibility === 'open';
-  const label = isOpen ? t('rooms.join') : t('moodle.enterCode');
+  const label = isOpen ? t('rooms.join') : t('rooms.enterCode');
   return (
     <ListRow
       title={room.title}

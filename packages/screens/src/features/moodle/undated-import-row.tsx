@@ -37,7 +37,11 @@ export function UndatedImportRow({ id, title }: MoodleLink['undatedImports'][num
           }
           onClose={() => setIsChoosing(false)}
         >
-          <DeadlineField label={t('moodle.deadline')} value={deadline} onChange={setDeadline} />
+          <DeadlineField
+            label={t('assignments.deadlineField')}
+            value={deadline}
+            onChange={setDeadline}
+          />
         </ConfirmSheet>
       )}
     </>

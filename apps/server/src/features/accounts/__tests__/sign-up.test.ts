@@ -24,7 +24,7 @@ describe('POST /auth/signup', () => {
     const signUp = buildSignUp({ language: 'ar' });
     await http.post('/auth/signup', signUp);
     const mail = await server.mailbox.takeMail(signUp.email);
-    expect(mail.subject).toBe('رمز التحقق في حلقة');
+    expect(mail.subject).toBe('رمز التحقق في تطبيق حلقة');
     expect(mail.text.match(/\p{Nd}+/gu)).toEqual([expect.stringMatching(/^\d{6}$/)]);
   });
 

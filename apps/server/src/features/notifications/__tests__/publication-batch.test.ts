@@ -41,7 +41,7 @@ describe('assignments that one change publishes', () => {
     await releaseDelayedMails(server);
     expect(server.mailbox.listMails(group.student.email)).toMatchObject([
       {
-        subject: '3 new assignments – Statistics',
+        subject: '3 new assignments – \u2068Statistics\u2069',
         text: expect.stringContaining('Lab 1\nLab 2\nLab 3'),
       },
     ]);
