@@ -4,6 +4,20 @@ import { delimiter, join } from 'node:path';
 
 const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'chromium.exe'];
 
+const DISABLED_FEATURES = [
+  // Each window would load these parts of the browser's own interface in extra processes.
+  'WebUIOmniboxPopup',
+  'WebUIOmniboxAimPopup',
+  'WebUIOmniboxFullPopup',
+  'PreloadTopChromeWebUI',
+  'SpareRendererForSitePerProcess',
+  // This list replaces Playwright's, so it repeats what affects input or uses the network.
+  'PaintHolding',
+  'MediaRouter',
+  'OptimizationHints',
+  'Translate',
+];
+
 export function getChromiumLaunchOptions() {
   const executablePath =
     process.env.CHROMIUM_PATH ||
@@ -12,7 +26,11 @@ export function getChromiumLaunchOptions() {
       .flatMap(directory => EXECUTABLE_NAMES.map(name => join(directory, name)))
       .find(path => existsSync(path));
   return {
-    args: ['--disable-quic', '--use-fake-device-for-media-stream'],
+    args: [
+      '--disable-quic',
+      '--use-fake-device-for-media-stream',
+      `--disable-features=${DISABLED_FEATURES.join()}`,
+    ],
     ...(executablePath ? { executablePath } : { channel: 'chrome' }),
   };
 }
