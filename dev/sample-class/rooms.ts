@@ -2,7 +2,11 @@
 import type { AlertSend, RoomCreate } from '@halaqa/contract';
 import type { PersonName } from './people';
 
-export type SampleMessage = [sender: PersonName, text: string, kind?: 'pinned' | 'question' | 'photo'];
+export type SampleMessage = [
+  sender: PersonName,
+  text: string,
+  kind?: 'pinned' | 'question' | 'photo',
+];
 
 export interface SampleRoom {
   details: RoomCreate;
@@ -27,7 +31,9 @@ export const SAMPLE_ROOMS: SampleRoom[] = [
     },
     owner: 'daniel',
     students: ['maya'],
-    messages: [['daniel', 'Bring one paragraph and one question. We meet on Mondays at noon.', 'pinned']],
+    messages: [
+      ['daniel', 'Bring one paragraph and one question. We meet on Mondays at noon.', 'pinned'],
+    ],
     assignments: [],
   },
   {
@@ -39,7 +45,11 @@ export const SAMPLE_ROOMS: SampleRoom[] = [
     owner: 'daniel',
     students: ['omar', 'maya', 'layla', 'yusuf'],
     messages: [
-      ['daniel', 'Welcome! Ask anything about the course here, but do not post full solutions.', 'pinned'],
+      [
+        'daniel',
+        'Welcome! Ask anything about the course here, but do not post full solutions.',
+        'pinned',
+      ],
       ['maya', 'For lab 3, may we use the built-in list as the backing array?'],
       ['daniel', 'Yes, as long as you write the resizing yourself.'],
       ['omar', 'Why is appending O(1) if resizing copies everything?'],

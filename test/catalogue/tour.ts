@@ -9,7 +9,8 @@ export const LANGUAGES: Language[] = ['ar', 'en'];
 export const COLOR_SCHEMES = ['light', 'dark'] as const;
 
 const STABLE_FRAME_COUNT = 3;
-const BACKGROUND_STYLES = { light: 'background: #FAFAFA', dark: 'background: #1A1A2E' };
+const SCHEME_CHANGE_TIMEOUT_MS = 5000;
+const BACKGROUNDS = { light: '#FAFAFA', dark: '#1A1A2E' };
 
 interface TourDriver extends App {
   /** Goes to an address under `/app` without a reload. */
@@ -44,20 +45,21 @@ export function waitForStableLayout(page: Page) {
   }, STABLE_FRAME_COUNT);
 }
 
-/** Chromium drops the change event if the page reads the media query first, so this checks the result. */
+/** Chromium drops the change event if the page reads the media query first, so a retry toggles it. */
 export async function applyColorScheme(page: Page, colorScheme: 'light' | 'dark') {
-  const isApplied = async () =>
-    (await page.evaluate(() => document.documentElement.style.cssText)).includes(BACKGROUND_STYLES[colorScheme]);
-  const switchScheme = async scheme => {
-    await page.emulateMedia({ colorScheme: scheme });
-    await waitForStableLayout(page);
-  };
+  const otherScheme = COLOR_SCHEMES.find(scheme => scheme !== colorScheme);
+  let attemptCount = 0;
   await expect(async () => {
-    await switchScheme(colorScheme);
-    if (await isApplied()) return;
-    await switchScheme(COLOR_SCHEMES.find(scheme => scheme !== colorScheme));
-    throw new Error(`The page did not apply colorScheme ${colorScheme}`);
+    if (attemptCount++ > 0) {
+      await page.emulateMedia({ colorScheme: otherScheme });
+      await waitForStableLayout(page);
+    }
+    await page.emulateMedia({ colorScheme });
+    await expect(page.locator('html')).toHaveCSS('--color-background', BACKGROUNDS[colorScheme], {
+      timeout: SCHEME_CHANGE_TIMEOUT_MS,
+    });
   }).toPass();
+  await waitForStableLayout(page);
 }
 
 function createTourDriver(app: App, inspectScene): TourDriver {

@@ -16,7 +16,10 @@ test('the space bar and the arrow keys choose a radio', async ({ openApp }) => {
 });
 
 test('the left arrow key moves to the next tab in Arabic', async ({ server, openApp }) => {
-  const { teacher, room } = await createClass(server, { teacher: { language: 'ar' }, students: [] });
+  const { teacher, room } = await createClass(server, {
+    teacher: { language: 'ar' },
+    students: [],
+  });
   const { page, t } = await openApp({ user: teacher, path: `/app/rooms/${room.id}/files` });
   await page.getByRole('tab', { name: t('sharedFiles.kinds.documents') }).press('ArrowLeft');
   await expect(page.getByRole('tab', { selected: true })).toHaveText(t('sharedFiles.kinds.photos'));

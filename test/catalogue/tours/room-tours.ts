@@ -45,7 +45,10 @@ export const ROOM_TOURS: Tour[] = [
       await showScene('load-failed', t('common.loadFailed'));
 
       await openPath('/new-room');
-      await page.getByRole('button', { name: t('rooms.create') }).last().click();
+      await page
+        .getByRole('button', { name: t('rooms.create') })
+        .last()
+        .click();
       await showScene('create-room-errors', t('fieldErrors.required'));
     },
   },

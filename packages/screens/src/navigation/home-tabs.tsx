@@ -5,6 +5,7 @@ import {
 } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { DueScreen } from '../features/due/due-screen';
 import { ProfileScreen } from '../features/profile/profile-screen';
@@ -42,6 +43,8 @@ export function HomeTabs(): ReactNode {
   const { t } = useTranslation();
   const { colors, typography, sizes, spacing } = useTheme();
   const { bottom } = useSafeAreaInsets();
+  const { fontScale } = useWindowDimensions();
+  const extraLabelHeight = typography.captionStrong.lineHeight * (fontScale - 1);
   const isWide = useIsWideLayout();
   return (
     <Tabs.Navigator
@@ -52,7 +55,7 @@ export function HomeTabs(): ReactNode {
         tabBarHideOnKeyboard: true,
         tabBarInactiveTintColor: colors.secondaryText,
         tabBarLabelStyle: typography.captionStrong,
-        tabBarStyle: { height: sizes.header + spacing.xs + bottom },
+        tabBarStyle: { height: sizes.header + spacing.xs + extraLabelHeight + bottom },
       }}
     >
       {TABS.map(({ name, titleKey, icon }) => (

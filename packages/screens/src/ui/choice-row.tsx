@@ -60,7 +60,10 @@ export function ChoiceRows<Value extends string>({
                 </AppText>
               )}
             </Column>
-            <Icon source={isChosen ? CircleCheck : Circle} color={isChosen ? 'primary' : 'outline'} />
+            <Icon
+              source={isChosen ? CircleCheck : Circle}
+              color={isChosen ? 'primary' : 'outline'}
+            />
           </Touchable>
         );
       })}

@@ -34,7 +34,13 @@ export function ListRow({
   const content = (
     <>
       {props.leading}
-      {icon && <Icon source={icon} color={isDestructive ? 'danger' : 'primary'} isDirectional={props.isIconDirectional} />}
+      {icon && (
+        <Icon
+          source={icon}
+          color={isDestructive ? 'danger' : 'primary'}
+          isDirectional={props.isIconDirectional}
+        />
+      )}
       <Column fill>
         {typeof title === 'string' ? (
           <UserText text={title} color={isDestructive ? 'danger' : 'text'} />

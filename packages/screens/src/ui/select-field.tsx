@@ -67,16 +67,14 @@ export function SelectField<Value extends string>({
         <View aria-hidden style={[StyleSheet.absoluteFill, styles.anchor]}>
           <Dropdown
             ref={dropdownRef}
-            data={choices.map(
-              (choice): Option => ({
-                label: choice.label,
-                isSelected: choice.value === value,
-                controlProps: {
-                  ...getItemProps(choice.value),
-                  onPress: () => selectValue(choice.value),
-                },
-              })
-            )}
+            data={choices.map((choice): Option => ({
+              label: choice.label,
+              isSelected: choice.value === value,
+              controlProps: {
+                ...getItemProps(choice.value),
+                onPress: () => selectValue(choice.value),
+              },
+            }))}
             labelField="label"
             valueField="label"
             onChange={() => undefined}

@@ -7,7 +7,15 @@ import { v4 as createUuid } from 'uuid';
 import { ALERT_PRESETS, AlertSendSchema, messageEndpoints, type AlertSend } from '@halaqa/contract';
 import { useAccount } from '../../app/contexts';
 import { useSchemaForm } from '../../hooks/use-schema-form';
-import { ChoiceRows, createStyles, FormTextField, ListRow, Sheet, SubmitButton, Touchable } from '../../ui';
+import {
+  ChoiceRows,
+  createStyles,
+  FormTextField,
+  ListRow,
+  Sheet,
+  SubmitButton,
+  Touchable,
+} from '../../ui';
 import { useSetTeacherOnly } from '../chat/teacher-only';
 import { useParticipation, useRoomId } from '../rooms/room-gate';
 import { ALERT_ICONS } from './alert-icons';

@@ -22,8 +22,10 @@ function getSendState({ entry }: ChatItem): keyof typeof SEND_STATE_ICONS {
 
 /** Without a caption, the status lies on a picture, or in the free corner of a file's row. */
 function getStatusPlacement({ message, entry }: ChatItem): 'afterText' | 'onPicture' | 'inCorner' {
-  if ((message ?? entry).text || message?.attachment?.mimeType.startsWith('video/')) return 'afterText';
-  const isPicture = Boolean(message?.attachment?.width) || entry?.files[0]?.purpose === 'chat_image';
+  if ((message ?? entry).text || message?.attachment?.mimeType.startsWith('video/'))
+    return 'afterText';
+  const isPicture =
+    Boolean(message?.attachment?.width) || entry?.files[0]?.purpose === 'chat_image';
   return isPicture ? 'onPicture' : 'inCorner';
 }
 
@@ -59,7 +61,9 @@ export function MessageCard({ item }: { item: ChatItem }): ReactNode {
   const statusColor = item.isOwn ? 'onPrimary' : 'secondaryText';
   const runStartStyle = item.isOwn ? styles.ownRunStart : styles.otherRunStart;
   return (
-    <View style={[styles.card, item.isOwn ? styles.own : styles.other, item.startsRun && runStartStyle]}>
+    <View
+      style={[styles.card, item.isOwn ? styles.own : styles.other, item.startsRun && runStartStyle]}
+    >
       {replyToId ? <ReplyQuote originalId={replyToId} reply={item} /> : null}
       {type !== 'text' && <MessageAttachment item={item} />}
       {/* The status shares a short text's line, and wraps below a long one. */}

@@ -13,7 +13,14 @@ import {
 } from '@halaqa/client';
 import type { Assignment } from '@halaqa/contract';
 import { useAccountSelector } from '../../app/contexts';
-import { EmptyState, LoadingState, Screen, SectionTitle, useContentStyle, useTheme } from '../../ui';
+import {
+  EmptyState,
+  LoadingState,
+  Screen,
+  SectionTitle,
+  useContentStyle,
+  useTheme,
+} from '../../ui';
 import { AssignmentCard } from '../assignments/assignment-card';
 import { useServerTime } from '../assignments/use-server-time';
 import { groupAssignments } from './due-groups';

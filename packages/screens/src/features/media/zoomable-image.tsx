@@ -115,27 +115,32 @@ export function ZoomableImage({
   const taps = Gesture.Exclusive(doubleTap, singleTap);
   return (
     <>
-    <GestureDetector gesture={Gesture.Race(taps, Gesture.Simultaneous(pinch, pan))}>
-      <View
-        style={StyleSheet.absoluteFill}
-        onLayout={({ nativeEvent }) => setFrame(nativeEvent.layout)}
-      >
-        <Animated.View style={[styles.image, animatedStyle]}>
-          <Image
-            accessible
-            accessibilityLabel={label}
-            source={{ uri }}
-            contentFit="contain"
-            cachePolicy="none"
-            allowDownscaling={false}
-            style={StyleSheet.absoluteFill}
-          />
-        </Animated.View>
+      <GestureDetector gesture={Gesture.Race(taps, Gesture.Simultaneous(pinch, pan))}>
+        <View
+          style={StyleSheet.absoluteFill}
+          onLayout={({ nativeEvent }) => setFrame(nativeEvent.layout)}
+        >
+          <Animated.View style={[styles.image, animatedStyle]}>
+            <Image
+              accessible
+              accessibilityLabel={label}
+              source={{ uri }}
+              contentFit="contain"
+              cachePolicy="none"
+              allowDownscaling={false}
+              style={StyleSheet.absoluteFill}
+            />
+          </Animated.View>
+        </View>
+      </GestureDetector>
+      <View style={styles.zoomButton}>
+        <MediaButton
+          icon={ZoomIn}
+          label={t('media.zoom')}
+          colors={CARD_COLORS.picture}
+          onPress={() => toggleZoom(frame.width / 2, frame.height / 2)}
+        />
       </View>
-    </GestureDetector>
-    <View style={styles.zoomButton}>
-      <MediaButton icon={ZoomIn} label={t('media.zoom')} colors={CARD_COLORS.picture} onPress={() => toggleZoom(frame.width / 2, frame.height / 2)} />
-    </View>
     </>
   );
 }

@@ -13,7 +13,12 @@ export function AccountSection(): ReactNode {
   return (
     <>
       <Section>
-        <ListRow icon={LogOut} isIconDirectional title={t('profile.signOut')} onPress={() => setIsSigningOut(true)} />
+        <ListRow
+          icon={LogOut}
+          isIconDirectional
+          title={t('profile.signOut')}
+          onPress={() => setIsSigningOut(true)}
+        />
         <ListRow
           isDestructive
           hasChevron

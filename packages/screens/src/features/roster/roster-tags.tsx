@@ -39,7 +39,10 @@ export function SubmissionTags({
       <Tag label={t(`roster.statuses.${status}`)} tone={SUBMISSION_TONES[status]} />
       {entry.extendedDeadline !== null && <Tag label={t('roster.extended')} tone="secondaryText" />}
       {entry.memberStatus !== 'active' && (
-        <Tag label={t(`roster.memberStatuses.${entry.memberStatus}`)} tone={entry.memberStatus === 'suspended' ? 'danger' : 'secondaryText'} />
+        <Tag
+          label={t(`roster.memberStatuses.${entry.memberStatus}`)}
+          tone={entry.memberStatus === 'suspended' ? 'danger' : 'secondaryText'}
+        />
       )}
       {children}
     </Row>
