@@ -17,7 +17,7 @@ const README_PICTURES = {
   'ar-light-390/student-chat-chat': 'chat-arabic',
   'en-dark-390/student-chat-chat': 'chat-dark',
   'ar-light-390/student-assignments-marked': 'assignment',
-  'en-light-390/student-assignments-due': 'due',
+  'en-light-390/teacher-assignments-due': 'due',
   'en-light-laptop/teacher-assignments-submissions': 'submissions-laptop',
 };
 const PICTURE_FILTER = new RegExp(process.env.PICTURES ?? '');
