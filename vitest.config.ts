@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from 'vitest/config';
 import { presets, reactNative } from 'vitest-native';
 
@@ -36,6 +37,8 @@ function defineNativeProject(platform) {
 
 export default defineConfig({
   test: {
+    // Each worker's server opens up to 15 connections, and PostgreSQL allows 100 by default.
+    maxWorkers: Math.min(4, availableParallelism()),
     coverage: { include: ['{apps,packages}/*/src/**/*.{ts,tsx}'] },
     projects: [
       {
