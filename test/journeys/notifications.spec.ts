@@ -2,11 +2,21 @@ import { createClass } from '../support/builders';
 import { expect, test, type App } from '../support/journey';
 import { releaseDelayedMails, sendAlert, waitForRegistration } from '../support/notifications';
 
+/** Chromium discards a notification that is listed while it is still being shown. */
+function serializeNotificationCalls() {
+  const { showNotification } = ServiceWorkerRegistration.prototype;
+  ServiceWorkerRegistration.prototype.showNotification = function (...args) {
+    return navigator.locks.request('notifications', () => showNotification.apply(this, args));
+  };
+}
+
 /** The notifications that the browser is displaying, as "title | body". */
 function listNotifications({ page }: App) {
   return page.evaluate(async () => {
     const registrations = await navigator.serviceWorker.getRegistrations();
-    const lists = await Promise.all(registrations.map(item => item.getNotifications()));
+    const lists = await navigator.locks.request('notifications', () =>
+      Promise.all(registrations.map(item => item.getNotifications()))
+    );
     return lists.flat().map(({ title, body }) => `${title} | ${body}`.replace(/\p{Cf}/gu, ''));
   });
 }
@@ -26,6 +36,7 @@ async function pressNotification({ page }: App) {
 
 async function openStudentApp(server, openApp, student, permissions = ['notifications']) {
   const app = await openApp({ user: student, permissions, serviceWorkers: 'allow' });
+  await app.page.evaluate(serializeNotificationCalls);
   await expect(app.getText('Statistics')).toBeVisible();
   await waitForRegistration(server, student);
   return app;

@@ -1,6 +1,6 @@
 /** Finds the rooms whose messages the device missed, since a closed socket is not notified. */
 import { accountEndpoints } from '@halaqa/contract';
-import { selectViewedRoomId } from '../connection/connection-slice';
+import { selectIsOnline, selectViewedRoomId } from '../connection/connection-slice';
 import type { AccountContext } from '../context';
 import { selectIsRoomListLoaded, selectRoom } from '../rooms/room-selectors';
 import { roomActions } from '../rooms/rooms-slice';
@@ -11,19 +11,23 @@ import type { AccountState } from '../store';
  * because the user is then looking at the unread counts.
  */
 export function watchMissedMessages(
-  { store, listeners, api, connection }: AccountContext,
+  { store, listeners, api }: AccountContext,
   listener: (roomIds: string[]) => void
 ): void {
-  let stateAtConnection: AccountState | null = null;
-  connection.on('connect', () => {
-    stateAtConnection ??= store.getState();
+  // Taken at the disconnection, because an HTTP response can update a room before the socket is back.
+  let stateAtDisconnection: AccountState | null = null;
+  listeners.startListening({
+    predicate: (_action, state, previous) => selectIsOnline(previous) && !selectIsOnline(state),
+    effect() {
+      stateAtDisconnection ??= store.getState();
+    },
   });
 
   listeners.startListening({
     actionCreator: roomActions.roomsListed,
     async effect({ payload: rooms }) {
-      const previousState = stateAtConnection;
-      stateAtConnection = null;
+      const previousState = stateAtDisconnection;
+      stateAtDisconnection = null;
       if (!previousState || !selectIsRoomListLoaded(previousState)) return;
       const roomIds = rooms
         .filter(room => !room.muted && room.id !== selectViewedRoomId(store.getState()))
