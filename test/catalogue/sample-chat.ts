@@ -21,10 +21,10 @@ export async function postMedia({ teacher, student, classmate, texts }, roomId: 
   await sendFile(teacher, roomId, buildPdf(texts.handoutName), { type: 'file' });
   await sendFile(student, roomId, buildPdf(texts.solutionName), { type: 'file' });
   const voiceNote = await sendFile(classmate, roomId, recording, { type: 'voice' });
-  await sendFile(student, roomId, recording, { type: 'voice' });
   await sendFile(teacher, roomId, { ...recording, name: texts.audioName }, { type: 'audio' });
   const videoMessage = await sendFile(teacher, roomId, video, { type: 'file' });
   await sendFile(student, roomId, gif, { type: 'gif' });
+  await sendFile(student, roomId, recording, { type: 'voice' });
   return { voiceNote, videoMessage };
 }
 

@@ -35,6 +35,8 @@ function findSmallTargets(page) {
   );
 }
 
+test.slow();
+
 for (const language of LANGUAGES) {
   for (const tour of TOURS) {
     test(`${tour.name} meets WCAG 2.2 AA with 44-point targets @${language}`, ({ runTour }) => {

@@ -16,6 +16,7 @@ export function SegmentedControl<Value extends string>({
   const styles = useStyles();
   const values = choices.map(choice => choice.value);
   const getItemProps = useArrowKeys(values, value, onChange);
+  const minWidth = `${Math.floor(100 / choices.length) - 1}%` as const;
   return (
     <View role="tablist" aria-label={label} style={styles.track}>
       {choices.map(choice => {
@@ -27,7 +28,7 @@ export function SegmentedControl<Value extends string>({
             role="tab"
             aria-selected={isSelected}
             onPress={() => onChange(choice.value)}
-            style={[styles.segment, isSelected && styles.selected]}
+            style={[styles.segment, { minWidth }, isSelected && styles.selected]}
           >
             <AppText
               variant="label"
@@ -54,7 +55,6 @@ const useStyles = createStyles(({ colors, spacing, radii, sizes }) => ({
   segment: {
     // Sized from its label, so that large text wraps the segments instead of breaking a word.
     flexGrow: 1,
-    minWidth: '30%',
     minHeight: sizes.touchTarget,
     justifyContent: 'center',
     paddingHorizontal: spacing.sm,
