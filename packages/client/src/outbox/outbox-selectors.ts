@@ -24,7 +24,7 @@ export function selectUnsentCount(state: AccountState): number {
   return state.outbox.entries.filter(entry => !isAcknowledged(entry)).length;
 }
 
-/** The failed entries of rooms that the user has left or was removed from. No chat shows them. */
+/** The failed entries of rooms that are deleted or that the user is not in. No chat shows them. */
 export const selectOrphanedEntries = createSelector(
   [selectOutboxEntries, (state: AccountState) => state.rooms],
   (entries, { isListLoaded, byId }) =>

@@ -2,7 +2,7 @@
 import { isTransientError, toApiError } from '../api/api-errors';
 import { waitBeforeRetry } from '../connection/backoff';
 import { selectIsOnline } from '../connection/connection-slice';
-import { selectRoomContent, selectUnavailableReason } from '../rooms/room-selectors';
+import { selectRoomContent } from '../rooms/room-selectors';
 import { deliverEntry, type DeliveryContext } from './entry-delivery';
 import { isPending, listSendableEntries, type OutboxEntry } from './outbox-entry';
 
@@ -23,7 +23,7 @@ export function startOutboxSender(context: DeliveryContext): void {
     const error = toApiError(cause);
     const entry = repository.find(clientId);
     if (!entry || attempt.aborted) return;
-    if (error.code === 'room_deleted') return context.rooms.dropRoom(entry.roomId, error.code);
+    if (error.code === 'room_deleted') context.rooms.dropRoom(entry.roomId, error.code);
 
     const failureCount = (failureCounts.get(clientId) ?? 0) + 1;
     const isUploadExhausted =
@@ -64,10 +64,9 @@ export function startOutboxSender(context: DeliveryContext): void {
 
   /** Whether the entry needs neither sending nor showing any more. */
   function isObsolete(entry: OutboxEntry): boolean {
-    const state = store.getState();
-    if (selectUnavailableReason(state, entry.roomId) === 'room_deleted') return true;
     if (entry.kind !== 'message' || entry.acknowledgedSeq === undefined) return false;
-    return entry.acknowledgedSeq <= (selectRoomContent(state, entry.roomId)?.cursor ?? Infinity);
+    const content = selectRoomContent(store.getState(), entry.roomId);
+    return entry.acknowledgedSeq <= (content?.cursor ?? Infinity);
   }
 
   async function removeEntry(entry: OutboxEntry): Promise<void> {

@@ -8,6 +8,6 @@ export const connection = {
   review: 'Review',
   unsentTitle: 'Not sent',
   unsentHint:
-    'You are no longer in the room. What was not sent stays on this device until you discard it, and you can send it if you rejoin.',
+    'The room was deleted, or you are no longer in it. What was not sent stays on this device until you discard it, or rejoin and send it.',
   submission: 'Submission',
 };

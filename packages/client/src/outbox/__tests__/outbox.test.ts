@@ -117,17 +117,23 @@ describe('queued items of a room that is gone', () => {
       .toMatchObject([{ text: 'Goodbye' }]);
   });
 
-  it('drops them with a deleted room', async () => {
+  it('keeps them, with their files, after the room is deleted', async () => {
     const { app, roomId, teacher } = await startStudentClient(server);
     await app.goOffline();
     await app.account.outbox.queueMessage(
       { roomId, type: 'file' },
       app.device.createFile('a.txt', 'a')
     );
+    await app.queueText(roomId, 'My question');
     await teacher.delete(`/rooms/${roomId}`);
     app.goOnline();
-    await expect.poll(app.device.listCopies).toEqual([]);
-    expect(app.listEntries()).toEqual([]);
+    await expect
+      .poll(() => selectOrphanedEntries(app.getState()))
+      .toMatchObject([
+        { type: 'file', error: { code: 'room_deleted' } },
+        { text: 'My question', error: { code: 'room_deleted' } },
+      ]);
+    expect(app.device.listCopies()).toHaveLength(1);
     expect(selectRoom(app.getState(), roomId)).toBeUndefined();
   });
 });
