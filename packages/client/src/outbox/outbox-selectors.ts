@@ -24,11 +24,18 @@ export function selectUnsentCount(state: AccountState): number {
   return state.outbox.entries.filter(entry => !isAcknowledged(entry)).length;
 }
 
-/** The failed entries of rooms that are deleted or that the user is not in. No chat shows them. */
+function isTargetMissing(entry: OutboxEntry, { byId }: AccountState['rooms']): boolean {
+  const room = byId[entry.roomId];
+  if (!room) return true;
+  if (entry.kind === 'message' || !room.content) return false;
+  return !room.content.assignments.some(({ id }) => id === entry.assignmentId);
+}
+
+/** The failed entries whose room or assignment is gone, so that no screen of theirs shows them. */
 export const selectOrphanedEntries = createSelector(
   [selectOutboxEntries, (state: AccountState) => state.rooms],
-  (entries, { isListLoaded, byId }) =>
-    entries.filter(entry => isListLoaded && entry.error && !byId[entry.roomId]),
+  (entries, rooms) =>
+    entries.filter(entry => rooms.isListLoaded && entry.error && isTargetMissing(entry, rooms)),
   { memoizeOptions: { resultEqualityCheck: shallowEqual } }
 );
 

@@ -8,6 +8,6 @@ export const connection = {
   review: 'Review',
   unsentTitle: 'Not sent',
   unsentHint:
-    'The room was deleted, or you are no longer in it. What was not sent stays on this device until you discard it, or rejoin and send it.',
+    'The room or assignment is no longer available to you. What was not sent stays on this device until you discard it, and you can send it if you regain access.',
   submission: 'Submission',
 };

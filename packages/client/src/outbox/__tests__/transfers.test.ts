@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { startStudentClient } from '@halaqa/test/test-client';
 import { startServerForFile } from '@halaqa/test/vitest-server';
-import { selectAssignment, selectDownload } from '../..';
+import { selectAssignment, selectDownload, selectOrphanedEntries } from '../..';
 
 const server = await startServerForFile();
 
@@ -46,6 +46,20 @@ describe('queued transfers', () => {
     app.network.dropConnections();
     await expect.poll(app.listEntries).toEqual([]);
     expect(await getVersion()).toBe(1);
+  });
+
+  it('lists a submission as orphaned after its assignment is deleted', async () => {
+    const { app, roomId, teacher, createAssignment } = await startStudentClient(server);
+    const { id: assignmentId } = await createAssignment();
+    await app.goOffline();
+    await app.account.outbox.queueSubmission({ roomId, assignmentId, keptAttachmentIds: [] }, [
+      app.device.createFile('essay.txt', 'essay'),
+    ]);
+    await teacher.delete(`/assignments/${assignmentId}`);
+    app.goOnline();
+    await expect
+      .poll(() => selectOrphanedEntries(app.getState()))
+      .toMatchObject([{ assignmentId, error: { code: 'not_found' } }]);
   });
 
   it('keeps a text behind a file that was queued offline', async () => {
