@@ -86,7 +86,8 @@ export function applyOverrides(assignment: Assignment, user: User): Assignment {
 
 export function isOpenFor(assignment: Assignment, user: User): boolean {
   const { allowsubmissionsfromdate, cutoffdate } = applyOverrides(assignment, user);
-  return allowsubmissionsfromdate <= getUnixTime() && (!cutoffdate || getUnixTime() <= cutoffdate);
+  const closingTime = Math.max(cutoffdate || Infinity, assignment.extensions.get(user) ?? 0);
+  return allowsubmissionsfromdate <= getUnixTime() && getUnixTime() <= closingTime;
 }
 
 /** Without the raw setting, a name loses its language markup and is escaped. */

@@ -76,6 +76,7 @@ export function addAssignment(
     ...ASSIGNMENT_DEFAULTS,
     duedate: getUnixTime(7),
     overrides: new Map(),
+    extensions: new Map(),
     submissions: new Map(),
     grades: new Map(),
     ...values,

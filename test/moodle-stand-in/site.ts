@@ -25,6 +25,8 @@ export interface Submission {
   status: 'new' | 'draft' | 'submitted';
   files: StoredFile[];
   onlineText?: string;
+  /** The pictures that the online text embeds. */
+  textFiles?: StoredFile[];
 }
 
 export interface Grade {
@@ -73,6 +75,8 @@ export interface Module {
 
 export interface Assignment extends Module, AssignmentSettings {
   overrides: Map<User, Partial<AssignmentSettings>>;
+  /** Extended due dates. They also move the cut-off, but show only in a submission's status. */
+  extensions: Map<User, number>;
   submissions: Map<User, Submission>;
   grades: Map<User, Grade>;
 }

@@ -17,7 +17,7 @@ interface SaveParams {
   grade?: string;
   plugindata?: {
     files_filemanager?: string;
-    onlinetext_editor?: { text: string };
+    onlinetext_editor?: { text: string; itemid: string };
     assignfeedbackcomments_editor?: { text: string };
   };
 }
@@ -43,7 +43,7 @@ function getSubmissionStatus(call: Call): object {
   return {
     lastattempt: {
       canedit: canEdit(assignment, student),
-      extensionduedate: null,
+      extensionduedate: assignment.extensions.get(student) ?? null,
       submission: submission && {
         status: submission.status,
         plugins: [
@@ -76,7 +76,8 @@ function saveSubmission(call: Call<SaveParams>): object[] {
   const savedStatus = assignment.submissiondrafts ? 'draft' : 'submitted';
   const isEmpty = files.length === 0 && !onlineText;
   const status = isEmpty ? (previous?.status ?? 'new') : savedStatus;
-  assignment.submissions.set(user, { status, files, onlineText });
+  const textFiles = params.plugindata?.onlinetext_editor?.itemid === '0' ? previous?.textFiles : [];
+  assignment.submissions.set(user, { status, files, onlineText, textFiles });
   return isEmpty ? warnings : [];
 }
 

@@ -45,6 +45,13 @@ describe('connecting', () => {
     expect(account.state).toBe('connected');
   });
 
+  it('accepts a second sign-in, for which Moodle returns the same token', async () => {
+    const user = await createPerson();
+    const { username, password } = user.moodle;
+    await user.put('/me/moodle', { username, password });
+    expect((await user.put('/me/moodle', { username, password })).state).toBe('connected');
+  });
+
   it('accepts a pasted token', async () => {
     const user = await createPerson();
     const account = await user.put('/me/moodle', { token: ` ${getToken(user.moodle)}\n` });

@@ -79,6 +79,38 @@ describe('a submission', () => {
     expect(source.submissions.get(student.moodle).onlineText).toBe('<p>Mine</p>');
   });
 
+  it('keeps the pictures of the online text', async () => {
+    const { source, submit } = await createAssignment();
+    const textFiles = [buildFile('graph.png')];
+    source.submissions.set(student.moodle, {
+      status: 'submitted',
+      files: [],
+      onlineText: '<img src="@@PLUGINFILE@@/graph.png">',
+      textFiles,
+    });
+    expect((await submit()).state).toBe('in_moodle');
+    expect(source.submissions.get(student.moodle).textFiles).toEqual(textFiles);
+  });
+
+  it('is accepted past the cut-off with an extension, which the dates do not show', async () => {
+    const { source, submit } = await createAssignment();
+    source.cutoffdate = getUnixTime(-1);
+    source.extensions.set(student.moodle, getUnixTime(1));
+    expect((await submit()).state).toBe('in_moodle');
+  });
+
+  it('keeps a percent sign in a file name', async () => {
+    const { submit, listMoodleFiles } = await createAssignment();
+    await submit([{ name: 'تقرير 100%.pdf', content: 'one' }]);
+    expect(listMoodleFiles()).toEqual(['تقرير 100%.pdf=one']);
+  });
+
+  it('stays in Moodle after a request to finalize it where there are no drafts', async () => {
+    const { submit, request } = await createAssignment();
+    await submit();
+    expect((await request({ action: 'finalize', version: 1 })).state).toBe('in_moodle');
+  });
+
   it('replaces files that Halaqa did not put there only after the student agrees', async () => {
     const { source, submit, request, listMoodleFiles } = await createAssignment();
     source.submissions.set(student.moodle, {
@@ -157,6 +189,14 @@ describe('work that Moodle would lose', () => {
     ['past_cutoff', { cutoffdate: getUnixTime(-1) }],
     ['not_open', { allowsubmissionsfromdate: getUnixTime(1) }],
     ['locked', { grades: new Map([[student.moodle, { points: 5, comment: '', isLocked: true }]]) }],
+    [
+      'locked',
+      {
+        cutoffdate: getUnixTime(-1),
+        extensions: new Map([[student.moodle, getUnixTime(1)]]),
+        grades: new Map([[student.moodle, { points: 5, comment: '', isLocked: true }]]),
+      },
+    ],
     [
       'already_submitted',
       {
