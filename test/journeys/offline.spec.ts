@@ -68,6 +68,35 @@ test('a text sent offline is pending, survives a reload and is sent on reconnect
   });
 });
 
+test('a failed submission is flagged, and a retry uploads only its missing file', async ({
+  server,
+  openApp,
+}) => {
+  const { student, room, createAssignment } = await createClass(server, { students: [{}] });
+  const { title } = await createAssignment();
+  const app = await openApp({ user: student, path: `/app/rooms/${room.id}` });
+  const { t } = app;
+  let uploadCount = 0;
+  app.network.interceptRequests(request =>
+    request === 'POST /attachments' && ++uploadCount > 1 ? 503 : undefined
+  );
+  await app.openItem(title);
+  await app.chooseFiles(
+    t('submissions.addFiles'),
+    ['a.txt', 'b.txt'].map(name => ({ name, mimeType: 'text/plain', buffer: Buffer.from(name) }))
+  );
+  await app.pressButton(t('submissions.submit'));
+  await expect(app.getText(t('files.notUploaded'))).toHaveCount(1);
+  await app.pressButton(t('common.back'));
+  await expect(app.getButton(new RegExp(title))).toContainText(t('submissions.sendingFailed'));
+
+  const requests = app.network.recordRequests();
+  await app.openItem(title);
+  await app.pressButton(t('common.retry'));
+  await expect(app.getText(t('submissions.received'))).toBeVisible();
+  expect(requests.filter(request => request === 'POST /attachments')).toHaveLength(1);
+});
+
 test('a tab sends what another tab queued before it closed', async ({ server, openApp }) => {
   const { teacher, student, room } = await createClass(server, { students: [{}] });
   const firstTab = await openApp({ user: student });

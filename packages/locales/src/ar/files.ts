@@ -6,6 +6,7 @@ export const files = {
   uploadAgain: 'إعادة الرفع',
   remove: 'إزالة {{name}}',
   uploading: 'جارٍ الرفع',
+  notUploaded: 'لم يُرفع',
   downloading: 'جارٍ التنزيل',
   waitingToDownload: 'بانتظار الخادم…',
   cancelDownload: 'إلغاء التنزيل',

@@ -2,6 +2,7 @@ export const submissions = {
   submitted: 'تم التسليم',
   late: 'متأخر',
   notSubmitted: 'لم يُسلَّم بعد',
+  sendingFailed: 'فشل الإرسال',
   progress: 'سلّم {{submittedCount}} من {{studentCount}}',
   downloadAll: 'تنزيل الكل (zip)',
   timeAndVersion: '{{time}} · النسخة {{version}}',

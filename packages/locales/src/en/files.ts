@@ -6,6 +6,7 @@ export const files = {
   uploadAgain: 'Upload again',
   remove: 'Remove {{name}}',
   uploading: 'Uploading',
+  notUploaded: 'Not uploaded',
   downloading: 'Downloading',
   waitingToDownload: 'Waiting for the server…',
   cancelDownload: 'Cancel download',

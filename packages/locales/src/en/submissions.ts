@@ -2,6 +2,7 @@ export const submissions = {
   submitted: 'Submitted',
   late: 'Late',
   notSubmitted: 'Not submitted yet',
+  sendingFailed: 'Sending failed',
   progress: 'Submitted {{submittedCount}} of {{studentCount}}',
   downloadAll: 'Download all (.zip)',
   timeAndVersion: '{{time}} · Version {{version}}',

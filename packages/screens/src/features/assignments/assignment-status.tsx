@@ -3,7 +3,9 @@ import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import { Duration } from 'luxon';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { selectSubmissionEntry } from '@halaqa/client';
 import { getOwnDeadline, isLate, type Assignment } from '@halaqa/contract';
+import { useAccountSelector } from '../../app/contexts';
 import { useFormatters } from '../../i18n/formatters';
 import { AppText, Column, Icon, ProgressBar, Row, Tag } from '../../ui';
 import { formatPoints } from '../marks/format-points';
@@ -38,11 +40,13 @@ function TimeLeftTag({ assignment }: { assignment: Assignment }): ReactNode {
 function StudentTags({ assignment }: { assignment: Assignment }): ReactNode {
   const { t } = useTranslation();
   const { mySubmission, myMark, myDeadline, deadline, maxPoints } = assignment;
+  const entry = useAccountSelector(state => selectSubmissionEntry(state, assignment.id));
   return (
     <Row wrap>
       {!mySubmission && <Tag label={t('submissions.notSubmitted')} tone="secondaryText" />}
       {mySubmission && <Tag label={t('submissions.submitted')} tone="success" />}
       {mySubmission?.late && <Tag label={t('submissions.late')} tone="warning" />}
+      {entry?.error && <Tag label={t('submissions.sendingFailed')} tone="danger" />}
       {myMark ? (
         <Tag label={formatPoints(t, myMark, maxPoints) ?? t('marks.feedbackTag')} />
       ) : (

@@ -38,12 +38,24 @@ export function FileRow({ file, trailing, children }: FileRowProps): ReactNode {
   );
 }
 
-export function UploadRow({ file }: { file: OutboxFile }): ReactNode {
+export function UploadRow({
+  file,
+  hasFailed,
+}: {
+  file: OutboxFile;
+  hasFailed: boolean;
+}): ReactNode {
   const { t } = useTranslation();
   const fraction = useAccountSelector(state => selectUploadProgress(state, file));
   return (
     <FileRow file={file}>
-      <ProgressBar fraction={fraction} label={t('files.uploading')} />
+      {hasFailed ? (
+        <AppText variant="caption" color="danger">
+          {t('files.notUploaded')}
+        </AppText>
+      ) : (
+        <ProgressBar fraction={fraction} label={t('files.uploading')} />
+      )}
     </FileRow>
   );
 }

@@ -45,7 +45,7 @@ function QueuedSubmission({ entry }: { entry: SubmissionEntry }): ReactNode {
     <Column gap="md">
       <Section title={entry.error ? t('chat.sendStates.failed') : t('chat.sendStates.pending')}>
         {entry.files.map(file => (
-          <UploadRow key={file.uri} file={file} />
+          <UploadRow key={file.uri} file={file} hasFailed={!!entry.error && !file.attachmentId} />
         ))}
       </Section>
       {entry.error ? (
