@@ -1,6 +1,7 @@
 /** What must hold once the faults have ended. */
 import { expect } from 'vitest';
 import { getMessageWindow, selectRoom, selectRoomContent } from '@halaqa/client';
+import { compareQuestions } from '@halaqa/contract';
 
 /** The only reasons for which an entry may stay undelivered. */
 const REFUSAL_CODES = ['suspended', 'removed'];
@@ -49,6 +50,26 @@ export async function assertDelivery({ server, roomId }, { user, app, queuedEntr
   expect(misorderedIndexes).toEqual([]);
 }
 
+/** Each reply has the original that was queued, and each question matches its votes and replies. */
+export async function assertReferences({ server, roomId, members }) {
+  const messages = await server.query(
+    `select id, client_id as "clientId", reply_to_id as "replyToId", answer_id as "answerId",
+       coalesce(vote_count, 0) as "voteCount",
+       (select count(*)::int from question_votes where message_id = messages.id) as "voterCount"
+     from messages where room_id = $1 and state = 'sent'`,
+    [roomId]
+  );
+  const entries = members.flatMap(member => member.queuedEntries);
+  for (const message of messages) {
+    const entry = entries.find(({ clientId }) => clientId === message.clientId);
+    expect(message.replyToId).toBe(entry?.replyToId ?? null);
+    expect(message.voteCount).toBe(message.voterCount);
+  }
+  for (const question of messages.filter(message => message.answerId)) {
+    expect(messages.find(({ id }) => id === question.answerId)?.replyToId).toBe(question.id);
+  }
+}
+
 /** A suspension does not restamp its membership, so only `myStatus` is required to show it. */
 function normalizeMembers(members) {
   return Object.fromEntries(
@@ -60,8 +81,8 @@ function normalizeMembers(members) {
 }
 
 async function fetchServerView(user, roomId) {
-  const [{ pinned, ...room }, messages, members, assignments] = await Promise.all(
-    ['', '/messages?limit=50', '/members', '/assignments'].map(path =>
+  const [{ pinned, ...room }, messages, questions, members, assignments] = await Promise.all(
+    ['', '/messages?limit=50', '/questions', '/members', '/assignments'].map(path =>
       user.get(`/rooms/${roomId}${path}`)
     )
   );
@@ -70,6 +91,7 @@ async function fetchServerView(user, roomId) {
     room: { ...room, rev: expect.any(Number) },
     pinned,
     messages: messages.items,
+    questions: questions.items.filter(question => question.seq >= messages.items[0].seq),
     members: normalizeMembers(members.items),
     assignments: assignments.items,
   };
@@ -77,10 +99,12 @@ async function fetchServerView(user, roomId) {
 
 function getDeviceView(app, roomId) {
   const content = selectRoomContent(app.getState(), roomId);
+  const messages = getMessageWindow(content).messages.slice(-50);
   return {
     room: selectRoom(app.getState(), roomId),
     pinned: content.messages.filter(message => message.pinned),
-    messages: getMessageWindow(content).messages.slice(-50),
+    messages,
+    questions: messages.filter(message => message.question).sort(compareQuestions),
     members: normalizeMembers(Object.values(content.membersById)),
     assignments: content.assignments,
   };

@@ -8,9 +8,9 @@ import { startTestClient } from '../../support/test-client';
 import { startServerForFile } from '../../support/vitest-server';
 import { ACTIONS } from '../actions';
 import { createClassroom } from '../classroom';
-import { assertAgreement, assertDelivery, waitForOutbox } from '../invariants';
+import { assertAgreement, assertDelivery, assertReferences, waitForOutbox } from '../invariants';
 
-const STEP_COUNT = 50;
+const STEP_COUNT = 75;
 const SEED_COUNT = Number(process.env.SIMULATION_SEEDS ?? 5);
 const FIRST_SEED = Number(process.env.SIMULATION_FIRST_SEED ?? 1);
 const SEEDS = Array.from({ length: SEED_COUNT }, (_, index) => FIRST_SEED + index);
@@ -58,6 +58,7 @@ it.each(SEEDS)('loses nothing, and all devices agree, with seed %i', async seed 
   await runSteps(classroom);
   await endFaults(classroom);
 
+  await assertReferences(classroom);
   absentDevice.goOnline();
   const observers = [onlineDevice, absentDevice, await startDevice()];
   for (const member of classroom.members) {
