@@ -100,7 +100,7 @@ export const OfferedRoomSchema = RoomListingSchema.pick({
 });
 export type OfferedRoom = z.infer<typeof OfferedRoomSchema>;
 
-const MoodleIdSchema = z.coerce.number<number>().int().positive();
+const MoodleIdSchema = z.coerce.number<string | number>().int().positive();
 const CourseReferenceSchema = z.object({ courseId: MoodleIdSchema });
 
 export const MoodleFileQuerySchema = z.object({ moduleId: MoodleIdSchema, path: z.string() });
@@ -135,7 +135,7 @@ export const moodleEndpoints = defineEndpoints({
     method: 'GET',
     path: '/moodle/courses',
     summary: 'List the visible courses that the caller teaches',
-    response: createListSchema(z.object({ id: z.number(), name: z.string() })),
+    response: createListSchema(z.object({ id: z.string(), name: z.string() })),
   },
   listOfferedRooms: {
     method: 'GET',

@@ -90,7 +90,10 @@ export const OpenRoomsQuerySchema = z.object({
 });
 export type OpenRoomsQuery = z.infer<typeof OpenRoomsQuerySchema>;
 
-export const OpenRoomsPageSchema = createListSchema(RoomListingSchema).extend({
+/** Has the fields of a `Room` if the reader is a member. */
+const OpenRoomSchema = RoomSchema.partial().extend(RoomListingSchema.shape);
+
+export const OpenRoomsPageSchema = createListSchema(OpenRoomSchema).extend({
   nextCursor: z.string().nullable(),
 });
 export type OpenRoomsPage = z.infer<typeof OpenRoomsPageSchema>;

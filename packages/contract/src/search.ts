@@ -14,7 +14,7 @@ const MessagePageSchema = createListSchema(MessageSchema).extend({
 export type MessagePage = z.infer<typeof MessagePageSchema>;
 
 const MessageSearchQuerySchema = z.object({
-  q: createNameSchema(LIMITS.searchQueryLength),
+  q: createNameSchema(LIMITS.searchQueryLength).default(''),
   cursor: CounterQuerySchema.optional(),
 });
 export type MessageSearchQuery = z.infer<typeof MessageSearchQuerySchema>;

@@ -42,7 +42,7 @@ export const moodleFeature: Feature = {
     })),
     defineRoute(endpoints.listMoodleCourses, async (context, { caller }) => {
       const courses = await listLinkableCourses(context, caller.id);
-      return { items: courses.map(({ id, name }) => ({ id, name })) };
+      return { items: courses.map(({ id, name }) => ({ id: String(id), name })) };
     }),
     defineRoute(endpoints.listOfferedRooms, async (context, { caller }) => ({
       items: await listOfferedRooms(context, caller.id),

@@ -1,5 +1,5 @@
 /** Reads rooms in the shapes that the API returns. */
-import { and, count, desc, eq, gt, lt, ne, sql, type SQL } from 'drizzle-orm';
+import { and, count, desc, eq, gt, inArray, lt, ne, sql, type SQL } from 'drizzle-orm';
 import {
   LIMITS,
   type OpenRoomsPage,
@@ -98,6 +98,7 @@ export async function getMemberRoom(
 
 export async function listOpenRooms(
   executor: Executor,
+  userId: string,
   { q, cursor }: OpenRoomsQuery
 ): Promise<OpenRoomsPage> {
   const rows = await executor
@@ -115,8 +116,12 @@ export async function listOpenRooms(
     )
     .orderBy(desc(rooms.id))
     .limit(OPEN_ROOMS_PAGE_SIZE + 1);
-  const items = rows
-    .slice(0, OPEN_ROOMS_PAGE_SIZE)
-    .map(({ room, ownerAlias }) => presentRoomListing(room, ownerAlias));
+  const pageRows = rows.slice(0, OPEN_ROOMS_PAGE_SIZE);
+  const roomIds = pageRows.map(row => row.room.id);
+  const memberRooms = await listMemberRooms(executor, userId, inArray(rooms.id, roomIds));
+  const items = pageRows.map(
+    ({ room, ownerAlias }) =>
+      memberRooms.find(({ id }) => id === room.id) ?? presentRoomListing(room, ownerAlias)
+  );
   return { items, nextCursor: rows.length > items.length ? (items.at(-1)?.id ?? null) : null };
 }

@@ -16,7 +16,9 @@ export const roomsFeature: Feature = {
     defineRoute(roomEndpoints.listMyRooms, async ({ db }, { caller }) => ({
       items: await listMemberRooms(db, caller.id),
     })),
-    defineRoute(roomEndpoints.listOpenRooms, ({ db }, { query }) => listOpenRooms(db, query)),
+    defineRoute(roomEndpoints.listOpenRooms, ({ db }, { caller, query }) =>
+      listOpenRooms(db, caller.id, query)
+    ),
     defineRoute(roomEndpoints.createRoom, (context, { caller, body }) =>
       createRoom(context, caller, body)
     ),

@@ -15,7 +15,7 @@ import { useMoodleAccount, useMoodleReload } from './moodle-queries';
 
 interface CourseRowsProps {
   title?: string;
-  onChoose: (courseId: number) => Promise<void>;
+  onChoose: (courseId: string) => Promise<void>;
 }
 
 function CourseRows({ title, onChoose }: CourseRowsProps): ReactNode {
@@ -61,7 +61,7 @@ export function RoomFromCourse(): ReactNode {
   const { api, rooms } = useAccount();
   if (useMoodleAccount().data?.state !== 'connected') return null;
 
-  async function createRoom(courseId: number): Promise<void> {
+  async function createRoom(courseId: string): Promise<void> {
     const room = await api.call(moodleEndpoints.createRoomFromCourse, { body: { courseId } });
     rooms.receiveRoom(room);
     navigation.replace('RoomChat', { roomId: room.id });
@@ -81,7 +81,7 @@ export function LinkCourseSheet({ onClose }: { onClose: () => void }): ReactNode
   const reload = useMoodleReload();
   const params = { roomId: useRoomId() };
 
-  async function linkCourse(courseId: number): Promise<void> {
+  async function linkCourse(courseId: string): Promise<void> {
     rooms.receiveRoom(await api.call(moodleEndpoints.linkCourse, { params, body: { courseId } }));
     reload();
     onClose();

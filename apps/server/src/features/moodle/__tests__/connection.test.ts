@@ -138,7 +138,7 @@ describe('courses', () => {
 
   it('are listed only if visible and taught, under a clean name in one language', async () => {
     expect(await teacher.get('/moodle/courses')).toEqual({
-      items: [{ id: taught.id, name: 'Logic & Sets' }],
+      items: [{ id: String(taught.id), name: 'Logic & Sets' }],
     });
   });
 

@@ -44,6 +44,17 @@ describe('GET /rooms/open', () => {
       expect(await listOpenRoomIds(teacher, query)).toEqual([room.id]);
   });
 
+  it("adds a member's own fields for members only", async () => {
+    const { student, room } = await createClass(server, {
+      room: { title: 'Topology', visibility: 'open' },
+      students: [{}],
+    });
+    const stranger = await createUser(server);
+    const findRoom = async user => (await user.get('/rooms/open?q=topology')).items[0];
+    expect(await findRoom(student)).toEqual(await student.get(`/rooms/${room.id}`));
+    expect(await findRoom(stranger)).not.toHaveProperty('pinned');
+  });
+
   it('treats % as text', async () => {
     const { teacher, room } = await createClass(server, {
       room: { title: 'Top 1% club', visibility: 'open' },

@@ -34,6 +34,7 @@ describe('GET /rooms/:id/messages/search', () => {
     ['100%', ['Worth 100% of a_b']],
     ['A_B', ['Worth 100% of a_b']],
     ['\\', []],
+    ['', []],
     ['ـ', []],
   ])('for %j finds %j', async (q, expectedTexts) => {
     expect(await searchTexts(q)).toEqual(expectedTexts);
