@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { createClass } from '@halaqa/test/builders';
+import { createClass, signInAgain } from '@halaqa/test/builders';
 import { LARGE_FILE, startPausedDownload } from '@halaqa/test/transfers';
 import { startServerForFile } from '@halaqa/test/vitest-server';
 import { openLog } from '../../log';
@@ -43,6 +43,20 @@ test('signing out cuts off a download', async () => {
   await student.post('/auth/logout', { refreshToken: student.tokens.refreshToken });
 
   await expectCutOff(download);
+});
+
+test("a password reset cuts off every session's socket and download", async () => {
+  const { student, startDownload } = await createClassWithFile();
+  const sessions = [student, await signInAgain(server, student)];
+  const connections = await Promise.all(sessions.map(session => session.connect()));
+  const downloads = await Promise.all(sessions.map(startDownload));
+
+  const { challengeId } = await student.post('/auth/password/forgot', { email: student.email });
+  const code = await server.mailbox.takeCode(student.email);
+  await student.post('/auth/password/reset', { challengeId, code, password: 'a new password' });
+
+  for (const { socket } of connections) await expect.poll(() => socket.connected).toBe(false);
+  for (const download of downloads) await expectCutOff(download);
 });
 
 test("deleting a room cuts off its zip, but not its owner's other download", async () => {
