@@ -8,6 +8,7 @@ import { sessions, users, type UserRow } from '../features/accounts/tables';
 import { assignments } from '../features/assignments/tables';
 import { changeMemberIdentity } from '../features/members/member-identity';
 import { memberships } from '../features/members/tables';
+import { runChange } from '../features/rooms/room-change';
 import { rooms } from '../features/rooms/tables';
 import { submissions } from '../features/submissions/tables';
 import { audiences } from '../realtime/audiences';
@@ -29,7 +30,7 @@ export async function setFullName(
 ): Promise<string> {
   const { fullName } = parseInput(NameInputSchema, { fullName: typedName });
   const user = await requireUser(context, email);
-  await changeMemberIdentity(context, user.id, { fullName });
+  await runChange(context, change => changeMemberIdentity(change, user.id, { fullName }));
   // A device reloads its profile when it reconnects.
   context.io.in(audiences.user(user.id)).disconnectSockets(true);
   return `${user.email} is now named ${fullName}.`;
