@@ -21,10 +21,11 @@ async function findViolations(page) {
 
 /** A link inside a sentence is exempt, as in WCAG. */
 function findSmallTargets(page) {
-  const controls = page.locator(CONTROL_SELECTOR.join()).filter({ visible: true });
+  const controls = page.locator(CONTROL_SELECTOR.join());
   return controls.evaluateAll(
     (elements, minSize) =>
       elements
+        .filter(element => element.checkVisibility({ visibilityProperty: true }))
         .filter(element => getComputedStyle(element).display !== 'inline')
         .filter(({ offsetWidth, offsetHeight }) => Math.min(offsetWidth, offsetHeight) < minSize)
         .map(

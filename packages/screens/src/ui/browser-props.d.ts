@@ -1,5 +1,5 @@
 /** Props that react-native-web adds, and that React Native ignores. */
-import 'react-native';
+import type { GestureResponderEvent } from 'react-native';
 
 declare module 'react-native' {
   interface ViewProps {

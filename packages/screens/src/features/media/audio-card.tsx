@@ -62,7 +62,7 @@ export function AudioCard({ file, colors, isVoice }: AudioProps & { isVoice: boo
   const durationSec = playback?.durationSec ?? file.attachment.durationSec ?? 0;
 
   return (
-    <Column gap="xs" style={[styles.card, { width: useMediaWidth() }]}>
+    <Column gap="xs" style={[styles.card, isRtl && styles.rtlCard, { width: useMediaWidth() }]}>
       {!isVoice && <AudioTitle file={file} colors={colors} />}
       <Row gap="md" style={isRtl && styles.unmirrored}>
         {download ? (
@@ -105,6 +105,8 @@ export function AudioCard({ file, colors, isVoice }: AudioProps & { isVoice: boo
 
 const useStyles = createStyles(({ spacing }) => ({
   card: { paddingHorizontal: spacing.sm, paddingTop: spacing.sm },
+  // The play button is on the side of the message's time, which overlaps the card's bottom edge.
+  rtlCard: { paddingBottom: spacing.sm },
   unmirrored: { flexDirection: 'row-reverse' },
   time: { minWidth: spacing.xxl },
 }));
