@@ -18,7 +18,7 @@ export function AssignmentActions({ assignment }: { assignment: Assignment }): R
 
   async function deleteAssignment(): Promise<void> {
     await api.call(assignmentEndpoints.deleteAssignment, { params });
-    navigation.goBack();
+    navigation.popTo('Assignments', { roomId });
     await rooms.catchUp(roomId);
   }
 
