@@ -68,6 +68,7 @@ function getEnrolledUsers(
   return [...course.roles]
     .filter(([, role]) => !options.has('onlyactive') || role !== 'suspended')
     .filter(([user]) => !options.has('withcapability') || !isTeacher(user, course))
+    .filter(([user]) => course.teacherGroup?.includes(user) ?? true)
     .slice(offset, offset + Number(options.get('limitnumber') ?? Infinity))
     .map(([{ id, fullname, email }]) => ({ id, fullname, email }));
 }

@@ -110,6 +110,8 @@ export interface Course {
   fullname: string;
   visible: number;
   roles: Map<User, Role>;
+  /** With separate groups, the only users that a roster lists. */
+  teacherGroup?: User[];
   sections: Section[];
   modules: Module[];
   discussions: Discussion[];

@@ -157,6 +157,13 @@ describe('matching', () => {
     expect(await send()).toEqual([expected]);
   });
 
+  it("lists a student outside the teacher's separate group as unmatched", async () => {
+    const { course, returnMark, send } = await createAssignment();
+    course.teacherGroup = [];
+    await returnMark(student, { points: 70 });
+    expect(await send()).toEqual(['unmatched']);
+  });
+
   it('never grades a connected student who is not enrolled in the course', async () => {
     const { course, source, returnMark, send } = await createAssignment();
     course.roles.delete(student.moodle);
