@@ -3,6 +3,7 @@ import { and, eq, inArray, isNull, or } from 'drizzle-orm';
 import { ApiError, LIMITS, type MoodleLink, type OfferedRoom, type Room } from '@halaqa/contract';
 import * as moodle from '@halaqa/moodle';
 import type { ServerContext } from '../../context';
+import { audiences } from '../../realtime/audiences';
 import { users, type UserRow } from '../accounts/tables';
 import { memberships } from '../members/tables';
 import { assertCanPublish, assertOwner, requireMember, requireOwner } from '../rooms/room-access';
@@ -13,7 +14,7 @@ import { rooms, type RoomRow } from '../rooms/tables';
 import { requestSync } from './course-sync';
 import { findLink, listImports } from './import-queries';
 import { fitName } from './imported-text';
-import { announceMoodleChange, requestAsMoodleUser } from './moodle-access';
+import { requestAsMoodleUser } from './moodle-access';
 import { moodleLinks } from './tables';
 
 export async function listLinkableCourses(
@@ -36,9 +37,15 @@ async function requireLinkableCourse(
   throw new ApiError('forbidden', { message: `Course ${courseId} is hidden or not the caller's` });
 }
 
+/** Tells every member, because students' screens also depend on the link. */
+async function deleteLink(change: Change, roomId: string): Promise<void> {
+  await change.tx.delete(moodleLinks).where(eq(moodleLinks.roomId, roomId));
+  change.afterCommit(() => change.context.io.to(audiences.members(roomId)).emit('moodle:updated'));
+}
+
 async function saveLink(change: Change, room: RoomRow, course: moodle.Course): Promise<Room> {
   const { tx } = change;
-  await tx.delete(moodleLinks).where(eq(moodleLinks.roomId, room.id));
+  await deleteLink(change, room.id);
   await tx
     .insert(moodleLinks)
     .values({ roomId: room.id, courseId: course.id, courseName: course.name });
@@ -85,8 +92,7 @@ export function unlinkCourse(
 ): Promise<void> {
   return changeRoom(context, userId, roomId, async (change, access) => {
     assertOwner(access);
-    await change.tx.delete(moodleLinks).where(eq(moodleLinks.roomId, roomId));
-    change.afterCommit(() => announceMoodleChange(context, userId));
+    await deleteLink(change, roomId);
   });
 }
 

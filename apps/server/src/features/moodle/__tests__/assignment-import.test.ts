@@ -198,6 +198,14 @@ describe('a later sync', () => {
 });
 
 describe('a student', () => {
+  it('is told when the course is unlinked', async () => {
+    const { roomPath } = await createCourse();
+    const { listPayloads, flushEvents } = await student.connect();
+    await teacher.delete(`${roomPath}/moodle`);
+    await flushEvents();
+    expect(listPayloads('moodle:updated')).toHaveLength(1);
+  });
+
   it('cannot link, unlink, sync, publish or see marks', async () => {
     const { course, roomPath, publishAssignment } = await createCourse();
     const { id, path } = await publishAssignment();
