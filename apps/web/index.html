@@ -8,7 +8,9 @@
     />
     <meta name="color-scheme" content="light dark" />
     <title>Halaqa</title>
-    <link rel="icon" href="data:," />
+    <link rel="icon" href="/favicon.png" sizes="32x32" />
+    <link rel="icon" href="/favicon.svg" type="image/svg+xml" />
+    <link rel="apple-touch-icon" href="/apple-touch-icon.png" />
     <!-- vite.config.ts adds the script of the entry point that PUSH_SERVICE chooses. -->
   </head>
   <body>

@@ -7,6 +7,8 @@ import { resolveEntryPoint } from '../entry-points.ts';
 const offlineOptions: Partial<VitePWAOptions> = {
   // The app's own code registers the worker, so the page needs no inline script.
   injectRegister: false,
+  // globPatterns already matches them.
+  includeManifestIcons: false,
   manifest: {
     name: 'Halaqa · حلقة',
     short_name: 'Halaqa',
@@ -14,6 +16,11 @@ const offlineOptions: Partial<VitePWAOptions> = {
     display: 'standalone',
     theme_color: '#006B7A',
     background_color: '#FAFAFA',
+    icons: [
+      { src: 'icon-192.png', sizes: '192x192', type: 'image/png' },
+      { src: 'icon-512.png', sizes: '512x512', type: 'image/png' },
+      { src: 'icon-maskable-512.png', sizes: '512x512', type: 'image/png', purpose: 'maskable' },
+    ],
   },
   workbox: {
     // Everything in the build, lazily loaded chunks and fonts included.

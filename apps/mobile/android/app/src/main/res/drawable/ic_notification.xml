@@ -1,10 +1,6 @@
-<vector xmlns:android="http://schemas.android.com/apk/res/android" android:width="24dp" android:height="24dp" android:viewportWidth="100" android:viewportHeight="100">
-  <path android:fillColor="#FFFFFFFF" android:pathData="M39.0,14.0a11,11 0 1,0 22,0a11,11 0 1,0 -22,0Z"/>
-  <path android:fillColor="#FFFFFFFF" android:pathData="M72.2,28.3a7.5,7.5 0 1,0 15,0a7.5,7.5 0 1,0 -15,0Z"/>
-  <path android:fillColor="#FFFFFFFF" android:pathData="M79.5,60.5a7.5,7.5 0 1,0 15,0a7.5,7.5 0 1,0 -15,0Z"/>
-  <path android:fillColor="#FFFFFFFF" android:pathData="M59.0,86.2a7.5,7.5 0 1,0 15,0a7.5,7.5 0 1,0 -15,0Z"/>
-  <path android:fillColor="#FFFFFFFF" android:pathData="M26.0,86.2a7.5,7.5 0 1,0 15,0a7.5,7.5 0 1,0 -15,0Z"/>
-  <path android:fillColor="#FFFFFFFF" android:pathData="M5.5,60.5a7.5,7.5 0 1,0 15,0a7.5,7.5 0 1,0 -15,0Z"/>
-  <path android:fillColor="#FFFFFFFF" android:pathData="M12.8,28.3a7.5,7.5 0 1,0 15,0a7.5,7.5 0 1,0 -15,0Z"/>
-  <path android:fillColor="#FFFFFFFF" android:pathData="M50,33a19,19 0 0,1 19,19v15a4,4 0 0,1 -4,4H50a19,19 0 0,1 0,-38Z"/>
+<vector xmlns:android="http://schemas.android.com/apk/res/android" android:width="24dp" android:height="24dp" android:viewportWidth="109" android:viewportHeight="109">
+  <group android:translateX="4.5" android:translateY="4.5">
+    <path android:fillColor="#FFFFFF" android:pathData="M50 30a20 20 0 0 1 20 20v17a3 3 0 0 1 -3 3H50a20 20 0 0 1 0 -40ZM48.26 89.51a8 8 0 1 0 16 0a8 8 0 1 0 -16 0ZM23.84 85.64a8 8 0 1 0 16 0a8 8 0 1 0 -16 0ZM6.36 68.16a8 8 0 1 0 16 0a8 8 0 1 0 -16 0ZM2.49 43.74a8 8 0 1 0 16 0a8 8 0 1 0 -16 0ZM13.72 21.72a8 8 0 1 0 16 0a8 8 0 1 0 -16 0ZM35.74 10.49a8 8 0 1 0 16 0a8 8 0 1 0 -16 0ZM60.16 14.36a8 8 0 1 0 16 0a8 8 0 1 0 -16 0ZM77.64 31.84a8 8 0 1 0 16 0a8 8 0 1 0 -16 0ZM81.51 56.26a8 8 0 1 0 16 0a8 8 0 1 0 -16 0Z" />
+    <path android:fillColor="#FFFFFF" android:pathData="M68.28 78.28a10 10 0 1 0 20 0a10 10 0 1 0 -20 0Z" />
+  </group>
 </vector>

@@ -1,0 +1,5 @@
+<!-- The launch screen before Android 12. -->
+<layer-list xmlns:android="http://schemas.android.com/apk/res/android">
+  <item android:drawable="@color/halaqa_background" />
+  <item android:drawable="@drawable/launch_logo" android:gravity="center" />
+</layer-list>
