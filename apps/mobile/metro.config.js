@@ -4,6 +4,9 @@ const { resolveEntryPoint } = require('tsx/cjs/api').require('../entry-points.ts
 
 const config = getDefaultConfig(__dirname);
 
+// The address is inlined into cached modules, so another address must not reuse them.
+config.cacheVersion += `:${process.env.EXPO_PUBLIC_SERVER_URL ?? ''}`;
+
 function getBundlePathname(entryPath) {
   const path = relative(config.server.unstable_serverRoot, entryPath);
   return `/${path.replaceAll('\\', '/').replace(/\.ts$/, '.bundle')}`;
