@@ -1,4 +1,4 @@
 /** The plain entry point, for `PUSH_SERVICE=none`. */
-import { registerPhoneApp } from './phone-app';
+import { registerPhoneApp } from './index';
 
 registerPhoneApp();
