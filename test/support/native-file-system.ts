@@ -7,9 +7,10 @@ import { pathToFileURL } from 'node:url';
 import { afterAll, vi } from 'vitest';
 
 export const CachesDirectoryPath = mkdtempSync(join(tmpdir(), 'halaqa-cache-'));
-afterAll(() => unlink(CachesDirectoryPath));
+export const DocumentDirectoryPath = mkdtempSync(join(tmpdir(), 'halaqa-documents-'));
+afterAll(() => Promise.all([unlink(CachesDirectoryPath), unlink(DocumentDirectoryPath)]));
 
-export const { stat, rename: moveFile } = fs;
+export const { copyFile, stat, rename: moveFile } = fs;
 export const downloadFile = vi.fn();
 export const stopDownload = vi.fn();
 export const exists = async (path: string) => existsSync(path);
