@@ -1,6 +1,6 @@
 /** Formats times and sizes in the interface language and the device's time zone. */
 import { DateTime } from 'luxon';
-import type { Language } from '@halaqa/contract';
+import { normalizeDigits, type Language } from '@halaqa/contract';
 import { getTranslator } from '@halaqa/locales';
 import { useLanguage } from './language';
 
@@ -25,20 +25,24 @@ function countDaysFromToday(time: DateTime): number {
   return Math.round(time.startOf('day').diff(DateTime.now().startOf('day'), 'days').days);
 }
 
+/** Uses ASCII digits, as counts, codes and file names do. Hermes on iOS ignores `numberingSystem`. */
+function formatLocalized(time: DateTime, options: Intl.DateTimeFormatOptions): string {
+  return normalizeDigits(time.toLocaleString(options));
+}
+
 function createFormatters(language: Language): Formatters {
   const t = getTranslator(language);
-  // One digit script throughout, so that times match counts, codes and file names.
   const locale = { locale: language, numberingSystem: 'latn', outputCalendar: 'gregory' } as const;
   const parseInstant = (instant: string): DateTime => DateTime.fromISO(instant, locale);
 
   const formatTime = (instant: string): string =>
-    parseInstant(instant).toLocaleString(DateTime.TIME_SIMPLE);
+    formatLocalized(parseInstant(instant), DateTime.TIME_SIMPLE);
 
   function formatDate(instant: string): string {
     const time = parseInstant(instant);
     const isThisYear = time.year === DateTime.now().year;
     const detail = isThisYear ? ({ weekday: 'short' } as const) : ({ year: 'numeric' } as const);
-    return time.toLocaleString({ day: 'numeric', month: 'short', ...detail });
+    return formatLocalized(time, { day: 'numeric', month: 'short', ...detail });
   }
 
   function formatDay(instant: string): string {
