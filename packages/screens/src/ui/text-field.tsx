@@ -3,7 +3,7 @@ import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import { useState, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TextInput, View, type TextInputProps } from 'react-native';
+import { Platform, TextInput, View, type TextInputProps } from 'react-native';
 import { detectTextDirection, type TextDirection } from '@halaqa/contract';
 import { useDirection } from '../i18n/language';
 import { IconButton } from './button';
@@ -50,6 +50,8 @@ export function TextField({
   const fieldStyles = useFieldStyles();
   const isRtl = useDirection() === 'rtl';
   const [isRevealed, setIsRevealed] = useState(false);
+  const physicalToggleSpace = isRtl ? styles.toggleSpaceLeft : styles.toggleSpaceRight;
+  const toggleSpace = Platform.OS === 'web' ? physicalToggleSpace : styles.toggleSpaceEnd;
   return (
     <Field label={label} hint={hint} errorText={errorText}>
       <View>
@@ -61,7 +63,7 @@ export function TextField({
           style={[
             fieldStyles.box,
             props.multiline && styles.multiline,
-            secureTextEntry && (isRtl ? styles.toggleSpaceLeft : styles.toggleSpaceRight),
+            secureTextEntry && toggleSpace,
             errorText !== undefined && fieldStyles.invalid,
             style,
           ]}
@@ -110,7 +112,8 @@ export const INPUT_PRESETS = {
 const useStyles = createStyles(({ spacing, sizes }) => ({
   multiline: { minHeight: sizes.control * 2.5, paddingVertical: spacing.md, verticalAlign: 'top' },
   toggle: { position: 'absolute', top: 0, bottom: 0, end: spacing.xxs, justifyContent: 'center' },
-  // Physical sides, because the input's own direction may differ from the layout's.
+  // React Native mirrors left and right; a browser takes `end` from the input's own direction.
+  toggleSpaceEnd: { paddingEnd: sizes.control },
   toggleSpaceLeft: { paddingLeft: sizes.control },
   toggleSpaceRight: { paddingRight: sizes.control },
 }));
