@@ -1,8 +1,8 @@
 /** A bottom sheet on a phone and a dialog on a wide screen. Render it only while it is open. */
 import X from 'lucide-react-native/icons/x';
-import type { ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { Modal, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDevice } from '../app/contexts';
 import { UserText } from './app-text';
@@ -19,6 +19,17 @@ export interface SheetProps {
   children?: ReactNode;
 }
 
+/** iOS presents one modal at a time, so a sheet waits a frame for the one that it replaces. */
+function useCanPresent(): boolean {
+  const [canPresent, setCanPresent] = useState(Platform.OS !== 'ios');
+  useEffect(() => {
+    if (canPresent) return undefined;
+    const frame = requestAnimationFrame(() => setCanPresent(true));
+    return () => cancelAnimationFrame(frame);
+  }, [canPresent]);
+  return canPresent;
+}
+
 /**
  * iOS cannot present a modal or a system picker while another modal animates away, so sheets close
  * without an animation.
@@ -29,18 +40,23 @@ export function Sheet({ title, onClose, isMenu, children }: SheetProps): ReactNo
   const { KeyboardSpacer } = useDevice();
   const insets = useSafeAreaInsets();
   const isDialog = useIsWideLayout();
+  const canPresent = useCanPresent();
+  const frameInsets = {
+    marginTop: insets.top,
+    paddingHorizontal: Math.max(insets.left, insets.right),
+  };
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
+      visible={canPresent}
+      supportedOrientations={['portrait', 'landscape']}
       aria-label={title}
       onRequestClose={onClose}
     >
       <KeyboardSpacer style={styles.scrim}>
-        <DirectionView
-          style={[styles.frame, isDialog && styles.dialogFrame, { marginTop: insets.top }]}
-        >
+        <DirectionView style={[styles.frame, isDialog && styles.dialogFrame, frameInsets]}>
           <View
             aria-hidden
             style={StyleSheet.absoluteFill}
