@@ -33,7 +33,8 @@ export function AccountNavigator(): ReactNode {
   return (
     <ScreenBannerContext value={BANNER}>
       <NavigationRoot linking={LINKING}>
-        <Stack.Navigator screenOptions={{ headerShown: false }}>
+        {/* From iOS 26 any sideways drag goes back by default, including the swipe to reply. */}
+        <Stack.Navigator screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}>
           <Stack.Screen name="Home" component={HomeTabs} />
           {ROUTE_NAMES.map(name => (
             <Stack.Screen
