@@ -8,6 +8,8 @@ const KEY_PURPOSES = [
   'downloadCookie',
   'unsubscribeLink',
   'challengeCode',
+  'moodleToken',
+  'moodlePassport',
 ] as const;
 
 export type Keys = Record<(typeof KEY_PURPOSES)[number], Uint8Array>;

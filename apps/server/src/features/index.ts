@@ -4,11 +4,13 @@ import { assignmentsFeature } from './assignments/routes';
 import { attachmentsFeature } from './attachments/routes';
 import { changesFeature } from './changes/routes';
 import type { Feature } from './feature';
+import { fileWritesFeature } from './file-writes/file-write-journal';
 import { gradebookFeature } from './gradebook/routes';
 import { healthFeature } from './health/routes';
 import { marksFeature } from './marks/routes';
 import { membersFeature } from './members/routes';
 import { messagesFeature } from './messages/routes';
+import { moodleFeature } from './moodle/routes';
 import { notificationsFeature } from './notifications/routes';
 import { questionsFeature } from './questions/routes';
 import { reportsFeature } from './reports/routes';
@@ -23,11 +25,13 @@ export const FEATURES: Feature[] = [
   assignmentsFeature,
   attachmentsFeature,
   changesFeature,
+  fileWritesFeature,
   gradebookFeature,
   healthFeature,
   marksFeature,
   membersFeature,
   messagesFeature,
+  moodleFeature,
   notificationsFeature,
   questionsFeature,
   reportsFeature,

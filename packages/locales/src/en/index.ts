@@ -13,6 +13,7 @@ export * from './mail';
 export * from './marks';
 export * from './media';
 export * from './members';
+export * from './moodle';
 export * from './notifications';
 export * from './profile';
 export * from './questions';

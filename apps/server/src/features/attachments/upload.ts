@@ -8,7 +8,7 @@ import { presentAttachment } from './attachment-queries';
 import { replaceWithChatImage } from './chat-image';
 import { resolveMimeType, SIGNATURE_BYTES } from './media-types';
 import { readMultipartUpload, type MultipartUpload } from './multipart';
-import { deleteStoredFile, type StoredFile } from './stored-file';
+import type { StoredFile } from './stored-file';
 import { attachments } from './tables';
 
 async function storeUnchanged(
@@ -48,13 +48,9 @@ export async function receiveUpload(
   const original = await storeUnchanged(context, upload);
   const isChatImage = fields.purpose === 'chat_image';
   const file = isChatImage ? await replaceWithChatImage(context.fileStore, original) : original;
-  try {
-    const values = { ...fields, ...file, ownerId, uploadStartedAt };
-    return presentAttachment(
-      takeSingleRow(await context.db.insert(attachments).values(values).returning())
-    );
-  } catch (error) {
-    await deleteStoredFile(context.fileStore, file);
-    throw error;
-  }
+  // An insert that throws may still have committed, so the file is left to the write journal.
+  const values = { ...fields, ...file, ownerId, uploadStartedAt };
+  return presentAttachment(
+    takeSingleRow(await context.db.insert(attachments).values(values).returning())
+  );
 }

@@ -5,6 +5,7 @@ import type { RouteProps } from '../../navigation/routes';
 import { Screen, ScreenScroll } from '../../ui';
 import { InvitationSection } from '../invitations/invitation-section';
 import { MembersSection } from '../members/members-section';
+import { RoomMoodleSection } from '../moodle/room-moodle-section';
 import { MuteSection } from '../notifications/mute-section';
 import { RoomGate } from '../rooms/room-gate';
 import { LeaveSection } from './leave-section';
@@ -19,6 +20,7 @@ export function RoomInfoScreen({ route }: RouteProps<'RoomInfo'>): ReactNode {
         <ScreenScroll>
           <OverviewSection />
           <InvitationSection />
+          <RoomMoodleSection />
           <MuteSection />
           <MembersSection />
           <OwnerSection />
