@@ -2,6 +2,7 @@
 import Check from 'lucide-react-native/icons/check';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import type { ReactNode } from 'react';
+import { StatusBar } from 'react-native';
 import { Dropdown } from 'react-native-element-dropdown';
 import { useDirection } from '../i18n/language';
 import { AppText, getAlignmentStyle } from './app-text';
@@ -48,6 +49,8 @@ export function SelectField<Value extends string>({
 
 const useStyles = createStyles(({ colors, spacing, radii, sizes }) => ({
   list: {
+    // The library adds Android's status bar, which an edge-to-edge window has already counted.
+    top: -(StatusBar.currentHeight ?? 0),
     overflow: 'hidden',
     borderRadius: radii.control,
     borderWidth: 1,
