@@ -9,6 +9,7 @@ import workerUrl from './notification-worker?worker&url';
 
 /** No page or file is in this scope, so the worker never competes with the app's offline cache. */
 const WORKER_SCOPE = new URL('notifications/', new URL(workerUrl, location.href)).href;
+const ICON_PATH = `${import.meta.env.BASE_URL}icon-192.png`;
 
 /** False without HTTPS, and in Safari on iOS outside a home screen app. */
 export function isNotificationApiAvailable(): boolean {
@@ -44,7 +45,7 @@ export function createBrowserPresenter(): NoticePresenter {
     requestPermission: () => Notification.requestPermission(),
     async show({ id, category, title, body, target }) {
       const data: NoticeData = { target, path: buildTargetPath(target) };
-      const options = { tag: id, renotify: category === 'important', body, data };
+      const options = { tag: id, renotify: category === 'important', body, data, icon: ICON_PATH };
       await (await getRegistration()).showNotification(title, options);
     },
     async dismiss(idPrefix) {
