@@ -1,6 +1,9 @@
 /** A class with something to show on every screen. The student's language is Arabic. */
+import { addAssignment, addCourse, addUser } from '../moodle-stand-in';
+import { createClass } from './builders';
 import { createWav, sendPhoto } from './media-samples';
-import { startMoodleClassForFile } from './moodle';
+import { connectMoodle, startMoodleForFile } from './moodle';
+import { startServerForFile } from './vitest-server';
 
 async function fillChat(teacher, student, roomId: string) {
   const rules = await teacher.sendMessage(roomId, { text: 'See https://example.edu' });
@@ -19,21 +22,39 @@ async function fillChat(teacher, student, roomId: string) {
   return question;
 }
 
+/** Links the room to a Moodle course, and resolves with the assignment imported from it. */
+async function importAssignment(server, site, { teacher, student, room }) {
+  for (const user of [teacher, student]) {
+    user.moodle = addUser(site, { fullname: user.fullName });
+    await connectMoodle(user);
+  }
+  const course = addCourse(site, room.title, [
+    [teacher.moodle, 'editingteacher'],
+    [student.moodle, 'student'],
+  ]);
+  addAssignment(site, course, {});
+  await teacher.put(`/rooms/${room.id}/moodle`, { courseId: course.id });
+  await server.waitForDueJobs();
+  const [assignment] = (await teacher.get(`/rooms/${room.id}/assignments`)).items;
+  await teacher.post(`/rooms/${room.id}/moodle/publish`, { assignmentIds: [assignment.id] });
+  return assignment;
+}
+
 export async function startActiveClassForFile() {
-  const { server, teacher, student, classmate, createCourse } = await startMoodleClassForFile();
-  const { room, roomPath, publishAssignment } = await createCourse();
-  const { joinCode } = await teacher.patch(roomPath, { visibility: 'closed' });
+  const site = await startMoodleForFile();
+  const server = await startServerForFile({ settings: { MOODLE_URL: site.url } });
+  const { teacher, student, classmate, room } = await createClass(server);
   student.tokens.user = await student.patch('/me', { language: 'ar' });
   const question = await fillChat(teacher, student, room.id);
   await classmate.post(`/messages/${question.id}/reports`);
-  const assignment = await publishAssignment();
+  const assignment = await importAssignment(server, site, { teacher, student, room });
   await student.submit(assignment.id);
   return {
     server,
     users: { teacher, student },
     routeParameters: {
       roomId: room.id,
-      invitationKey: joinCode,
+      invitationKey: room.joinCode,
       assignmentId: assignment.id,
       studentId: student.id,
     },

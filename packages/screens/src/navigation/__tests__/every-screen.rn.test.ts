@@ -2,6 +2,8 @@ import { format } from 'node:util';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { ActivityIndicator, Platform } from 'react-native';
 import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
+import { LANGUAGES } from '@halaqa/contract';
+import { getTranslator } from '@halaqa/locales';
 import { startActiveClassForFile } from '@halaqa/test/active-class';
 import { renderApp } from '@halaqa/test/native-app';
 import { ACCOUNT_SCREENS } from '../account-screens';
@@ -43,6 +45,13 @@ async function waitForContent() {
   });
 }
 
+/** With one of these on show, the screen's own content never mounted. */
+function listFailureTexts() {
+  return LANGUAGES.map(getTranslator)
+    .flatMap(t => [t('common.loadFailed'), t('errors.room_deleted'), t('errors.not_found')])
+    .filter(text => screen.queryAllByText(text, { exact: false }).length > 0);
+}
+
 /** Events from the real server arrive outside act(), which is not a fault of the screen. */
 function listConsoleProblems() {
   return [...console.error.mock.calls, ...console.warn.mock.calls]
@@ -67,6 +76,7 @@ describe.each(['teacher', 'student'])('a %s', role => {
     await renderApp(server, users[role]);
     await findScreen(routeName);
     await waitForContent();
+    expect(listFailureTexts()).toEqual([]);
     screen.unmount();
     expect(listConsoleProblems()).toEqual([]);
   });
