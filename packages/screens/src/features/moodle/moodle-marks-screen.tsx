@@ -19,6 +19,7 @@ import {
   useContentStyle,
 } from '../../ui';
 import { AssignmentGate } from '../assignments/assignment-gate';
+import { OwnerGate } from '../rooms/owner-gate';
 import { isSendable, MarkPreviewRow } from './mark-preview-row';
 import { MoodleAccountGate } from './moodle-account-gate';
 import { useMoodleAssignment } from './moodle-queries';
@@ -93,15 +94,17 @@ function MarkPreviewList({ assignmentId }: { assignmentId: string }): ReactNode 
 export function MoodleMarksScreen({ route }: RouteProps<'MoodleMarks'>): ReactNode {
   const { t } = useTranslation();
   return (
-    <AssignmentGate {...route.params}>
-      {assignment => (
-        <Screen title={t('moodleMarks.title')} subtitle={assignment.title}>
-          <MoodleAccountGate explanation={t('moodleMarks.needsAccount')}>
-            <MarkPreviewList assignmentId={assignment.id} />
-          </MoodleAccountGate>
-        </Screen>
-      )}
-    </AssignmentGate>
+    <OwnerGate roomId={route.params.roomId}>
+      <AssignmentGate {...route.params}>
+        {assignment => (
+          <Screen title={t('moodleMarks.title')} subtitle={assignment.title}>
+            <MoodleAccountGate explanation={t('moodleMarks.needsAccount')}>
+              <MarkPreviewList assignmentId={assignment.id} />
+            </MoodleAccountGate>
+          </Screen>
+        )}
+      </AssignmentGate>
+    </OwnerGate>
   );
 }
 
