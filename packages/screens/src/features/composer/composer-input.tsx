@@ -1,13 +1,9 @@
 /** The composer's text field. It grows with its text, up to four lines. */
-import type { ReactNode } from 'react';
-import { View, type TextInputKeyPressEvent } from 'react-native';
-import {
-  AppText,
-  BareTextInput,
-  createStyles,
-  useIsWideLayout,
-  type BareTextInputProps,
-} from '../../ui';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useImperativeHandle, useRef, useState, type ReactNode } from 'react';
+import { View, type TextInput, type TextInputKeyPressEvent } from 'react-native';
+import { useDevice } from '../../app/contexts';
+import { AppText, BareTextInput, createStyles, type BareTextInputProps } from '../../ui';
 
 const MAX_VISIBLE_LINES = 4;
 
@@ -22,12 +18,23 @@ function isSendShortcut({ nativeEvent }: TextInputKeyPressEvent): boolean {
   return key === 'Enter' && shiftKey === false && !isComposing;
 }
 
-export function ComposerInput({ onEnter, ...props }: ComposerInputProps): ReactNode {
+export function ComposerInput({ ref, onEnter, ...props }: ComposerInputProps): ReactNode {
   const styles = useStyles();
-  const isWide = useIsWideLayout();
+  const { keyboard } = useDevice();
+  const inputRef = useRef<TextInput>(null);
+  useImperativeHandle(ref, () => inputRef.current as TextInput, []);
+  // A browser would put the caret before a restored draft. It applies this selection only once.
+  const [initialSelection] = useState(keyboard && { start: props.value.length });
+
+  // The field empties on sending, when the Send button may have taken the focus.
+  const isEmpty = props.value === '';
+  const isScreenFocused = useIsFocused();
+  useEffect(() => {
+    if (isScreenFocused && keyboard?.isPhysical()) inputRef.current?.focus();
+  }, [isEmpty, isScreenFocused, keyboard]);
 
   function handleKeyPress(event: TextInputKeyPressEvent): void {
-    if (!isWide || !isSendShortcut(event)) return;
+    if (!isSendShortcut(event) || !keyboard?.isPhysical()) return;
     event.preventDefault();
     onEnter();
   }
@@ -38,7 +45,14 @@ export function ComposerInput({ onEnter, ...props }: ComposerInputProps): ReactN
       <AppText aria-hidden numberOfLines={MAX_VISIBLE_LINES} style={styles.sizer}>
         {`${props.value}\u00A0`}
       </AppText>
-      <BareTextInput {...props} multiline onKeyPress={handleKeyPress} style={styles.input} />
+      <BareTextInput
+        {...props}
+        ref={inputRef}
+        selection={initialSelection}
+        multiline
+        onKeyPress={handleKeyPress}
+        style={styles.input}
+      />
     </View>
   );
 }
