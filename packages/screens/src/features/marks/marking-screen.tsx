@@ -6,6 +6,7 @@ import { getCurrentMark, type Assignment, type RosterEntry } from '@halaqa/contr
 import { useAppNavigation, type AccountRoutes, type RouteProps } from '../../navigation/routes';
 import { EmptyState, QueryPlaceholder, Screen, ScreenScroll } from '../../ui';
 import { AssignmentGate } from '../assignments/assignment-gate';
+import { OwnerGate } from '../rooms/owner-gate';
 import { useParticipation } from '../rooms/room-gate';
 import { ExtensionRow } from '../roster/extension-row';
 import { filterRoster } from '../roster/roster-filters';
@@ -87,8 +88,10 @@ function Marking({
 
 export function MarkingScreen({ route: { params } }: RouteProps<'Marking'>): ReactNode {
   return (
-    <AssignmentGate {...params}>
-      {assignment => <Marking {...params} assignment={assignment} />}
-    </AssignmentGate>
+    <OwnerGate roomId={params.roomId}>
+      <AssignmentGate {...params}>
+        {assignment => <Marking {...params} assignment={assignment} />}
+      </AssignmentGate>
+    </OwnerGate>
   );
 }
