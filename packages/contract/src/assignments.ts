@@ -53,6 +53,7 @@ export function getOwnDeadline({ myDeadline, deadline }: Assignment): Date {
 export const DeadlineSchema = InstantSchema.transform(text => new Date(text));
 
 export const AssignmentCreateSchema = z.object({
+  clientId: IdSchema.optional(),
   title: createNameSchema(LIMITS.assignmentTitleLength),
   instructions: createTextSchema(LIMITS.instructionsLength).optional(),
   deadline: DeadlineSchema,
@@ -68,7 +69,7 @@ export const AssignmentCreateSchema = z.object({
 });
 export type AssignmentCreate = z.infer<typeof AssignmentCreateSchema>;
 
-export const AssignmentUpdateSchema = AssignmentCreateSchema.partial();
+export const AssignmentUpdateSchema = AssignmentCreateSchema.omit({ clientId: true }).partial();
 export type AssignmentUpdate = z.infer<typeof AssignmentUpdateSchema>;
 
 export const assignmentEndpoints = defineEndpoints({

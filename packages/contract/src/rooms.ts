@@ -64,6 +64,7 @@ export const CourseLinkSchema = z
   .nullish();
 
 export const RoomCreateSchema = z.object({
+  clientId: IdSchema.optional(),
   title: createNameSchema(LIMITS.roomTitleLength),
   description: createTextSchema(LIMITS.roomDescriptionLength).optional(),
   visibility: z.enum(VISIBILITIES),
@@ -71,10 +72,12 @@ export const RoomCreateSchema = z.object({
 });
 export type RoomCreate = z.infer<typeof RoomCreateSchema>;
 
-export const RoomUpdateSchema = RoomCreateSchema.extend({
-  teacherOnly: z.boolean(),
-  archived: z.boolean(),
-}).partial();
+export const RoomUpdateSchema = RoomCreateSchema.omit({ clientId: true })
+  .extend({
+    teacherOnly: z.boolean(),
+    archived: z.boolean(),
+  })
+  .partial();
 export type RoomUpdate = z.infer<typeof RoomUpdateSchema>;
 
 export const JoinByCodeSchema = z.object({

@@ -7,6 +7,7 @@ import { LIMITS } from './limits';
 export const TICKET_CATEGORIES = ['bug', 'feedback'] as const;
 
 export const TicketCreateSchema = z.object({
+  clientId: IdSchema.optional(),
   category: z.enum(TICKET_CATEGORIES),
   message: createTextSchema(LIMITS.ticketMessageLength),
   screenshotId: IdSchema.nullish(),

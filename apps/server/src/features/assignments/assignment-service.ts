@@ -1,5 +1,5 @@
 /** Creates and edits assignments. */
-import { eq } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import type { Assignment, AssignmentCreate, AssignmentUpdate } from '@halaqa/contract';
 import type { ServerContext } from '../../context';
 import { takeSingleRow } from '../../db/database';
@@ -81,6 +81,13 @@ export function createAssignment(
 ): Promise<Assignment> {
   return changeRoom(context, userId, roomId, async (change, access) => {
     assertCanPublish(access);
+    if (input.clientId) {
+      const [repeated] = await change.tx
+        .select({ id: assignments.id })
+        .from(assignments)
+        .where(and(eq(assignments.roomId, roomId), eq(assignments.clientId, input.clientId)));
+      if (repeated) return getAssignment(change.tx, userId, repeated.id);
+    }
     const assignment = await insertAssignment(change, access.room, input);
     await replaceHandouts(change.tx, userId, assignment, []);
     return getAssignment(change.tx, userId, assignment.id);

@@ -1,11 +1,11 @@
 import {
-  index,
   integer,
   numeric,
   pgEnum,
   pgTable,
   primaryKey,
   text,
+  uniqueIndex,
   uuid,
 } from 'drizzle-orm/pg-core';
 import { defineIdColumn, defineInstantColumn } from '../../db/columns';
@@ -25,6 +25,7 @@ export const assignments = pgTable(
     roomId: uuid()
       .notNull()
       .references(() => rooms.id),
+    clientId: uuid(),
     rev: integer().notNull(),
     /** A deleted assignment stays as a row, so that catching up reports its removal. */
     status: assignmentStatusEnum().notNull().default('published'),
@@ -36,7 +37,7 @@ export const assignments = pgTable(
     handoutIds: uuid().array().notNull().default([]),
     createdAt: defineInstantColumn().notNull(),
   },
-  table => [index().on(table.roomId)]
+  table => [uniqueIndex().on(table.roomId, table.clientId)]
 );
 export type AssignmentRow = typeof assignments.$inferSelect;
 

@@ -1,6 +1,6 @@
 /** Creates and edits rooms. */
 import { randomInt } from 'node:crypto';
-import { eq } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import {
   ApiError,
   createInvalidInputError,
@@ -15,6 +15,7 @@ import type { ServerContext } from '../../context';
 import { takeSingleRow, type Executor } from '../../db/database';
 import { audiences } from '../../realtime/audiences';
 import { users, type UserRow } from '../accounts/tables';
+import { lockUser } from '../accounts/user-lock';
 import { enrollMember } from '../members/enrollment';
 import { assertOwner } from './room-access';
 import { changeRoom, runChange, takeNextRev, type Change } from './room-change';
@@ -85,6 +86,14 @@ export function createRoom(
   input: RoomCreate
 ): Promise<Room> {
   return runChange(context, async change => {
+    if (input.clientId) {
+      await lockUser(change.tx, owner.id);
+      const [repeated] = await change.tx
+        .select({ id: rooms.id })
+        .from(rooms)
+        .where(and(eq(rooms.ownerId, owner.id), eq(rooms.clientId, input.clientId)));
+      if (repeated) return getMemberRoom(change.tx, owner.id, repeated.id);
+    }
     const room = await insertRoom(change, owner, input);
     return getMemberRoom(change.tx, owner.id, room.id);
   });

@@ -1,5 +1,14 @@
 import { sql } from 'drizzle-orm';
-import { boolean, index, integer, pgEnum, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import {
+  boolean,
+  index,
+  integer,
+  pgEnum,
+  pgTable,
+  text,
+  uniqueIndex,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import { VISIBILITIES } from '@halaqa/contract';
 import { defineIdColumn, defineInstantColumn } from '../../db/columns';
 import { users } from '../accounts/tables';
@@ -14,6 +23,7 @@ export const rooms = pgTable(
     ownerId: uuid()
       .notNull()
       .references(() => users.id),
+    clientId: uuid(),
     title: text().notNull(),
     description: text().notNull(),
     /** The title and the description, folded for search. */
@@ -33,7 +43,7 @@ export const rooms = pgTable(
     lastMessageAt: defineInstantColumn(),
   },
   table => [
-    index().on(table.ownerId),
+    uniqueIndex().on(table.ownerId, table.clientId),
     index('rooms_open_search_index')
       .using('gin', table.searchText.op('gin_trgm_ops'))
       .where(sql`visibility = 'open'`),

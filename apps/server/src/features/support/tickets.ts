@@ -4,6 +4,7 @@ import type { TicketCreate } from '@halaqa/contract';
 import type { ServerContext } from '../../context';
 import { takeSingleRow, type Executor } from '../../db/database';
 import { enqueueJob } from '../../jobs/job';
+import { lockUser } from '../accounts/user-lock';
 import { claimUploads, deleteAttachments, lockUploads } from '../attachments/attachment-lifecycle';
 import { attachments } from '../attachments/tables';
 import { supportTickets } from './tables';
@@ -16,6 +17,16 @@ export async function createTicket(
 ): Promise<{ id: string }> {
   await context.rateLimits.consume('ticketsPerUser', userId);
   return context.db.transaction(async tx => {
+    if (ticket.clientId) {
+      await lockUser(tx, userId);
+      const [repeated] = await tx
+        .select({ id: supportTickets.id })
+        .from(supportTickets)
+        .where(
+          and(eq(supportTickets.userId, userId), eq(supportTickets.clientId, ticket.clientId))
+        );
+      if (repeated) return repeated;
+    }
     if (ticket.screenshotId) {
       const uploads = await lockUploads(tx, userId, [ticket.screenshotId]);
       await claimUploads(tx, uploads, { usage: 'ticket' });

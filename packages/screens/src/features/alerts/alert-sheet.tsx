@@ -1,11 +1,11 @@
 /** The teacher's form for an alert. It stays mounted while closed, so a typed note is kept. */
 import Square from 'lucide-react-native/icons/square';
 import SquareCheck from 'lucide-react-native/icons/square-check';
-import { useRef, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { v4 as createUuid } from 'uuid';
-import { ALERT_PRESETS, AlertSendSchema, messageEndpoints, type AlertSend } from '@halaqa/contract';
+import { ALERT_PRESETS, AlertSendSchema, messageEndpoints } from '@halaqa/contract';
 import { useAccount } from '../../app/contexts';
+import { useClientId } from '../../hooks/use-client-id';
 import { useSchemaForm } from '../../hooks/use-schema-form';
 import { ChoiceRows, FormTextField, ListRow, Sheet, SubmitButton, Touchable } from '../../ui';
 import { useSetTeacherOnly } from '../chat/teacher-only';
@@ -26,20 +26,16 @@ export function AlertSheet({ isOpen, onClose }: AlertSheetProps): ReactNode {
   const { teacherOnly } = useParticipation();
   const setTeacherOnly = useSetTeacherOnly();
   const [isTeacherOnlyChecked, setIsTeacherOnlyChecked] = useState(false);
-  const lastAttempt = useRef<AlertSend>(null);
+  const { getClientId, resetClientId } = useClientId();
 
   const form = useSchemaForm({
     schema: AlertFormSchema,
     defaultValues: { preset: 'quiet_please', note: '' },
     async onSubmit({ preset, note }) {
-      // A retry of the same alert keeps its clientId, so a lost response cannot post it twice.
-      const previous = lastAttempt.current;
-      const isRetry = previous?.preset === preset && previous.note === note;
-      const body = isRetry ? previous : { clientId: createUuid(), preset, note };
-      lastAttempt.current = body;
+      const body = { clientId: getClientId([preset, note]), preset, note };
       rooms.receiveMessage(await api.call(messageEndpoints.sendAlert, { params, body }));
       if (preset === 'quiet_please' && isTeacherOnlyChecked) await setTeacherOnly(true);
-      lastAttempt.current = null;
+      resetClientId();
       setIsTeacherOnlyChecked(false);
       form.setValue('note', '');
       onClose();

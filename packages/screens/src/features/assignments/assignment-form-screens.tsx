@@ -4,6 +4,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { assignmentEndpoints } from '@halaqa/contract';
 import { useAccount } from '../../app/contexts';
+import { useClientId } from '../../hooks/use-client-id';
 import { useAppNavigation, type RouteProps } from '../../navigation/routes';
 import { Screen } from '../../ui';
 import { RoomGate } from '../rooms/room-gate';
@@ -22,13 +23,14 @@ export function CreateAssignmentScreen({ route }: RouteProps<'CreateAssignment'>
   const navigation = useAppNavigation();
   const { api, rooms } = useAccount();
   const { roomId } = route.params;
+  const { getClientId } = useClientId();
   const now = useServerTime();
   const [defaultValues] = useState(() => createDefaultValues(now));
 
   async function createAssignment(body: AssignmentValues): Promise<void> {
     const assignment = await api.call(assignmentEndpoints.createAssignment, {
       params: { roomId },
-      body,
+      body: { ...body, clientId: getClientId(body) },
     });
     rooms.receiveAssignment(assignment);
     navigation.replace('AssignmentDetail', { roomId, assignmentId: assignment.id });

@@ -11,6 +11,7 @@ import {
   type TicketCreate,
 } from '@halaqa/contract';
 import { useAccount, useAccountSelector, useDevice } from '../../app/contexts';
+import { useClientId } from '../../hooks/use-client-id';
 import { useSchemaForm } from '../../hooks/use-schema-form';
 import { useAppNavigation } from '../../navigation/routes';
 import { UnsavedChangesGuard } from '../../navigation/unsaved-changes-guard';
@@ -29,6 +30,7 @@ function TicketForm({ onSent }: { onSent: () => void }): ReactNode {
   const { t } = useTranslation();
   const { api } = useAccount();
   const { files } = useDevice();
+  const { getClientId } = useClientId();
   const [screenshot, setScreenshot] = useState<LocalFile | null>(null);
   const [uploadedFraction, setUploadedFraction] = useState(0);
 
@@ -41,7 +43,7 @@ function TicketForm({ onSent }: { onSent: () => void }): ReactNode {
         onProgress: setUploadedFraction,
       }));
     await api.call(supportEndpoints.createTicket, {
-      body: { ...values, screenshotId: upload?.id },
+      body: { ...values, screenshotId: upload?.id, clientId: getClientId([values, screenshot]) },
     });
     onSent();
   }

@@ -1,8 +1,18 @@
+import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 import { createClass } from '@halaqa/test/builders';
 import { startServerForFile } from '@halaqa/test/vitest-server';
 
 const server = await startServerForFile();
+
+describe('POST /rooms/:id/assignments', () => {
+  it('returns the first assignment for a repeated clientId', async () => {
+    const { teacher, createAssignment } = await createClass(server, { students: [] });
+    const fields = { clientId: randomUUID(), handoutIds: [(await teacher.upload()).id] };
+    const first = await createAssignment(fields);
+    expect(await createAssignment(fields)).toEqual(first);
+  });
+});
 
 describe('PATCH /assignments/:id', () => {
   it('posts a card only when the deadline moves', async () => {

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 import { createClass, createUser } from '@halaqa/test/builders';
 import { startServerForFile } from '@halaqa/test/vitest-server';
@@ -7,6 +8,16 @@ const listOpenRoomIds = async (user, q = '') =>
   (await user.get(`/rooms/open?q=${encodeURIComponent(q)}`)).items.map(room => room.id);
 
 describe('POST /rooms', () => {
+  it('returns the first room for a repeated clientId', async () => {
+    const teacher = await createUser(server, { role: 'teacher' });
+    const body = { clientId: randomUUID(), title: 'Statistics', visibility: 'closed' };
+    const [first, second] = await Promise.all([
+      teacher.post('/rooms', body),
+      teacher.post('/rooms', body),
+    ]);
+    expect(second.id).toBe(first.id);
+  });
+
   it('gives a closed room a code and keeps it out of the open rooms', async () => {
     const { teacher, room } = await createClass(server, { students: [] });
     expect(room.joinCode).toMatch(/^[A-HJ-NP-Z2-9]{6}$/);

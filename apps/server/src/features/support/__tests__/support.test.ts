@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 import { createUser } from '@halaqa/test/builders';
 import { startServerForFile } from '@halaqa/test/vitest-server';
@@ -26,6 +27,16 @@ describe('a support ticket', () => {
       replyTo: [{ address: user.email }],
       text: expect.stringContaining(TICKET.message),
     });
+  });
+
+  it('is stored once when its clientId is repeated', async () => {
+    const user = await createUser(server);
+    const fields = { clientId: randomUUID(), screenshotId: (await user.upload()).id };
+    const [first, second] = await Promise.all([
+      sendTicket(user, fields),
+      user.post('/support', { ...TICKET, ...fields }),
+    ]);
+    expect(second.id).toBe(first.id);
   });
 
   it('keeps markup in the message as text', async () => {
