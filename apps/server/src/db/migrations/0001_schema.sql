@@ -50,6 +50,7 @@ CREATE TABLE "users" (
 CREATE TABLE "assignments" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"room_id" uuid NOT NULL,
+	"client_id" uuid,
 	"rev" integer NOT NULL,
 	"status" "assignment_status" DEFAULT 'published' NOT NULL,
 	"title" text NOT NULL,
@@ -250,6 +251,7 @@ CREATE TABLE "message_reports" (
 CREATE TABLE "rooms" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"owner_id" uuid NOT NULL,
+	"client_id" uuid,
 	"title" text NOT NULL,
 	"description" text NOT NULL,
 	"search_text" text NOT NULL,
@@ -280,6 +282,7 @@ CREATE TABLE "submissions" (
 CREATE TABLE "support_tickets" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"user_id" uuid NOT NULL,
+	"client_id" uuid,
 	"category" "ticket_category" NOT NULL,
 	"message" text NOT NULL,
 	"screenshot_id" uuid,
@@ -325,7 +328,7 @@ ALTER TABLE "submissions" ADD CONSTRAINT "submissions_student_id_users_id_fk" FO
 ALTER TABLE "support_tickets" ADD CONSTRAINT "support_tickets_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "support_tickets" ADD CONSTRAINT "support_tickets_screenshot_id_attachments_id_fk" FOREIGN KEY ("screenshot_id") REFERENCES "public"."attachments"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
-CREATE INDEX "assignments_room_id_index" ON "assignments" USING btree ("room_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "assignments_room_id_client_id_index" ON "assignments" USING btree ("room_id","client_id");--> statement-breakpoint
 CREATE INDEX "attachments_room_id_assignment_id_index" ON "attachments" USING btree ("room_id","assignment_id");--> statement-breakpoint
 CREATE INDEX "attachments_unclaimed_index" ON "attachments" USING btree ("upload_started_at") WHERE usage is null;--> statement-breakpoint
 CREATE INDEX "memberships_user_id_index" ON "memberships" USING btree ("user_id");--> statement-breakpoint
@@ -344,7 +347,8 @@ CREATE UNIQUE INDEX "moodle_mark_transfers_assignment_id_student_id_index" ON "m
 CREATE INDEX "pending_mails_user_id_index" ON "pending_mails" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "question_votes_user_id_index" ON "question_votes" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "message_reports_room_id_index" ON "message_reports" USING btree ("room_id");--> statement-breakpoint
-CREATE INDEX "rooms_owner_id_index" ON "rooms" USING btree ("owner_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "rooms_owner_id_client_id_index" ON "rooms" USING btree ("owner_id","client_id");--> statement-breakpoint
 CREATE INDEX "rooms_open_search_index" ON "rooms" USING gin ("search_text" gin_trgm_ops) WHERE visibility = 'open';--> statement-breakpoint
 CREATE UNIQUE INDEX "submissions_assignment_id_student_id_version_index" ON "submissions" USING btree ("assignment_id","student_id","version");--> statement-breakpoint
-CREATE UNIQUE INDEX "submissions_assignment_id_student_id_client_id_index" ON "submissions" USING btree ("assignment_id","student_id","client_id");
+CREATE UNIQUE INDEX "submissions_assignment_id_student_id_client_id_index" ON "submissions" USING btree ("assignment_id","student_id","client_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "support_tickets_user_id_client_id_index" ON "support_tickets" USING btree ("user_id","client_id");
