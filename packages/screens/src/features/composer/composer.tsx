@@ -1,7 +1,7 @@
 /** Where a member writes, or the reason why they cannot. */
 import Lock from 'lucide-react-native/icons/lock';
 import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
-import { memo, useState, type ReactNode, type Ref } from 'react';
+import { memo, useEffect, useState, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
 import { findPostingRestriction, isBlank, MessageTextSchema, parseInput } from '@halaqa/contract';
@@ -18,6 +18,9 @@ import { RecordButton } from './record-button';
 import { RecordingBar } from './recording-bar';
 import { useVoiceNote } from './use-voice-note';
 
+/** Send stays this long after a press, so that a double tap cannot start the microphone. */
+const DOUBLE_TAP_MS = 400;
+
 interface ComposerProps {
   inputRef?: Ref<TextInput>;
   /** The message that the next one replies to. */
@@ -32,6 +35,12 @@ function ComposerForm({ inputRef, replyToId, onQueued }: ComposerProps): ReactNo
   const roomId = useRoomId();
   const { outbox, drafts } = useAccount();
   const [text, setText] = useState(() => drafts.get(roomId));
+  const [hasJustSent, setHasJustSent] = useState(false);
+  useEffect(() => {
+    if (!hasJustSent) return undefined;
+    const timer = setTimeout(() => setHasJustSent(false), DOUBLE_TAP_MS);
+    return () => clearTimeout(timer);
+  }, [hasJustSent]);
 
   const queueFile: QueueFile = async (message, file) => {
     await outbox.queueMessage({ ...message, roomId, replyToId }, file);
@@ -50,6 +59,7 @@ function ComposerForm({ inputRef, replyToId, onQueued }: ComposerProps): ReactNo
     // The field empties at once for the next message; the stored draft covers the text until the
     // outbox holds it.
     setText('');
+    setHasJustSent(true);
     try {
       await outbox.queueMessage({
         roomId,
@@ -87,7 +97,7 @@ function ComposerForm({ inputRef, replyToId, onQueued }: ComposerProps): ReactNo
         </Row>
         {hasRecording && <RecordingBar voice={voice} />}
       </Column>
-      {hasRecording || isBlank(text) ? (
+      {hasRecording || (isBlank(text) && !hasJustSent) ? (
         <RecordButton voice={voice} />
       ) : (
         <IconButton
