@@ -9,6 +9,9 @@ export function startMessageInvalidation({ store, listeners, connection }: Accou
     if (messages.some(message => message.rev > message.seq)) {
       store.dispatch(invalidateQueries(queryTags.openQuestionCounts));
     }
+    if (messages.some(message => message.attachment)) {
+      store.dispatch(invalidateQueries(queryTags.sharedFiles(roomId)));
+    }
     if (messages.some(message => message.state === 'deleted')) {
       store.dispatch(invalidateQueries(queryTags.messages(roomId)));
     }

@@ -13,6 +13,7 @@ export const queryTags = {
   students: (roomId: string): string => `students:${roomId}`,
   /** Invalidated when one of the room's messages is deleted. */
   messages: (roomId: string): string => `messages:${roomId}`,
+  sharedFiles: (roomId: string): string => `shared-files:${roomId}`,
   reports: (roomId: string): string => `reports:${roomId}`,
   openQuestionCounts: 'open-question-counts',
   submissions: (assignmentId: string): string => `submissions:${assignmentId}`,

@@ -22,7 +22,9 @@ export function ResultPages(props: ResultPagesProps): ReactNode {
   const query = useEndpointQuery(
     'q' in filter ? searchEndpoints.searchMessages : searchEndpoints.listSharedFiles,
     { params: { roomId }, query: { ...filter, cursor } },
-    { tags: [queryTags.messages(roomId)] }
+    {
+      tags: [queryTags.messages(roomId), ...('q' in filter ? [] : [queryTags.sharedFiles(roomId)])],
+    }
   );
   if (!query.data) return <QueryPlaceholder query={query} />;
   const { items, nextCursor } = query.data;
