@@ -1,6 +1,7 @@
 import { createClass, insertMessages } from '../support/builders';
 import { openChat } from '../support/chat-driver';
 import { expect, test } from '../support/journey';
+import { sendPhoto } from '../support/media-samples';
 
 test('a swipe replies, and the quote follows its original', async ({ server, openApp }) => {
   const { teacher, student, room } = await createClass(server, { students: [{ language: 'ar' }] });
@@ -82,4 +83,15 @@ test('search and Files open a message in its position', async ({ server, openApp
   await expect(chat.getText(deleted.text)).toBeHidden();
   await chat.openItem(kept.text);
   await expect(chat.getRow(kept.text)).toBeInViewport();
+});
+
+test('an open Files view shows the thumbnail of a new photo', async ({ server, openApp }) => {
+  const { teacher, student, room } = await createClass(server, { students: [{}] });
+  const chat = await openChat(await openApp({ user: student }));
+  await chat.chooseRoomAction('Files');
+  await chat.openTab('Photos');
+  await expect(chat.getText('Nothing shared yet')).toBeVisible();
+
+  await sendPhoto(teacher, room.id);
+  await expect(chat.getButton(/^Photo/).locator('img')).toHaveAttribute('src', /^blob:/);
 });

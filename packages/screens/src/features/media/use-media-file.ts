@@ -20,6 +20,16 @@ export function getDownloadFraction(download: DownloadState): number {
   return download.status === 'running' ? download.receivedBytes / download.sizeBytes : 0;
 }
 
+/** The chat and the Files view can wait for one download, so only the last consumer cancels it. */
+const consumerCountsByUrl = new Map<string, number>();
+
+function changeConsumerCount(url: string, change: 1 | -1): number {
+  const count = (consumerCountsByUrl.get(url) ?? 0) + change;
+  if (count === 0) consumerCountsByUrl.delete(url);
+  else consumerCountsByUrl.set(url, count);
+  return count;
+}
+
 interface LoadedMedia {
   uri: string | null;
   hasFailed: boolean;
@@ -28,7 +38,7 @@ interface LoadedMedia {
 
 /** Loads `file` while the component is mounted. A failed load starts again after a reconnection. */
 export function useLoadedMedia(file: MediaFile | null): LoadedMedia {
-  const { media } = useAccount();
+  const { api, media } = useAccount();
   const [uri, setUri] = useState(() => file && media.peek(file));
   const [hasFailed, setHasFailed] = useState(false);
   const isOnline = useAccountSelector(state => selectConnectionStatus(state) === 'online');
@@ -36,12 +46,16 @@ export function useLoadedMedia(file: MediaFile | null): LoadedMedia {
 
   useEffect(() => {
     if (!file || hasFailed) return undefined;
+    const url = buildMediaUrl(api, file);
+    changeConsumerCount(url, 1);
     media.load(file).then(
       loadedUri => loadedUri && setUri(loadedUri),
       () => setHasFailed(true)
     );
-    return () => media.cancel(file);
-  }, [media, file, hasFailed]);
+    return () => {
+      if (changeConsumerCount(url, -1) === 0) media.cancel(file);
+    };
+  }, [api, media, file, hasFailed]);
 
   return { uri, hasFailed, retry: () => setHasFailed(false) };
 }

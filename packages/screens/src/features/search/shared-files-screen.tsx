@@ -21,6 +21,7 @@ import { useShowInChat } from '../chat/message-hooks';
 import { getSharedFileName, summarizeMessage } from '../chat/message-summary';
 import { useMemberAlias } from '../members/member-name';
 import { RoomGate, useRoomSelector } from '../rooms/room-gate';
+import { PhotoThumbnail } from './photo-thumbnail';
 import { ResultPages } from './result-pages';
 
 const KIND_ICONS = { documents: FileText, photos: Image, audio: Headphones };
@@ -35,7 +36,13 @@ function SharedFileRow({ message, kind }: { message: Message; kind: SharedFileKi
   return (
     <ListRow
       hasChevron
-      leading={<IconAvatar icon={KIND_ICONS[kind]} />}
+      leading={
+        kind === 'photos' ? (
+          <PhotoThumbnail message={message} />
+        ) : (
+          <IconAvatar icon={KIND_ICONS[kind]} />
+        )
+      }
       title={<UserText text={title} variant="label" numberOfLines={2} />}
       description={
         <AppText variant="caption" color="secondaryText">
