@@ -1,12 +1,13 @@
+/* WOFF2 copies of the phone's fonts. The originals and their licence are in packages/screens/assets/fonts. */
 @font-face {
   font-family: 'IBMPlexSansArabic-Regular';
-  src: url('@halaqa/screens/assets/fonts/IBMPlexSansArabic-Regular.ttf');
+  src: url('./fonts/IBMPlexSansArabic-Regular.woff2') format('woff2');
   font-display: swap;
 }
 
 @font-face {
   font-family: 'IBMPlexSansArabic-SemiBold';
-  src: url('@halaqa/screens/assets/fonts/IBMPlexSansArabic-SemiBold.ttf');
+  src: url('./fonts/IBMPlexSansArabic-SemiBold.woff2') format('woff2');
   font-display: swap;
 }
 
