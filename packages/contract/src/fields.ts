@@ -1,5 +1,4 @@
 /** Input field schemas and their error reporting, shared by the forms and the server. */
-import { IANAZone } from 'luxon';
 import { countGraphemes } from 'unicode-segmenter/grapheme';
 import * as z from 'zod';
 import {
@@ -70,9 +69,18 @@ export const InstantSchema = z.iso
   .datetime({ offset: true })
   .refine(text => text >= '1971' && text < '3000', reportFieldError({ reason: 'invalid' }));
 
+function isTimeZoneName(timeZone: string): boolean {
+  try {
+    new Intl.DateTimeFormat('en', { timeZone });
+    return true;
+  } catch {
+    return false;
+  }
+}
+
 export const TimeZoneSchema = z
   .string()
-  .refine(name => IANAZone.isValidZone(name), reportFieldError({ reason: 'invalid' }));
+  .refine(isTimeZoneName, reportFieldError({ reason: 'invalid' }));
 
 const HttpUrlSchema = z.url({ protocol: /^https?$/ }).regex(/^https?:\/\//i);
 

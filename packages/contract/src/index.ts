@@ -21,6 +21,7 @@ export * from './rooms';
 export * from './roster';
 export * from './rules/alias-tags';
 export * from './rules/deadlines';
+export * from './rules/lateness';
 export * from './rules/download-names';
 export * from './rules/join-code';
 export * from './rules/photos';

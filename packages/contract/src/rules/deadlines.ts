@@ -1,4 +1,4 @@
-/** Converts a picked wall-clock time into a deadline, and decides lateness. */
+/** Converts a picked wall-clock time into a deadline. */
 import { DateTime } from 'luxon';
 
 export interface WallClockTime {
@@ -16,8 +16,4 @@ export interface WallClockTime {
 export function resolveDeadline(time: WallClockTime, timeZone: string): Date {
   const candidates = DateTime.fromObject(time, { zone: timeZone }).getPossibleOffsets();
   return new Date(Math.max(...candidates.map(candidate => candidate.toMillis())) + 59_999);
-}
-
-export function isLate(submittedAt: Date, effectiveDeadline: Date): boolean {
-  return submittedAt > effectiveDeadline;
 }

@@ -1,5 +1,4 @@
 /** Formats times and sizes in the interface language and the device's time zone. */
-import { DateTime } from 'luxon';
 import type { Language } from '@halaqa/contract';
 import { getTranslator } from '@halaqa/locales';
 import { useLanguage } from './language';
@@ -7,6 +6,8 @@ import { useLanguage } from './language';
 const KILOBYTE = 2 ** 10;
 const MEGABYTE = 2 ** 20;
 const GIGABYTE = 2 ** 30;
+const MINUTE_MS = 60_000;
+const DAY_MS = 86_400_000;
 
 export interface Formatters {
   formatTime: (instant: string) => string;
@@ -21,28 +22,54 @@ export interface Formatters {
   formatBytes: (sizeBytes: number) => string;
 }
 
-function countDaysFromToday(time: DateTime): number {
-  return Math.round(time.startOf('day').diff(DateTime.now().startOf('day'), 'days').days);
+/** Returns the date whose UTC fields are those of the device's clock at `instant`. */
+function toWallClock(instant: string | number): Date {
+  const date = new Date(instant);
+  return new Date(date.getTime() - date.getTimezoneOffset() * MINUTE_MS);
+}
+
+/** Counts the device's calendar days since 1970. */
+export function getDayNumber(instant: string | number): number {
+  return Math.floor(toWallClock(instant).getTime() / DAY_MS);
+}
+
+function countDaysFromToday(instant: string): number {
+  return getDayNumber(instant) - getDayNumber(Date.now());
+}
+
+function formatZone(instant: string): string {
+  const offsetMin = -new Date(instant).getTimezoneOffset();
+  if (offsetMin === 0) return 'GMT';
+  const hours = Math.floor(Math.abs(offsetMin) / 60);
+  const minutes = Math.abs(offsetMin) % 60;
+  return `GMT${offsetMin > 0 ? '+' : '-'}${hours}${minutes > 0 ? `:${minutes}` : ''}`;
+}
+
+/** An `Intl.DateTimeFormat` is slow to build. In UTC it outlasts a change of the device's zone. */
+function createDateFormat(
+  language: Language,
+  options: Intl.DateTimeFormatOptions
+): (instant: string) => string {
+  // One digit script throughout, so that times match counts, codes and file names.
+  const locale = `${language}-u-ca-gregory-nu-latn`;
+  const format = new Intl.DateTimeFormat(locale, { ...options, timeZone: 'UTC' });
+  return instant => format.format(toWallClock(instant));
 }
 
 function createFormatters(language: Language): Formatters {
   const t = getTranslator(language);
-  // One digit script throughout, so that times match counts, codes and file names.
-  const locale = { locale: language, numberingSystem: 'latn', outputCalendar: 'gregory' } as const;
-  const parseInstant = (instant: string): DateTime => DateTime.fromISO(instant, locale);
-
-  const formatTime = (instant: string): string =>
-    parseInstant(instant).toLocaleString(DateTime.TIME_SIMPLE);
+  const formatTime = createDateFormat(language, { hour: 'numeric', minute: 'numeric' });
+  const dayAndMonth = { day: 'numeric', month: 'short' } as const;
+  const formatWithWeekday = createDateFormat(language, { ...dayAndMonth, weekday: 'short' });
+  const formatWithYear = createDateFormat(language, { ...dayAndMonth, year: 'numeric' });
 
   function formatDate(instant: string): string {
-    const time = parseInstant(instant);
-    const isThisYear = time.year === DateTime.now().year;
-    const detail = isThisYear ? ({ weekday: 'short' } as const) : ({ year: 'numeric' } as const);
-    return time.toLocaleString({ day: 'numeric', month: 'short', ...detail });
+    const isThisYear = new Date(instant).getFullYear() === new Date().getFullYear();
+    return isThisYear ? formatWithWeekday(instant) : formatWithYear(instant);
   }
 
   function formatDay(instant: string): string {
-    const dayCount = countDaysFromToday(parseInstant(instant));
+    const dayCount = countDaysFromToday(instant);
     if (dayCount === 0) return t('time.today');
     if (dayCount === 1) return t('time.tomorrow');
     return dayCount === -1 ? t('time.yesterday') : formatDate(instant);
@@ -57,13 +84,12 @@ function createFormatters(language: Language): Formatters {
     formatDay,
     formatDateTime,
     formatDeadline(instant) {
-      const time = parseInstant(instant);
-      const zone = time.offset === 0 ? 'GMT' : `GMT${time.toFormat('Z')}`;
+      const zone = formatZone(instant);
       const parts = { day: formatDate(instant), time: formatTime(instant) };
       return t('time.withZone', { time: t('time.dayAndTime', parts), zone });
     },
     formatRecency: instant =>
-      countDaysFromToday(parseInstant(instant)) === 0 ? formatTime(instant) : formatDay(instant),
+      countDaysFromToday(instant) === 0 ? formatTime(instant) : formatDay(instant),
     formatBytes(sizeBytes) {
       // Rounded up, so that a file just over a limit never reads as equal to it.
       const roundUp = (unit: number): number => Math.ceil((sizeBytes / unit) * 10) / 10;

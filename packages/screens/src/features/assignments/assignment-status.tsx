@@ -1,6 +1,5 @@
 /** An assignment's deadline and progress: a student's own status, or the teacher's count. */
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
-import { Duration } from 'luxon';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getOwnDeadline, isLate, type Assignment } from '@halaqa/contract';
@@ -22,12 +21,9 @@ function TimeLeftTag({ assignment }: { assignment: Assignment }): ReactNode {
       assignment.mySubmission === null && <Tag label={t('assignments.overdue')} tone="danger" />
     );
   }
-  const { days, hours, minutes } = Duration.fromMillis(remainingMs).shiftTo(
-    'days',
-    'hours',
-    'minutes',
-    'seconds'
-  );
+  const minutes = Math.floor(remainingMs / 60_000);
+  const hours = Math.floor(minutes / 60);
+  const days = Math.floor(hours / 24);
   if (days > 0) return <Tag label={t('assignments.daysLeft', { count: days })} />;
   if (hours > 0) return <Tag label={t('assignments.hoursLeft', { count: hours })} tone="warning" />;
   const label =

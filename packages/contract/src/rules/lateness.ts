@@ -1,0 +1,3 @@
+export function isLate(submittedAt: Date, effectiveDeadline: Date): boolean {
+  return submittedAt > effectiveDeadline;
+}
