@@ -1,5 +1,7 @@
+import { constants as zlibConstants } from 'node:zlib';
 import react from '@vitejs/plugin-react';
 import { defineConfig, normalizePath, type Plugin } from 'vite';
+import { compression, defineAlgorithm } from 'vite-plugin-compression2';
 import { VitePWA, type VitePWAOptions } from 'vite-plugin-pwa';
 import { resolveEntryPoint } from '../entry-points.ts';
 
@@ -18,13 +20,18 @@ const offlineOptions: Partial<VitePWAOptions> = {
   workbox: {
     // Everything in the build, lazily loaded chunks and fonts included.
     globPatterns: ['**/*'],
-    // The plugin adds the manifest itself.
-    globIgnores: ['manifest.webmanifest'],
+    // The plugin adds the manifest itself, and the server picks among the compressed copies.
+    globIgnores: ['manifest.webmanifest', '**/*.{br,gz}'],
     maximumFileSizeToCacheInBytes: 8 * 2 ** 20,
     clientsClaim: true,
     inlineWorkboxRuntime: true,
   },
 };
+
+/** The highest quality, 11, would triple the time of a build. */
+const brotli = defineAlgorithm('brotliCompress', {
+  params: { [zlibConstants.BROTLI_PARAM_QUALITY]: 9 },
+});
 
 /** React Native libraries ship their browser implementations as `.web.*` files. */
 const extensions = [
@@ -58,9 +65,18 @@ function injectEntryPoint(): Plugin {
 /** A direct `eval`, even one that never runs, stops the minifier from renaming in its chunk. */
 const MODULES_WITH_EVAL = /expo-modules-core.src.uuid.index|fetchThenEvalJs/;
 
+/** These only declare components, but their packages do not say so, and unused ones would stay. */
+const MODULES_WITHOUT_SIDE_EFFECTS =
+  /react-native-gesture-handler.lib.module.(components|handlers.\w+Handler\.js)|react-native-svg|react-native-screens|react-native-element-dropdown/;
+
 export default defineConfig(({ mode }) => ({
   base: '/app/',
-  plugins: [injectEntryPoint(), react(), VitePWA(offlineOptions)],
+  plugins: [
+    injectEntryPoint(),
+    react(),
+    VitePWA(offlineOptions),
+    compression({ algorithms: ['gzip', brotli] }),
+  ],
   define: {
     __DEV__: JSON.stringify(mode !== 'production'),
     global: 'globalThis',
@@ -75,7 +91,18 @@ export default defineConfig(({ mode }) => ({
       shimMissingExports: true,
       // gesture-handler requires it only optionally, and the screens' gestures run without it.
       external: ['react-native-reanimated'],
-      output: { codeSplitting: { groups: [{ name: 'expo-eval', test: MODULES_WITH_EVAL }] } },
+      treeshake: {
+        moduleSideEffects: [{ test: MODULES_WITHOUT_SIDE_EFFECTS, sideEffects: false }],
+      },
+      output: {
+        codeSplitting: {
+          groups: [
+            { name: 'expo-eval', test: MODULES_WITH_EVAL },
+            // One file compresses better than the many that the lazy screens would share.
+            { name: 'app', tags: ['$initial'] },
+          ],
+        },
+      },
     },
   },
 }));

@@ -5,6 +5,7 @@ export type * from './device/media-device';
 export { useFormatters } from './i18n/formatters';
 export {
   AppText,
+  createLazyComponent,
   createStyles,
   FONT_FAMILIES,
   Icon,

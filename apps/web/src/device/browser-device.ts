@@ -1,8 +1,7 @@
 /** The device interface, implemented with browser APIs. */
 import { View } from 'react-native';
 import { getTimeZone } from 'react-native-localize';
-import type { Device } from '@halaqa/screens';
-import { DateTimeInput } from './date-time-input';
+import { createLazyComponent, type Device } from '@halaqa/screens';
 import { pickDocuments } from './document-picker';
 import { EdgeFade } from './edge-fade';
 import { canShareFile, saveFile, shareFile } from './file-sharing';
@@ -42,7 +41,7 @@ export const browserDevice: Device = {
   copyText: text => navigator.clipboard.writeText(text),
   shareText: 'share' in navigator ? shareText : undefined,
   openPhoneApp: matchMedia('(pointer: coarse)').matches ? url => location.assign(url) : undefined,
-  DateTimeInput,
+  DateTimeInput: createLazyComponent(async () => (await import('./date-time-input')).DateTimeInput),
   EdgeFade,
   // The viewport's `interactive-widget` setting makes the browser resize the page itself.
   KeyboardSpacer: View,

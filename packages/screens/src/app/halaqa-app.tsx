@@ -7,11 +7,14 @@ import { selectUser, startClient, type Client } from '@halaqa/client';
 import type { Device } from '../device/device';
 import type { PushService } from '../features/notifications/push-service';
 import { LanguageProvider } from '../i18n/language-provider';
-import { SignedOutNavigator } from '../navigation/signed-out-navigator';
-import { createStyles, DirectionView, ToastProvider, useTheme } from '../ui';
+import { createLazyComponent, createStyles, DirectionView, ToastProvider, useTheme } from '../ui';
 import { AccountRoot } from './account-root';
 import { ClientContext, DeviceContext, PreferencesContext, usePreferences } from './contexts';
 import { useStoredPreferences } from './preferences';
+
+const SignedOutNavigator = createLazyComponent(
+  async () => (await import('../navigation/signed-out-navigator')).SignedOutNavigator
+);
 
 export interface HalaqaAppProps {
   device: Device;

@@ -10,7 +10,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { DueScreen } from '../features/due/due-screen';
-import { ProfileScreen } from '../features/profile/profile-screen';
+import { ProfileScreen } from '../features/profile/lazy-profile-screen';
 import { RoomsScreen } from '../features/rooms/rooms-screen';
 import { Icon, useTheme, type IconSource } from '../ui';
 import type { TabRoutes } from './routes';

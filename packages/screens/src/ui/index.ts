@@ -8,6 +8,7 @@ export * from './direction-view';
 export * from './field';
 export * from './form';
 export * from './icon';
+export * from './lazy-component';
 export * from './list-row';
 export * from './logo';
 export * from './notice';

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { Message } from '@halaqa/contract';
 import { useFormatters } from '../../i18n/formatters';
 import { AppText, Column, createStyles, getWashColor, IconAvatar, Row } from '../../ui';
-import { LinkedText } from '../chat/linked-text';
+import { LinkedText } from '../chat/lazy-linked-text';
 import { ALERT_ICONS } from './alert-icons';
 
 interface AlertBannerProps {

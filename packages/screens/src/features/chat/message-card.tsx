@@ -10,7 +10,7 @@ import { useFormatters } from '../../i18n/formatters';
 import { AppText, createStyles, Icon, Row } from '../../ui';
 import { MessageAttachment } from '../media/message-attachment';
 import type { ChatItem } from './chat-items';
-import { LinkedText } from './linked-text';
+import { LinkedText } from './lazy-linked-text';
 import { ReplyQuote } from './reply-quote';
 
 const SEND_STATE_ICONS = { pending: Clock, failed: CircleAlert, sent: Check };

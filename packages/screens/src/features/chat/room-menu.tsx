@@ -13,7 +13,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useAppNavigation } from '../../navigation/routes';
 import { createStyles, IconButton, Tag } from '../../ui';
-import { AlertSheet } from '../alerts/alert-sheet';
+import { AlertSheet } from '../alerts/lazy-alert-sheet';
 import { OpenQuestionsTag } from '../questions/open-questions-tag';
 import { useReportsQuery } from '../reports/use-reports-query';
 import { useParticipation, useRoomId, useRoomSelector } from '../rooms/room-gate';

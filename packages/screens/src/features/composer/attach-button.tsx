@@ -12,7 +12,8 @@ import { describeFileRefusal } from '../files/file-refusal';
 import { usePhotoPicker } from '../files/use-photo-picker';
 import { AttachMenu, type AttachmentSource } from './attach-menu';
 import { DropOverlay } from './drop-overlay';
-import { SendFilesSheet, type FileSelection, type SendCallbacks } from './send-files-sheet';
+import { SendFilesSheet } from './lazy-send-files-sheet';
+import type { FileSelection, SendCallbacks } from './send-files-sheet';
 
 const MAX_PHOTOS_PER_PICK = 10;
 

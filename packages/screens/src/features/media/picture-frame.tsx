@@ -1,9 +1,9 @@
 /** The area of a picture in a message. It has its final size before the picture loads. */
-import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText, createStyles, getWashColor } from '../../ui';
 import { useMediaWidth } from './card-layout';
+import { Image } from './lazy-image';
 
 const MIN_WIDTH = 160;
 const MIN_HEIGHT = 96;

@@ -1,8 +1,8 @@
 /** An image that zooms by pinch or double tap, pans while zoomed, and is dismissed by a swipe. */
-import { Image } from 'expo-image';
 import { useRef, useState, type ReactNode } from 'react';
 import { Animated, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { Image } from './lazy-image';
 
 const MAX_SCALE = 6;
 const DOUBLE_TAP_SCALE = 2.5;

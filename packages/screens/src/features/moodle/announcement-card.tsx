@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Message } from '@halaqa/contract';
 import { AppText, Card, Column, Icon, Row, UserText } from '../../ui';
-import { LinkedText } from '../chat/linked-text';
+import { LinkedText } from '../chat/lazy-linked-text';
 import { OpenInMoodleButton } from './open-in-moodle-button';
 
 export function AnnouncementCard({ message }: { message: Message }): ReactNode {

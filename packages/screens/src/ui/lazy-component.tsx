@@ -1,0 +1,63 @@
+/**
+ * Components whose code the browser downloads on first use; a phone has it in its bundle.
+ * `React.lazy` cannot retry a failed download, and Suspense shows a fallback for at least 300 ms.
+ */
+import { useEffect, useState, type ComponentType, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Screen, type ScreenProps } from './screen';
+import { ErrorState, LoadingState } from './status-views';
+
+const RETRY_DELAY_MS = 5000;
+
+type ComponentLoader<Props> = () => Promise<ComponentType<Props>>;
+
+/**
+ * `renderPlaceholder` receives `status`: a spinner, or an error with a retry button. A failed
+ * download also repeats by itself, so a small placeholder may leave `status` out.
+ */
+export function createLazyComponent<Props extends object>(
+  loadComponent: ComponentLoader<Props>,
+  renderPlaceholder: (status: ReactNode, props: Props) => ReactNode = status => status
+): ComponentType<Props> {
+  let loadedComponent: ComponentType<Props> | undefined;
+
+  return function LazyComponent(props: Props): ReactNode {
+    const { t } = useTranslation();
+    const [Component, setComponent] = useState(() => loadedComponent);
+    const [hasFailed, setHasFailed] = useState(false);
+
+    useEffect(() => {
+      if (Component) return undefined;
+      if (hasFailed) {
+        const timer = setTimeout(() => setHasFailed(false), RETRY_DELAY_MS);
+        return () => clearTimeout(timer);
+      }
+      loadComponent().then(
+        component => {
+          loadedComponent = component;
+          setComponent(() => component);
+        },
+        () => setHasFailed(true)
+      );
+      return undefined;
+    }, [Component, hasFailed]);
+
+    if (Component) return <Component {...props} />;
+    if (!hasFailed) return renderPlaceholder(<LoadingState />, props);
+    return renderPlaceholder(
+      <ErrorState text={t('errors.unavailable')} onRetry={() => setHasFailed(false)} />,
+      props
+    );
+  };
+}
+
+export function createLazyScreen<Props extends object>(
+  loadComponent: ComponentLoader<Props>,
+  { isTab }: Pick<ScreenProps, 'isTab'> = {}
+): ComponentType<Props> {
+  return createLazyComponent(loadComponent, status => (
+    <Screen title="…" isTab={isTab}>
+      {status}
+    </Screen>
+  ));
+}
