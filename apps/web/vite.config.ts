@@ -75,7 +75,7 @@ export default defineConfig(({ mode }) => ({
     injectEntryPoint(),
     react(),
     VitePWA(offlineOptions),
-    compression({ algorithms: ['gzip', brotli] }),
+    compression({ include: /\.js$/, algorithms: ['gzip', brotli] }),
   ],
   define: {
     __DEV__: JSON.stringify(mode !== 'production'),

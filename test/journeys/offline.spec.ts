@@ -92,8 +92,9 @@ test('a sign-out made offline holds in every tab and later reaches the server', 
   openApp,
 }) => {
   const { student, room } = await createClass(server, { students: [{}] });
-  const app = await openApp({ user: student });
+  const app = await openApp({ user: student, serviceWorkers: 'allow' });
   const { page, t } = app;
+  await page.waitForFunction(() => navigator.serviceWorker.controller);
   const secondTab = await openSecondTab(app);
   await expect(secondTab.getText(room.title)).toBeVisible();
   app.network.goOffline();
