@@ -7,7 +7,15 @@ import { selectUser, startClient, type Client } from '@halaqa/client';
 import type { Device } from '../device/device';
 import type { PushService } from '../features/notifications/push-service';
 import { LanguageProvider } from '../i18n/language-provider';
-import { createLazyComponent, createStyles, DirectionView, ToastProvider, useTheme } from '../ui';
+import {
+  createLazyComponent,
+  createStyles,
+  DirectionView,
+  ThemeContext,
+  ToastProvider,
+  useSystemTheme,
+  useTheme,
+} from '../ui';
 import { AccountRoot } from './account-root';
 import { ClientContext, DeviceContext, PreferencesContext, usePreferences } from './contexts';
 import { useStoredPreferences } from './preferences';
@@ -63,7 +71,7 @@ function ClientRoot({ client, pushService }: ClientRootProps): ReactNode {
   );
 }
 
-export function HalaqaApp({ device, pushService }: HalaqaAppProps): ReactNode {
+function ThemedApp({ device, pushService }: HalaqaAppProps): ReactNode {
   const styles = useStyles();
   const { isDark } = useTheme();
   const preferences = useStoredPreferences(device);
@@ -79,6 +87,14 @@ export function HalaqaApp({ device, pushService }: HalaqaAppProps): ReactNode {
         </DeviceContext>
       </SafeAreaProvider>
     </GestureHandlerRootView>
+  );
+}
+
+export function HalaqaApp(props: HalaqaAppProps): ReactNode {
+  return (
+    <ThemeContext value={useSystemTheme()}>
+      <ThemedApp {...props} />
+    </ThemeContext>
   );
 }
 

@@ -1,4 +1,5 @@
 /** Colours by role, the size scales, and the way components get their styles. */
+import { createContext, useContext } from 'react';
 import { StyleSheet, useColorScheme, useWindowDimensions } from 'react-native';
 
 const LIGHT_COLORS = {
@@ -93,7 +94,14 @@ export const DARK_THEME: Theme = { ...SCALES, isDark: true, colors: DARK_COLORS 
 
 const WIDE_LAYOUT_MIN_WIDTH = 900;
 
+export const ThemeContext = createContext<Theme>(LIGHT_THEME);
+
 export function useTheme(): Theme {
+  return useContext(ThemeContext);
+}
+
+/** Adds a system listener, so only the root calls it. */
+export function useSystemTheme(): Theme {
   return useColorScheme() === 'dark' ? DARK_THEME : LIGHT_THEME;
 }
 

@@ -1,6 +1,7 @@
 /** Turns the history and the outbox into the rows of the chat. */
 import type { MessageEntry } from '@halaqa/client';
 import type { Message } from '@halaqa/contract';
+import { getDayNumber } from '../../i18n/formatters';
 
 /** Messages further apart than this are not grouped under one name. */
 const MAX_RUN_GAP_MS = 5 * 60_000;
@@ -35,16 +36,32 @@ export function isBanner({ message }: ChatSource): boolean {
 
 function groupItem(item: UngroupedItem, previous: UngroupedItem | undefined): ChatItem {
   if (!previous) return { ...item, startsDay: true, startsRun: true };
-  const time = new Date(item.createdAt);
-  const previousTime = new Date(previous.createdAt);
-  const startsDay = time.toDateString() !== previousTime.toDateString();
+  const startsDay = getDayNumber(item.createdAt) !== getDayNumber(previous.createdAt);
   const startsRun =
     startsDay ||
     item.startsUnread ||
     isBanner(previous) ||
     previous.senderId !== item.senderId ||
-    time.getTime() - previousTime.getTime() > MAX_RUN_GAP_MS;
+    Date.parse(item.createdAt) - Date.parse(previous.createdAt) > MAX_RUN_GAP_MS;
   return { ...item, startsDay, startsRun };
+}
+
+const cachedItems = new WeakMap<Message, { inputs: unknown[]; item: ChatItem }>();
+
+/** Returns the same object for the same inputs, because the list renders each cell whose item is new. */
+function getMessageItem(
+  message: Message,
+  previous: ChatItem | undefined,
+  flags: Pick<ChatItem, 'isOwn' | 'startsUnread' | 'isHighlighted'>
+): ChatItem {
+  const inputs = [previous?.message, flags.isOwn, flags.startsUnread, flags.isHighlighted];
+  const cached = cachedItems.get(message);
+  if (cached?.inputs.every((input, index) => input === inputs[index])) return cached.item;
+  const { senderId, clientId, createdAt } = message;
+  const key = `${senderId}:${clientId}`;
+  const item = groupItem({ key, senderId, createdAt, message, ...flags }, previous);
+  cachedItems.set(message, { inputs, item });
+  return item;
 }
 
 export function buildChatItems(
@@ -55,29 +72,24 @@ export function buildChatItems(
   const firstUnread = messages.find(
     message => message.seq > unreadAfterSeq && message.senderId !== userId
   );
-  const delivered = messages.map(message => ({
-    key: `${message.senderId}:${message.clientId}`,
-    senderId: message.senderId,
-    createdAt: message.createdAt,
-    isOwn: message.senderId === userId,
-    startsUnread: message === firstUnread,
-    isHighlighted: message.seq === highlightedSeq,
-    message,
-  }));
-  const queued = entries
-    .map(entry => ({
-      key: `${userId}:${entry.clientId}`,
-      senderId: userId,
-      createdAt: entry.queuedAt,
-      isOwn: true,
-      startsUnread: false,
-      isHighlighted: false,
-      entry,
-    }))
+  const items: ChatItem[] = [];
+  for (const message of messages) {
+    const flags = {
+      isOwn: message.senderId === userId,
+      startsUnread: message === firstUnread,
+      isHighlighted: message.seq === highlightedSeq,
+    };
+    items.push(getMessageItem(message, items.at(-1), flags));
+  }
+  for (const entry of entries) {
+    const key = `${userId}:${entry.clientId}`;
     // After a lost ack, a message is in the history while its entry is still queued.
-    .filter(item => !delivered.some(({ key }) => key === item.key));
-  const items: UngroupedItem[] = [...delivered, ...queued];
-  return items.map((item, index) => groupItem(item, items[index - 1]));
+    if (items.some(item => item.key === key)) continue;
+    const flags = { isOwn: true, startsUnread: false, isHighlighted: false };
+    const item = { key, senderId: userId, createdAt: entry.queuedAt, entry, ...flags };
+    items.push(groupItem(item, items.at(-1)));
+  }
+  return items;
 }
 
 /** Returns the index of the first message at or after `seq`, or else of the last item. */

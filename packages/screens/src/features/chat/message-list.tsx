@@ -30,7 +30,12 @@ const VIEWABILITY_CONFIG = { viewAreaCoveragePercentThreshold: 2 };
 const VIEW_POSITIONS = { unread: 0, message: 0.3, latest: 1 };
 
 const getItemKey = (item: ChatItem): string => item.key;
-const renderItem = ({ item }: { item: ChatItem }): ReactNode => <MessageRow item={item} />;
+
+/** A text's row is recycled for another text. Any other row has state, and mounts for its item. */
+function renderItem({ item }: { item: ChatItem }): ReactNode {
+  const { type } = item.message ?? item.entry;
+  return <MessageRow key={type === 'text' ? type : item.key} item={item} />;
+}
 
 interface MessageListProps {
   anchor: ChatAnchor;
@@ -121,7 +126,7 @@ export function MessageList(props: MessageListProps): ReactNode {
         renderItem={renderItem}
         itemsAreEqual={shallowEqual}
         estimatedItemSize={ESTIMATED_ROW_HEIGHT}
-        recycleItems={false}
+        recycleItems
         alignItemsAtEnd
         initialScrollAtEnd={startsAtEnd}
         initialScrollIndex={startsAtEnd ? undefined : initial.scrollTarget}

@@ -51,8 +51,10 @@ function SenderMessage({ item }: { item: ChatItem }): ReactNode {
           </View>
         )}
         <MessageCard item={item} />
-        {message?.question && <QuestionFooter message={message} />}
-        {entry?.error && <FailedEntryActions clientId={entry.clientId} error={entry.error} />}
+        {message?.question && <QuestionFooter key={item.key} message={message} />}
+        {entry?.error && (
+          <FailedEntryActions key={item.key} clientId={entry.clientId} error={entry.error} />
+        )}
       </Column>
       <MessageMenuButton message={message} />
     </View>

@@ -1,6 +1,8 @@
 /** One end of the loaded history: loads the next page, and shows its progress or a retry. */
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import { useAction } from '../../hooks/use-action';
 import { AppText, Button, Column, createStyles, LoadingState } from '../../ui';
 
@@ -8,6 +10,18 @@ interface HistoryEdge {
   load: () => void;
   indicator: ReactElement | null;
 }
+
+function EdgeArea({ children }: { children?: ReactNode }): ReactNode {
+  return <View style={useStyles().area}>{children}</View>;
+}
+
+// Constant, so that the list's props stay equal. A spinner costs time in every frame, even off screen.
+const IDLE_EDGE = <EdgeArea />;
+const LOADING_EDGE = (
+  <EdgeArea>
+    <LoadingState />
+  </EdgeArea>
+);
 
 /** `loadPage` is undefined if nothing lies beyond this end. */
 export function useHistoryEdge(loadPage: (() => Promise<void>) | undefined): HistoryEdge {
@@ -18,10 +32,11 @@ export function useHistoryEdge(loadPage: (() => Promise<void>) | undefined): His
     setErrorText(undefined);
     await loadPage?.();
   }, setErrorText);
-  const load = (): void => action.run();
+  const load = useLatestCallback(() => action.run());
 
   if (!loadPage) return { load, indicator: null };
-  if (errorText === undefined) return { load, indicator: <LoadingState /> };
+  if (errorText === undefined)
+    return { load, indicator: action.isPending ? LOADING_EDGE : IDLE_EDGE };
   const indicator = (
     <Column style={styles.failure}>
       <AppText variant="detail" color="secondaryText" align="center">
@@ -33,4 +48,7 @@ export function useHistoryEdge(loadPage: (() => Promise<void>) | undefined): His
   return { load, indicator };
 }
 
-const useStyles = createStyles(({ spacing }) => ({ failure: { padding: spacing.lg } }));
+const useStyles = createStyles(({ spacing }) => ({
+  area: { height: 84 },
+  failure: { padding: spacing.lg },
+}));

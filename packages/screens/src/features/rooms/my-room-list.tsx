@@ -2,12 +2,14 @@ import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SectionList } from 'react-native';
+import { shallowEqual } from 'react-redux';
 import {
   selectConnectionStatus,
   selectHasRoomListFailed,
   selectIsRoomListLoaded,
   selectRoomList,
   selectUser,
+  type CachedRoom,
 } from '@halaqa/client';
 import { useAccount, useAccountSelector } from '../../app/contexts';
 import { useAppNavigation } from '../../navigation/routes';
@@ -50,9 +52,23 @@ function NoRooms({ onBrowse }: MyRoomListProps): ReactNode {
   );
 }
 
+function hasSameOrder(first: CachedRoom[], second: CachedRoom[]): boolean {
+  const listKeys = (rooms: CachedRoom[]): string[] =>
+    rooms.map(({ summary }) => `${summary.id}:${summary.archived}`);
+  return shallowEqual(listKeys(first), listKeys(second));
+}
+
+/** Reads its room from the store, so that a new message renders this row and not the list. */
+function SubscribedRoomRow({ roomId }: { roomId: string }): ReactNode {
+  const room = useAccountSelector(state =>
+    selectRoomList(state).find(({ summary }) => summary.id === roomId)
+  );
+  return room && <RoomRow room={room} />;
+}
+
 export function MyRoomList({ onBrowse }: MyRoomListProps): ReactNode {
   const styles = useStyles();
-  const rooms = useAccountSelector(selectRoomList);
+  const rooms = useAccountSelector(selectRoomList, hasSameOrder);
   const [showsArchived, setShowsArchived] = useState(false);
   const activeRooms = rooms.filter(room => !room.summary.archived);
   const archivedRooms = rooms.filter(room => room.summary.archived);
@@ -63,7 +79,7 @@ export function MyRoomList({ onBrowse }: MyRoomListProps): ReactNode {
         { key: 'archived', data: showsArchived ? archivedRooms : [] },
       ]}
       keyExtractor={room => room.summary.id}
-      renderItem={({ item }) => <RoomRow room={item} />}
+      renderItem={({ item }) => <SubscribedRoomRow roomId={item.summary.id} />}
       renderSectionHeader={({ section }) =>
         section.key === 'archived' && archivedRooms.length > 0 ? (
           <ArchivedRoomsToggle
