@@ -7,6 +7,7 @@ export { selectClockOffsetMs } from './clock/server-clock';
 export {
   selectConnectionStatus,
   selectIsOutageLasting,
+  selectViewedRoomId,
   type ConnectionStatus,
 } from './connection/connection-slice';
 export type * from './device';

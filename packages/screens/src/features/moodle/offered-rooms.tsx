@@ -1,6 +1,7 @@
 /** The rooms of a connected user's Moodle courses that they have not joined. */
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { shallowEqual } from 'react-redux';
 import { selectRoomList } from '@halaqa/client';
 import { moodleEndpoints, roomEndpoints, type OfferedRoom } from '@halaqa/contract';
 import { useAccount, useAccountSelector } from '../../app/contexts';
@@ -43,7 +44,10 @@ export function OfferedRooms(): ReactNode {
   const styles = useStyles();
   const skip = useMoodleAccount().data?.state !== 'connected';
   const query = useEndpointQuery(moodleEndpoints.listOfferedRooms, {}, { skip });
-  const joinedIds = useAccountSelector(selectRoomList).map(room => room.summary.id);
+  const joinedIds = useAccountSelector(
+    state => selectRoomList(state).map(room => room.summary.id),
+    shallowEqual
+  );
   const offeredRooms = query.data?.items.filter(room => !joinedIds.includes(room.id)) ?? [];
   if (offeredRooms.length === 0) return null;
   return (

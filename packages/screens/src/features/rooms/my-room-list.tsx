@@ -9,9 +9,11 @@ import {
   selectIsRoomListLoaded,
   selectRoomList,
   selectUser,
+  selectViewedRoomId,
   type CachedRoom,
 } from '@halaqa/client';
 import { useAccount, useAccountSelector } from '../../app/contexts';
+import { useDebouncedValue } from '../../hooks/use-debounced-value';
 import { useAppNavigation } from '../../navigation/routes';
 import { Button, createStyles, EmptyState, ErrorState, LoadingState } from '../../ui';
 import { OfferedRooms } from '../moodle/offered-rooms';
@@ -63,7 +65,11 @@ function SubscribedRoomRow({ roomId }: { roomId: string }): ReactNode {
   const room = useAccountSelector(state =>
     selectRoomList(state).find(({ summary }) => summary.id === roomId)
   );
-  return room && <RoomRow room={room} />;
+  // The open room changes twice per message: when it arrives, and when it is read.
+  const isViewed = useAccountSelector(state => selectViewedRoomId(state) === roomId);
+  const debouncedRoom = useDebouncedValue(room);
+  const shownRoom = isViewed ? debouncedRoom : room;
+  return shownRoom && <RoomRow room={shownRoom} />;
 }
 
 export function MyRoomList({ onBrowse }: MyRoomListProps): ReactNode {
