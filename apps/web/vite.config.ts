@@ -87,6 +87,7 @@ export default defineConfig(({ mode }) => ({
   optimizeDeps: { rolldownOptions: { resolve: { extensions }, shimMissingExports: true } },
   build: {
     chunkSizeWarningLimit: 2000,
+    modulePreload: { polyfill: false },
     rolldownOptions: {
       shimMissingExports: true,
       // gesture-handler requires it only optionally, and the screens' gestures run without it.

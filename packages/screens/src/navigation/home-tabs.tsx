@@ -6,11 +6,9 @@ import {
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { DueScreen } from '../features/due/due-screen';
-import { ProfileScreen } from '../features/profile/lazy-profile-screen';
 import { NoOpenRoom } from '../features/rooms/no-open-room';
 import { RoomsScreen } from '../features/rooms/rooms-screen';
-import { Icon, useIsWideLayout, useTheme, type IconSource } from '../ui';
+import { createLazyScreen, Icon, useIsWideLayout, useTheme, type IconSource } from '../ui';
 import type { TabRoutes } from './routes';
 import { TABS } from './tabs';
 
@@ -26,7 +24,16 @@ function RoomsTab(): ReactNode {
   return useIsWideLayout() ? <NoOpenRoom /> : <RoomsScreen />;
 }
 
-const TAB_SCREENS = { Rooms: RoomsTab, Due: DueScreen, Profile: ProfileScreen };
+const TAB_SCREENS = {
+  Rooms: RoomsTab,
+  Due: createLazyScreen(async () => (await import('../features/due/due-screen')).DueScreen, {
+    isTab: true,
+  }),
+  Profile: createLazyScreen(
+    async () => (await import('../features/profile/profile-screen')).ProfileScreen,
+    { isTab: true }
+  ),
+};
 
 function describeTab(title: string, icon: IconSource): BottomTabNavigationOptions {
   return {

@@ -5,19 +5,21 @@
 import { useEffect, useState, type ComponentType, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Screen, type ScreenProps } from './screen';
+import { Sheet, type SheetProps } from './sheet';
 import { ErrorState, LoadingState } from './status-views';
 
+const SPINNER_DELAY_MS = 150;
 const RETRY_DELAY_MS = 5000;
 
 type ComponentLoader<Props> = () => Promise<ComponentType<Props>>;
 
 /**
- * `renderPlaceholder` receives `status`: a spinner, or an error with a retry button. A failed
- * download also repeats by itself, so a small placeholder may leave `status` out.
+ * `renderPlaceholder` receives `status`: null at first, then a spinner or an error with a retry
+ * button. A failed download also repeats by itself, so a small placeholder may leave `status` out.
  */
 export function createLazyComponent<Props extends object>(
   loadComponent: ComponentLoader<Props>,
-  renderPlaceholder: (status: ReactNode, props: Props) => ReactNode = status => status
+  renderPlaceholder: (status: ReactNode, props: NoInfer<Props>) => ReactNode = status => status
 ): ComponentType<Props> {
   let loadedComponent: ComponentType<Props> | undefined;
 
@@ -25,6 +27,7 @@ export function createLazyComponent<Props extends object>(
     const { t } = useTranslation();
     const [Component, setComponent] = useState(() => loadedComponent);
     const [hasFailed, setHasFailed] = useState(false);
+    const [isSlow, setIsSlow] = useState(false);
 
     useEffect(() => {
       if (Component) return undefined;
@@ -39,11 +42,12 @@ export function createLazyComponent<Props extends object>(
         },
         () => setHasFailed(true)
       );
-      return undefined;
+      const timer = setTimeout(() => setIsSlow(true), SPINNER_DELAY_MS);
+      return () => clearTimeout(timer);
     }, [Component, hasFailed]);
 
     if (Component) return <Component {...props} />;
-    if (!hasFailed) return renderPlaceholder(<LoadingState />, props);
+    if (!hasFailed) return renderPlaceholder(isSlow ? <LoadingState /> : null, props);
     return renderPlaceholder(
       <ErrorState text={t('errors.unavailable')} onRetry={() => setHasFailed(false)} />,
       props
@@ -60,4 +64,18 @@ export function createLazyScreen<Props extends object>(
       {status}
     </Screen>
   ));
+}
+
+/** Opens no sheet until there is a status, because iOS cannot present two modals in one moment. */
+export function renderSheetPlaceholder(
+  status: ReactNode,
+  { onClose }: Pick<SheetProps, 'onClose'>
+): ReactNode {
+  return (
+    status && (
+      <Sheet title="…" onClose={onClose}>
+        {status}
+      </Sheet>
+    )
+  );
 }

@@ -1,15 +1,10 @@
 /** Loads the alert form when it first opens, and then keeps it mounted. */
 import { useState, type ComponentProps, type ReactNode } from 'react';
-import { createLazyComponent, Sheet } from '../../ui';
+import { createLazyComponent, renderSheetPlaceholder } from '../../ui';
 
 const LazySheet = createLazyComponent(
   async () => (await import('./alert-sheet')).AlertSheet,
-  (status, { isOpen, onClose }) =>
-    isOpen && (
-      <Sheet title="…" onClose={onClose}>
-        {status}
-      </Sheet>
-    )
+  (status, props) => props.isOpen && renderSheetPlaceholder(status, props)
 );
 
 export function AlertSheet(props: ComponentProps<typeof LazySheet>): ReactNode {

@@ -7,15 +7,25 @@ import { findFileError, type LocalFile } from '@halaqa/client';
 import { useDevice } from '../../app/contexts';
 import { useAction } from '../../hooks/use-action';
 import { useLanguage } from '../../i18n/language';
-import { createStyles, IconButton, useToast } from '../../ui';
+import {
+  createLazyComponent,
+  createStyles,
+  IconButton,
+  renderSheetPlaceholder,
+  useToast,
+} from '../../ui';
 import { describeFileRefusal } from '../files/file-refusal';
 import { usePhotoPicker } from '../files/use-photo-picker';
 import { AttachMenu, type AttachmentSource } from './attach-menu';
 import { DropOverlay } from './drop-overlay';
-import { SendFilesSheet } from './lazy-send-files-sheet';
 import type { FileSelection, SendCallbacks } from './send-files-sheet';
 
 const MAX_PHOTOS_PER_PICK = 10;
+
+const SendFilesSheet = createLazyComponent(
+  async () => (await import('./send-files-sheet')).SendFilesSheet,
+  renderSheetPlaceholder
+);
 
 interface AttachButtonProps extends SendCallbacks {
   disabled: boolean;

@@ -3,8 +3,13 @@ import { createContext, useMemo, useState, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
 import { selectIsMediaRemoved, type MediaFile } from '@halaqa/client';
 import { useAccountSelector, useRequiredContext } from '../../app/contexts';
+import { createLazyComponent, renderSheetPlaceholder } from '../../ui';
 import { AudioPlaybackProvider, useAudioControls } from './audio-playback';
-import { MediaViewer } from './media-viewer';
+
+const MediaViewer = createLazyComponent(
+  async () => (await import('./media-viewer')).MediaViewer,
+  renderSheetPlaceholder
+);
 
 interface ViewerControls {
   /** Null while the viewer is closed. */
