@@ -23,8 +23,8 @@ export function getChromiumLaunchOptions() {
     process.env.CHROMIUM_PATH ||
     (process.env.PATH ?? '')
       .split(delimiter)
-      .flatMap(directory => EXECUTABLE_NAMES.map(name => join(directory, name)))
-      .find(path => existsSync(path));
+      .flatMap((directory: string) => EXECUTABLE_NAMES.map(name => join(directory, name)))
+      .find((path: string) => existsSync(path));
   return {
     args: [
       '--disable-quic',
