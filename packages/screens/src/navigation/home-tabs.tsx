@@ -38,6 +38,7 @@ const TAB_SCREENS = {
 function describeTab(title: string, icon: IconSource): BottomTabNavigationOptions {
   return {
     title,
+    tabBarLabel: title,
     tabBarAccessibilityLabel: title,
     tabBarIcon: ({ focused }) => (
       <Icon source={icon} size="large" color={focused ? 'primary' : 'secondaryText'} />
