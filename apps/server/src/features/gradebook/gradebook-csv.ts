@@ -1,4 +1,5 @@
 /** Writes the gradebook: one row per student and assignment, in the teacher's language. */
+import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import { stringify } from 'csv-stringify/sync';
 import { DateTime } from 'luxon';
 import {
@@ -11,7 +12,7 @@ import { getTranslator } from '@halaqa/locales';
 import type { Executor } from '../../db/database';
 import type { AssignmentRow } from '../assignments/tables';
 import { listRoomStudents } from '../roster/room-students';
-import { listRoster } from '../roster/roster-queries';
+import { loadRosters } from '../roster/roster-queries';
 
 const COLUMNS = [
   'name',
@@ -65,11 +66,15 @@ export async function buildGradebookCsv(
   const t = getTranslator(format.language);
   const students = await listRoomStudents(executor, roomId);
   const emailsById = new Map(students.map(student => [student.studentId, student.email]));
+  const assignmentIds = assignments.map(assignment => assignment.id);
+  const getRoster = await loadRosters(executor, assignmentIds, students);
   const rows: GradebookRow[] = [];
   for (const assignment of assignments) {
-    for (const entry of await listRoster(executor, assignment, students)) {
+    for (const entry of getRoster(assignment.id)) {
       rows.push({ ...buildRow(assignment, entry, format), email: emailsById.get(entry.studentId) });
     }
+    // A large class has thousands of rows, which must not hold up the chat.
+    await yieldToEventLoop();
   }
   const csv = stringify(rows, {
     columns: COLUMNS.map(key => ({

@@ -1,10 +1,9 @@
 /** Changes how a user appears, in all of their rooms at once. */
-import { and, eq } from 'drizzle-orm';
+import { and, eq, getTableColumns, inArray } from 'drizzle-orm';
 import { takeSingleRow } from '../../db/database';
 import { users, type UserRow } from '../accounts/tables';
-import { lockRoom, takeNextRev, type Change } from '../rooms/room-change';
+import { lockRoomsAndTakeRevs, type Change } from '../rooms/room-change';
 import { rooms } from '../rooms/tables';
-import { matchMembership } from './enrollment';
 import { emitMemberToRoom } from './member-views';
 import { memberships, type MembershipRow } from './tables';
 
@@ -19,19 +18,20 @@ export async function changeMemberIdentity(
   const user = takeSingleRow(
     await tx.update(users).set(userValues).where(eq(users.id, userId)).returning()
   );
-  const memberRooms = await tx
-    .select({ id: rooms.id })
-    .from(memberships)
-    .innerJoin(rooms, and(eq(rooms.id, memberships.roomId), eq(rooms.status, 'active')))
-    .where(eq(memberships.userId, userId))
-    // Locking rooms in one order prevents deadlocks between concurrent changes.
-    .orderBy(rooms.id);
-  for (const { id } of memberRooms) {
-    const room = await lockRoom(tx, id);
-    const values = { ...membershipValues, rev: await takeNextRev(tx, id) };
-    const membership = takeSingleRow(
-      await tx.update(memberships).set(values).where(matchMembership(id, userId)).returning()
-    );
+  const isOwnMembership = eq(memberships.userId, userId);
+  const ownRoomIds = tx.select({ id: memberships.roomId }).from(memberships).where(isOwnMembership);
+  const lockedRooms = await lockRoomsAndTakeRevs(
+    tx,
+    and(inArray(rooms.id, ownRoomIds), eq(rooms.status, 'active'))
+  );
+  const lockedRoomIds = lockedRooms.map(room => room.id);
+  const restamped = await tx
+    .update(memberships)
+    .set({ ...membershipValues, rev: rooms.rev })
+    .from(rooms)
+    .where(and(isOwnMembership, eq(memberships.roomId, rooms.id), inArray(rooms.id, lockedRoomIds)))
+    .returning({ room: getTableColumns(rooms), membership: getTableColumns(memberships) });
+  for (const { room, membership } of restamped) {
     change.afterCommit(() => emitMemberToRoom(context.io, room, { membership, user }));
   }
   return user;

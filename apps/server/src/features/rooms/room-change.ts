@@ -2,7 +2,7 @@
  * Runs a change under the room row's lock, so that counter order is commit order. No file or
  * network work belongs inside a change; events go through `afterCommit`.
  */
-import { eq, sql } from 'drizzle-orm';
+import { eq, inArray, sql, type SQL } from 'drizzle-orm';
 import { ApiError } from '@halaqa/contract';
 import type { ServerContext } from '../../context';
 import { takeSingleRow, type Executor } from '../../db/database';
@@ -50,6 +50,26 @@ export function changeRoom<Result>(
     await lockRoom(change.tx, roomId);
     return apply(change, await requireMember(change.tx, userId, roomId));
   });
+}
+
+/** `lockRoom` and `takeNextRev` for every matching room, in two queries. */
+export async function lockRoomsAndTakeRevs(
+  tx: Executor,
+  condition: SQL | undefined
+): Promise<RoomRow[]> {
+  // Locking rooms in one order prevents deadlocks between concurrent changes.
+  const lockedRooms = await tx
+    .select({ id: rooms.id })
+    .from(rooms)
+    .where(condition)
+    .orderBy(rooms.id)
+    .for('no key update');
+  const roomIds = lockedRooms.map(room => room.id);
+  return tx
+    .update(rooms)
+    .set({ accessVersion: sql`${rooms.accessVersion} + 1`, rev: sql`${rooms.rev} + 1` })
+    .where(inArray(rooms.id, roomIds))
+    .returning();
 }
 
 export async function takeNextRev(tx: Executor, roomId: string): Promise<number> {

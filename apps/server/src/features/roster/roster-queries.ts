@@ -1,13 +1,13 @@
-/** Reads an assignment's roster in a fixed number of queries. */
-import { and, eq, gt } from 'drizzle-orm';
+/** Reads the rosters of assignments in a fixed number of queries. */
+import { and, eq, getTableColumns, gt, inArray } from 'drizzle-orm';
 import type { RosterEntry } from '@halaqa/contract';
 import type { Executor } from '../../db/database';
-import { extensions, type AssignmentRow } from '../assignments/tables';
+import { assignments, extensions, type AssignmentRow } from '../assignments/tables';
 import { findMarks } from '../marks/mark-queries';
 import { marks } from '../marks/tables';
 import { findSubmissions, presentSubmissionVersion } from '../submissions/submission-queries';
 import { submissions } from '../submissions/tables';
-import { isCurrentStudent, type RoomStudent } from './room-students';
+import { isCurrentStudent, type RoomStudent, type StudentReference } from './room-students';
 
 const nameCollator = new Intl.Collator('ar', { numeric: true });
 
@@ -25,31 +25,53 @@ function createEmptyEntry(student: RoomStudent): RosterEntry {
   };
 }
 
-/** Lists, by name, the current ones of `students` and the former ones who submitted. */
-export async function listRoster(
+/** Each roster lists, by name, the current ones of `students` and the former ones who submitted. */
+export async function loadRosters(
   executor: Executor,
-  { id, deadline }: AssignmentRow,
+  assignmentIds: string[],
   students: RoomStudent[]
-): Promise<RosterEntry[]> {
-  const entries = new Map(students.map(student => [student.studentId, createEmptyEntry(student)]));
+): Promise<(assignmentId: string) => RosterEntry[]> {
+  const sortedStudents = [...students].sort((first, second) =>
+    nameCollator.compare(first.displayName, second.displayName)
+  );
+  const createRoster = (): Map<string, RosterEntry> =>
+    new Map(sortedStudents.map(student => [student.studentId, createEmptyEntry(student)]));
+  const rosters = new Map(assignmentIds.map(id => [id, createRoster()]));
+  const findEntry = ({ assignmentId, studentId }: StudentReference): RosterEntry | undefined =>
+    rosters.get(assignmentId)?.get(studentId);
 
-  for (const record of await findSubmissions(executor, eq(submissions.assignmentId, id))) {
-    entries.get(record.studentId)?.versions.push(presentSubmissionVersion(record));
-  }
-  for (const { studentId, state, mark } of await findMarks(executor, eq(marks.assignmentId, id))) {
-    const entry = entries.get(studentId);
-    if (entry) entry[state === 'draft' ? 'draftMark' : 'returnedMark'] = mark;
+  const versions = await findSubmissions(
+    executor,
+    inArray(submissions.assignmentId, assignmentIds)
+  );
+  for (const record of versions) findEntry(record)?.versions.push(presentSubmissionVersion(record));
+  for (const record of await findMarks(executor, inArray(marks.assignmentId, assignmentIds))) {
+    const entry = findEntry(record);
+    if (entry) entry[record.state === 'draft' ? 'draftMark' : 'returnedMark'] = record.mark;
   }
   const effectiveExtensions = await executor
-    .select()
+    .select(getTableColumns(extensions))
     .from(extensions)
-    .where(and(eq(extensions.assignmentId, id), gt(extensions.deadline, deadline)));
+    .innerJoin(assignments, eq(assignments.id, extensions.assignmentId))
+    .where(
+      and(inArray(assignments.id, assignmentIds), gt(extensions.deadline, assignments.deadline))
+    );
   for (const extension of effectiveExtensions) {
-    const entry = entries.get(extension.studentId);
+    const entry = findEntry(extension);
     if (entry) entry.extendedDeadline = extension.deadline.toISOString();
   }
 
-  return [...entries.values()]
-    .filter(entry => isCurrentStudent(entry) || entry.versions.length > 0)
-    .sort((first, second) => nameCollator.compare(first.displayName, second.displayName));
+  return assignmentId =>
+    [...(rosters.get(assignmentId)?.values() ?? [])].filter(
+      entry => isCurrentStudent(entry) || entry.versions.length > 0
+    );
+}
+
+export async function listRoster(
+  executor: Executor,
+  { id }: AssignmentRow,
+  students: RoomStudent[]
+): Promise<RosterEntry[]> {
+  const getRoster = await loadRosters(executor, [id], students);
+  return getRoster(id);
 }
