@@ -17,6 +17,7 @@ import type { Metrics } from '../operations/metrics';
 import { serveBrowserApp } from './browser-app';
 import type { DownloadAuditor } from './download-auditor';
 import { convertToApiError } from './error-conversion';
+import { sendJson } from './json-response';
 import { buildOpenApiDocument } from './openapi';
 import { trackRequests } from './request-tracking';
 import type { HttpContext, HttpEnvironment, Route } from './route';
@@ -79,7 +80,7 @@ function createHandler(
     if (caller && response.headersSent) {
       downloadAuditor.track({ sessionId: caller.sessionId, response, checkAccess });
     }
-    if (endpoint.response) return http.json(result, 200, { 'Cache-Control': 'no-store' });
+    if (endpoint.response) return sendJson(http, result);
     return (result as Response | undefined) ?? http.body(null, 204);
   };
 }
@@ -103,9 +104,8 @@ export function createHttpApp(
   app.use(trackRequests(context.logger, metrics));
   app.use(secureHeaders({ strictTransportSecurity: false }));
   for (const route of routes) {
-    const { method, path, body, response } = route.endpoint;
+    const { method, path, body } = route.endpoint;
     if (body) app.on(method, path, limitJsonBody);
-    if (response && method === 'GET') app.on(method, path, compress());
     app.on(method, path, createHandler(context, route, downloadAuditor));
   }
   let openApiDocument: object | undefined;
