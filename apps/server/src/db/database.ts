@@ -15,6 +15,9 @@ export type Database = NodePgDatabase & { $client: pg.Pool };
 /** The pool or an open transaction. */
 export type Executor = PgDatabase<NodePgQueryResultHKT>;
 
+/** The long-lived handle on the connection of each open transaction. */
+const connectionsByTransaction = new WeakMap<Executor, Executor>();
+
 /**
  * Drizzle never releases a pooled client whose `begin` failed, so dropped connections would
  * exhaust the pool. This checks the client out itself and gives Drizzle only that client.
@@ -25,7 +28,11 @@ function createTransactionRunner(pool: pg.Pool): Database['transaction'] {
     const client = await pool.connect();
     const db = databasesByClient.get(client) ?? drizzle({ client, casing: CASING });
     databasesByClient.set(client, db);
-    return db.transaction(run, config).finally(() => client.release());
+    const result = db.transaction(tx => {
+      connectionsByTransaction.set(tx, db);
+      return run(tx);
+    }, config);
+    return result.finally(() => client.release());
   };
 }
 
@@ -47,6 +54,23 @@ export function openDatabase(connectionString: string, logger: Logger): Database
   const db = drizzle({ client: pool, casing: CASING });
   db.transaction = createTransactionRunner(pool);
   return db;
+}
+
+/**
+ * For frequent queries, whose SQL costs more to build and to plan than to run. `name` must be
+ * unique, and `build` must use `sql.placeholder` for every value that varies.
+ */
+export function definePreparedQuery<Query>(
+  name: string,
+  build: (executor: Executor) => { prepare(name: string): Query }
+): (executor: Executor) => Query {
+  const queries = new WeakMap<Executor, Query>();
+  return executor => {
+    const owner = connectionsByTransaction.get(executor) ?? executor;
+    const query = queries.get(owner) ?? build(owner).prepare(name);
+    queries.set(owner, query);
+    return query;
+  };
 }
 
 /** Returns the only row of a statement that always produces one. */

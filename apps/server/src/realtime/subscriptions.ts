@@ -1,6 +1,7 @@
 /** Keeps each socket's audiences equal to its user's memberships and settings in the database. */
 import { and, eq, sql, type SQL } from 'drizzle-orm';
 import type { ServerContext } from '../context';
+import { definePreparedQuery } from '../db/database';
 import { sessions, users } from '../features/accounts/tables';
 import { memberships } from '../features/members/tables';
 import { pushRegistrations } from '../features/notifications/tables';
@@ -21,28 +22,15 @@ export interface Subscriptions {
   revByRoom: Map<string, number>;
 }
 
-async function querySubscriptions(
-  context: ServerContext,
-  sessionCondition: SQL
-): Promise<Subscriptions> {
-  const rows = await context.db
-    .select({
-      sessionId: sessions.id,
-      userId: sessions.userId,
-      isNotified: sql<boolean>`${users.pushEnabled} and ${pushRegistrations.sessionId} is not null`,
-      isMuted: memberships.muted,
-      room: { id: rooms.id, rev: rooms.rev },
-    })
-    .from(sessions)
-    .innerJoin(users, eq(users.id, sessions.userId))
-    .leftJoin(pushRegistrations, eq(pushRegistrations.sessionId, sessions.id))
-    .leftJoin(
-      memberships,
-      and(eq(memberships.userId, sessions.userId), eq(memberships.enrollment, 'joined'))
-    )
-    .leftJoin(rooms, and(eq(rooms.id, memberships.roomId), eq(rooms.status, 'active')))
-    .where(sessionCondition);
+interface SubscriptionRow {
+  sessionId: string;
+  userId: string;
+  isNotified: boolean;
+  isMuted: boolean | null;
+  room: { id: string; rev: number } | null;
+}
 
+function collectSubscriptions(rows: SubscriptionRow[]): Subscriptions {
   const roomIdsBySession = new Map<string, string[]>();
   const notificationAudiencesBySession = new Map<string, string[]>();
   const revByRoom = new Map<string, number>();
@@ -60,11 +48,52 @@ async function querySubscriptions(
   return { roomIdsBySession, notificationAudiencesBySession, revByRoom };
 }
 
+function defineSubscriptionQuery(
+  name: string,
+  sessionCondition: SQL
+): (context: ServerContext, values: Record<string, unknown>) => Promise<Subscriptions> {
+  const getQuery = definePreparedQuery(name, executor =>
+    executor
+      .select({
+        sessionId: sessions.id,
+        userId: sessions.userId,
+        isNotified: sql<boolean>`${users.pushEnabled} and ${pushRegistrations.sessionId} is not null`,
+        isMuted: memberships.muted,
+        room: { id: rooms.id, rev: rooms.rev },
+      })
+      .from(sessions)
+      .innerJoin(users, eq(users.id, sessions.userId))
+      .leftJoin(pushRegistrations, eq(pushRegistrations.sessionId, sessions.id))
+      .leftJoin(
+        memberships,
+        and(eq(memberships.userId, sessions.userId), eq(memberships.enrollment, 'joined'))
+      )
+      .leftJoin(rooms, and(eq(rooms.id, memberships.roomId), eq(rooms.status, 'active')))
+      .where(sessionCondition)
+  );
+  return async ({ db }, values) => collectSubscriptions(await getQuery(db).execute(values));
+}
+
+const queryBySession = defineSubscriptionQuery(
+  'subscriptions_by_session',
+  eq(sessions.id, sql.placeholder('sessionId'))
+);
+const queryBySessions = defineSubscriptionQuery(
+  'subscriptions_by_sessions',
+  sql`${sessions.id} = any(${sql.placeholder('sessionIds')})`
+);
+const queryByUser = defineSubscriptionQuery(
+  'subscriptions_by_user',
+  eq(sessions.userId, sql.placeholder('userId'))
+);
+
 export function loadSubscriptions(
   context: ServerContext,
   sessionIds: string[]
 ): Promise<Subscriptions> {
-  return querySubscriptions(context, sql`${sessions.id} = any(${sql.param(sessionIds)})`);
+  // PostgreSQL would plan the array query again for every handshake.
+  if (sessionIds.length === 1) return queryBySession(context, { sessionId: sessionIds[0] });
+  return queryBySessions(context, { sessionIds });
 }
 
 export function listNotificationAudiences(
@@ -79,7 +108,7 @@ export async function refreshNotificationAudiences(
   context: ServerContext,
   userId: string
 ): Promise<void> {
-  const subscriptions = await querySubscriptions(context, eq(sessions.userId, userId));
+  const subscriptions = await queryByUser(context, { userId });
   for (const [sessionId, roomIds] of subscriptions.roomIdsBySession) {
     const expected = listNotificationAudiences(subscriptions, sessionId);
     const possible = [audiences.notified(userId), ...roomIds.map(audiences.notifiedOfChat)];

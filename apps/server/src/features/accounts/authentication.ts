@@ -1,9 +1,10 @@
 /** Identifies the caller of an HTTP request, by bearer token or by the download cookie. */
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import { deleteCookie, getCookie, setCookie } from 'hono/cookie';
 import { ApiError, type Endpoint } from '@halaqa/contract';
 import { readSignedValue, signValue } from '../../config/keys';
 import type { ServerContext } from '../../context';
+import { definePreparedQuery } from '../../db/database';
 import type { HttpContext } from '../../http/route';
 import { verifyAccessToken } from './access-tokens';
 import { SESSION_IDLE_LIFETIME_MS } from './sessions';
@@ -14,6 +15,14 @@ export const DOWNLOAD_COOKIE_NAME = 'halaqa_download';
 export interface Caller extends UserRow {
   sessionId: string;
 }
+
+const getSessionUserQuery = definePreparedQuery('session_user', executor =>
+  executor
+    .select({ user: users })
+    .from(sessions)
+    .innerJoin(users, eq(users.id, sessions.userId))
+    .where(eq(sessions.id, sql.placeholder('sessionId')))
+);
 
 export function setDownloadCookie(
   context: ServerContext,
@@ -56,11 +65,7 @@ export async function authenticateRequest(
   if (endpoint.auth === 'none') return undefined;
   const sessionId = await readSessionId(context, http, endpoint);
   if (!sessionId) throw new ApiError('unauthorized');
-  const [row] = await context.db
-    .select({ user: users })
-    .from(sessions)
-    .innerJoin(users, eq(users.id, sessions.userId))
-    .where(eq(sessions.id, sessionId));
+  const [row] = await getSessionUserQuery(context.db).execute({ sessionId });
   if (!row) throw new ApiError('unauthorized');
   return { ...row.user, sessionId };
 }

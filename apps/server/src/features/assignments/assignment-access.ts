@@ -1,5 +1,5 @@
 /** The central access checks for an assignment. */
-import { and, eq, or, type SQL } from 'drizzle-orm';
+import { and, eq, or, type Placeholder, type SQL } from 'drizzle-orm';
 import { ApiError } from '@halaqa/contract';
 import type { ServerContext } from '../../context';
 import type { Executor } from '../../db/database';
@@ -13,7 +13,7 @@ export interface AssignmentAccess extends RoomAccess {
 }
 
 /** The query must join `rooms`. */
-export function isAssignmentVisibleTo(userId: string): SQL | undefined {
+export function isAssignmentVisibleTo(userId: string | Placeholder): SQL | undefined {
   return or(
     eq(assignments.status, 'published'),
     and(eq(assignments.status, 'unpublished'), eq(rooms.ownerId, userId))

@@ -1,13 +1,11 @@
-import { eq } from 'drizzle-orm';
 import { assignmentEndpoints } from '@halaqa/contract';
 import { defineRoute } from '../../http/route';
 import type { Feature } from '../feature';
 import { requireMember } from '../rooms/room-access';
 import { requireAssignment } from './assignment-access';
 import { deleteAssignment } from './assignment-deletion';
-import { getAssignment, listAssignments } from './assignment-queries';
+import { getAssignment, listAssignments, listRoomAssignments } from './assignment-queries';
 import { createAssignment, updateAssignment } from './assignment-service';
-import { assignments } from './tables';
 
 export const assignmentsFeature: Feature = {
   routes: [
@@ -15,8 +13,8 @@ export const assignmentsFeature: Feature = {
       items: await listAssignments(db, caller.id),
     })),
     defineRoute(assignmentEndpoints.listRoomAssignments, async ({ db }, { caller, params }) => {
-      const { room } = await requireMember(db, caller.id, params.roomId);
-      return { items: await listAssignments(db, caller.id, eq(assignments.roomId, room.id)) };
+      const access = await requireMember(db, caller.id, params.roomId);
+      return { items: await listRoomAssignments(db, access) };
     }),
     defineRoute(assignmentEndpoints.createAssignment, (context, { caller, params, body }) =>
       createAssignment(context, caller.id, params.roomId, body)

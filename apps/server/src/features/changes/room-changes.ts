@@ -1,16 +1,59 @@
 /** Collects what changed in a room after a given `rev`. */
-import { and, asc, eq, gt } from 'drizzle-orm';
+import { and, asc, eq, gt, lte, sql } from 'drizzle-orm';
 import type { RoomChanges } from '@halaqa/contract';
 import type { Executor } from '../../db/database';
-import { listAssignments } from '../assignments/assignment-queries';
+import { listRoomAssignments } from '../assignments/assignment-queries';
 import { assignments } from '../assignments/tables';
 import { listMembers } from '../members/member-views';
-import { findMessages, matchReadableMessages } from '../messages/message-queries';
+import { defineMessageQuery, isVisibleTo } from '../messages/message-queries';
 import { messages } from '../messages/tables';
 import type { RoomAccess } from '../rooms/room-access';
 import { getMemberRoom } from '../rooms/room-queries';
 
 const MESSAGES_PER_PAGE = 200;
+
+type OtherChanges = Pick<RoomChanges, 'members' | 'assignments' | 'removedAssignmentIds'>;
+
+const NO_OTHER_CHANGES: OtherChanges = { members: [], assignments: [], removedAssignmentIds: [] };
+
+const queryChangedMessages = defineMessageQuery(
+  'changed_messages',
+  and(
+    eq(messages.roomId, sql.placeholder('roomId')),
+    isVisibleTo(sql.placeholder('userId')),
+    gt(messages.rev, sql.placeholder('since'))
+  ),
+  { orderBy: asc(messages.rev), limit: MESSAGES_PER_PAGE + 1 }
+);
+
+async function listOtherChanges(
+  tx: Executor,
+  access: RoomAccess,
+  since: number,
+  lastRev: number
+): Promise<OtherChanges> {
+  const isInPage = (item: { rev: number }): boolean => item.rev <= lastRev;
+  const visibleAssignments = await listRoomAssignments(tx, access, since);
+  const changedAssignments = await tx
+    .select({ id: assignments.id })
+    .from(assignments)
+    .where(
+      and(
+        eq(assignments.roomId, access.room.id),
+        gt(assignments.rev, since),
+        lte(assignments.rev, lastRev)
+      )
+    );
+  return {
+    members: (await listMembers(tx, access, since)).filter(isInPage),
+    assignments: visibleAssignments
+      .filter(isInPage)
+      .sort((first, second) => first.rev - second.rev),
+    removedAssignmentIds: changedAssignments
+      .map(({ id }) => id)
+      .filter(id => !visibleAssignments.some(assignment => assignment.id === id)),
+  };
+}
 
 /** `tx` must be a single snapshot, the one that `access` was read in. */
 export async function listChanges(
@@ -19,34 +62,18 @@ export async function listChanges(
   since: number
 ): Promise<RoomChanges> {
   const { room, userId } = access;
-  const changedMessages = await findMessages(
-    tx,
-    and(matchReadableMessages(access), gt(messages.rev, since)),
-    { orderBy: asc(messages.rev), limit: MESSAGES_PER_PAGE + 1 }
-  );
+  const changedMessages = await queryChangedMessages(tx, { roomId: room.id, userId, since });
+  const page = changedMessages.slice(0, MESSAGES_PER_PAGE);
   const firstOfNextPage = changedMessages[MESSAGES_PER_PAGE];
   const rev = firstOfNextPage ? firstOfNextPage.rev - 1 : room.rev;
-  const isInPage = (item: { rev: number }): boolean => item.rev <= rev;
-
-  const isChangedAssignment = and(eq(assignments.roomId, room.id), gt(assignments.rev, since));
-  const visibleAssignments = await listAssignments(tx, userId, isChangedAssignment);
-  const changedAssignments = await tx
-    .select({ id: assignments.id, rev: assignments.rev })
-    .from(assignments)
-    .where(isChangedAssignment);
+  // No two rows share a counter value, so messages that take every value are all that changed.
+  const hasOtherChanges = page.length < rev - since;
 
   return {
     rev,
     more: firstOfNextPage !== undefined,
     room: await getMemberRoom(tx, userId, room.id),
-    messages: changedMessages.filter(isInPage),
-    members: (await listMembers(tx, access, since)).filter(isInPage),
-    assignments: visibleAssignments
-      .filter(isInPage)
-      .sort((first, second) => first.rev - second.rev),
-    removedAssignmentIds: changedAssignments
-      .filter(isInPage)
-      .map(({ id }) => id)
-      .filter(id => !visibleAssignments.some(assignment => assignment.id === id)),
+    messages: page,
+    ...(hasOtherChanges ? await listOtherChanges(tx, access, since, rev) : NO_OTHER_CHANGES),
   };
 }

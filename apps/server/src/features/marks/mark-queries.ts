@@ -1,14 +1,24 @@
 /** Reads marks. */
-import { and, eq, max, type SQL } from 'drizzle-orm';
+import { and, eq, max, type Placeholder, type SQL } from 'drizzle-orm';
 import { createInvalidInputError, type Mark } from '@halaqa/contract';
 import type { Executor } from '../../db/database';
 import type { AssignmentRow } from '../assignments/tables';
 import { presentAttachment } from '../attachments/attachment-queries';
-import { attachments } from '../attachments/tables';
+import { attachments, type AttachmentRow } from '../attachments/tables';
 import { marks, type MarkRow } from './tables';
 
 export interface MarkRecord extends Pick<MarkRow, 'assignmentId' | 'studentId' | 'state'> {
   mark: Mark;
+}
+
+export function presentMark(row: MarkRow, attachment: AttachmentRow | null): Mark {
+  return {
+    points: row.points,
+    comment: row.comment,
+    attachment: attachment && presentAttachment(attachment),
+    submissionVersion: row.submissionVersion,
+    updatedAt: row.updatedAt.toISOString(),
+  };
 }
 
 export async function findMarks(
@@ -24,18 +34,12 @@ export async function findMarks(
     assignmentId: row.assignmentId,
     studentId: row.studentId,
     state: row.state,
-    mark: {
-      points: row.points,
-      comment: row.comment,
-      attachment: attachment && presentAttachment(attachment),
-      submissionVersion: row.submissionVersion,
-      updatedAt: row.updatedAt.toISOString(),
-    },
+    mark: presentMark(row, attachment),
   }));
 }
 
 /** The only marks that a student may see. */
-export function isReturnedTo(studentId: string): SQL | undefined {
+export function isReturnedTo(studentId: string | Placeholder): SQL | undefined {
   return and(eq(marks.studentId, studentId), eq(marks.state, 'returned'));
 }
 

@@ -16,7 +16,7 @@ export function pinMessage(
 ): Promise<Message> {
   return changeMessage(context, request, 'pin', async (change, message) => {
     if (message.pinned) return message;
-    const pins = await listPinnedMessages(change.tx, [message.roomId]);
+    const pins = await listPinnedMessages(change.tx, message.roomId);
     const replaced = pins.find(pin => pin.id === replaceId);
     if (replaced) await saveMessage(change, replaced, { pinned: false });
     else if (pins.length >= LIMITS.maxPinnedMessages) throw new ApiError('pin_limit');

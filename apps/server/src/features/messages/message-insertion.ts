@@ -2,7 +2,7 @@
 import { and, eq, getTableColumns, sql } from 'drizzle-orm';
 import { v7 as createUuidV7 } from 'uuid';
 import { foldForSearch, type Message } from '@halaqa/contract';
-import type { Executor } from '../../db/database';
+import { definePreparedQuery, type Executor } from '../../db/database';
 import type { AttachmentRow } from '../attachments/tables';
 import { rooms, type RoomRow } from '../rooms/tables';
 import { getMessageAudience, presentMessage } from './message-queries';
@@ -21,15 +21,11 @@ export interface InsertedMessage {
   audience: string;
 }
 
-export interface InsertStatement {
-  execute(values: Record<string, unknown>): Promise<{ seq: number }[]>;
-}
-
 /**
  * The rows arrive as JSON, each with its `seq` as an offset from the advanced counter. Nothing is
  * inserted unless the room's `accessVersion` still has the given value once its lock is held.
  */
-export function prepareInsertStatement(executor: Executor): InsertStatement {
+const getInsertStatement = definePreparedQuery('insert_messages', executor => {
   const counter = executor.$with('counter').as(
     executor
       .update(rooms)
@@ -57,9 +53,8 @@ export function prepareInsertStatement(executor: Executor): InsertStatement {
       sql`select ${sql.raw(values.join())}
         from counter, json_to_recordset(${sql.placeholder('rows')}) draft(${sql.raw(definitions.join())})`
     )
-    .returning({ seq: messages.seq })
-    .prepare('insert_messages');
-}
+    .returning({ seq: messages.seq });
+});
 
 function buildRow(roomId: string, draft: MessageDraft, seq: number, createdAt: Date): MessageRow {
   // Images and voice notes have generated names that nobody searches for.
@@ -92,7 +87,7 @@ function buildRow(roomId: string, draft: MessageDraft, seq: number, createdAt: D
 
 /** Returns one result per draft, in order, or none if `room.accessVersion` is out of date. */
 export async function insertMessages(
-  statement: InsertStatement,
+  executor: Executor,
   room: RoomRow,
   drafts: MessageDraft[],
   createdAt: Date
@@ -100,7 +95,7 @@ export async function insertMessages(
   const rows = drafts.map((draft, index) =>
     buildRow(room.id, draft, index + 1 - drafts.length, createdAt)
   );
-  const inserted = await statement.execute({
+  const inserted = await getInsertStatement(executor).execute({
     roomId: room.id,
     accessVersion: room.accessVersion,
     rowCount: rows.length,

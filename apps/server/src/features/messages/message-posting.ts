@@ -8,12 +8,7 @@ import { notifyOfMessage } from '../notifications/message-notifications';
 import { assertCanPublish } from '../rooms/room-access';
 import { changeRoom, type Change } from '../rooms/room-change';
 import type { RoomRow } from '../rooms/tables';
-import {
-  insertMessages,
-  prepareInsertStatement,
-  type InsertedMessage,
-  type MessageDraft,
-} from './message-insertion';
+import { insertMessages, type InsertedMessage, type MessageDraft } from './message-insertion';
 import { findMessages } from './message-queries';
 import { messages } from './tables';
 
@@ -32,9 +27,7 @@ export async function postMessage(
   draft: MessageDraft
 ): Promise<Message> {
   const { context, tx } = change;
-  const inserted = takeSingleRow(
-    await insertMessages(prepareInsertStatement(tx), room, [draft], context.clock.now())
-  );
+  const inserted = takeSingleRow(await insertMessages(tx, room, [draft], context.clock.now()));
   change.afterCommit(() => announceMessage(context, inserted));
   await notifyIfAlert(change, room, inserted.message);
   return inserted.message;

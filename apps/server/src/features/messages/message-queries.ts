@@ -1,14 +1,26 @@
 /** Reads messages, under the one rule for who may see which. */
-import { and, asc, desc, eq, gt, inArray, isNull, lt, or, sql, type SQL } from 'drizzle-orm';
+import {
+  and,
+  asc,
+  desc,
+  eq,
+  gt,
+  isNull,
+  lt,
+  or,
+  sql,
+  type Placeholder,
+  type SQL,
+} from 'drizzle-orm';
 import type { HistoryQuery, Message } from '@halaqa/contract';
-import type { Executor } from '../../db/database';
+import { definePreparedQuery, type Executor } from '../../db/database';
 import { audiences } from '../../realtime/audiences';
 import { presentAttachment } from '../attachments/attachment-queries';
 import { attachments, type AttachmentRow } from '../attachments/tables';
 import type { RoomAccess } from '../rooms/room-access';
 import { messages, type MessageRow } from './tables';
 
-export function isVisibleTo(userId: string): SQL | undefined {
+export function isVisibleTo(userId: string | Placeholder): SQL | undefined {
   return or(isNull(messages.visibleTo), eq(messages.visibleTo, userId));
 }
 
@@ -45,23 +57,60 @@ export function presentMessage(row: MessageRow, attachment: AttachmentRow | null
   };
 }
 
-export async function findMessages(
+interface PageOptions {
+  orderBy?: SQL;
+  limit?: number;
+}
+
+interface MessageRecord {
+  messages: MessageRow;
+  attachments: AttachmentRow | null;
+}
+
+interface MessageSelection extends PromiseLike<MessageRecord[]> {
+  prepare(name: string): { execute(values: Record<string, unknown>): Promise<MessageRecord[]> };
+}
+
+function selectMessages(
   executor: Executor,
   condition: SQL | undefined,
-  { orderBy = asc(messages.seq), limit }: { orderBy?: SQL; limit?: number } = {}
-): Promise<Message[]> {
+  { orderBy = asc(messages.seq), limit }: PageOptions = {}
+): MessageSelection {
   const query = executor
     .select()
     .from(messages)
     .leftJoin(attachments, eq(attachments.id, messages.attachmentId))
     .where(condition)
     .orderBy(orderBy);
-  const rows = await (limit === undefined ? query : query.limit(limit));
-  return rows.map(row => presentMessage(row.messages, row.attachments));
+  return limit === undefined ? query : query.limit(limit);
 }
 
-export function listPinnedMessages(executor: Executor, roomIds: string[]): Promise<Message[]> {
-  return findMessages(executor, and(inArray(messages.roomId, roomIds), sql`${messages.pinned}`));
+function presentRecord(record: MessageRecord): Message {
+  return presentMessage(record.messages, record.attachments);
+}
+
+export async function findMessages(
+  executor: Executor,
+  condition: SQL | undefined,
+  options?: PageOptions
+): Promise<Message[]> {
+  return (await selectMessages(executor, condition, options)).map(presentRecord);
+}
+
+/** The prepared form of `findMessages`, for a `condition` with placeholders. */
+export function defineMessageQuery(
+  name: string,
+  condition: SQL | undefined,
+  options?: PageOptions
+): (executor: Executor, values: Record<string, unknown>) => Promise<Message[]> {
+  const getQuery = definePreparedQuery(name, executor =>
+    selectMessages(executor, condition, options)
+  );
+  return async (executor, values) => (await getQuery(executor).execute(values)).map(presentRecord);
+}
+
+export function listPinnedMessages(executor: Executor, roomId: string): Promise<Message[]> {
+  return findMessages(executor, and(eq(messages.roomId, roomId), sql`${messages.pinned}`));
 }
 
 export async function listHistory(

@@ -11,12 +11,7 @@ import { memberships } from '../members/tables';
 import { assertCanPost, authorizeMember, type RoomAccess } from '../rooms/room-access';
 import { runChange } from '../rooms/room-change';
 import { rooms, type RoomRow } from '../rooms/tables';
-import {
-  insertMessages,
-  prepareInsertStatement,
-  type InsertStatement,
-  type MessageDraft,
-} from './message-insertion';
+import { insertMessages, type MessageDraft } from './message-insertion';
 import { announceMessage } from './message-posting';
 import { findMessages } from './message-queries';
 import { hasReferences, resolveReferences, type Send } from './send-validation';
@@ -42,14 +37,13 @@ function authorizeSender(snapshot: AccessSnapshot, { senderId }: Send): RoomAcce
 /** Returns null, with nothing written, if the batch needs `commitUnderLock`. */
 export async function commitOptimistically(
   context: ServerContext,
-  statement: InsertStatement,
   snapshot: AccessSnapshot,
   sends: Send[]
 ): Promise<SendResults | null> {
   if (sends.some(hasReferences)) return null;
   try {
     for (const send of sends) assertCanPost(authorizeSender(snapshot, send));
-    const inserted = await insertMessages(statement, snapshot.room, sends, context.clock.now());
+    const inserted = await insertMessages(context.db, snapshot.room, sends, context.clock.now());
     if (inserted.length === 0) return null;
     for (const item of inserted) announceMessage(context, item);
     return new Map(inserted.map(({ message }) => [getSendKey(message), message]));
@@ -99,9 +93,8 @@ export function commitUnderLock(
       }
     }
 
-    const statement = prepareInsertStatement(tx);
     const now = context.clock.now();
-    for (const item of await insertMessages(statement, snapshot.room, [...drafts.values()], now)) {
+    for (const item of await insertMessages(tx, snapshot.room, [...drafts.values()], now)) {
       results.set(getSendKey(item.message), item.message);
       change.afterCommit(() => announceMessage(context, item));
     }

@@ -2,7 +2,6 @@
 import { LRUCache } from 'lru-cache';
 import type { Message } from '@halaqa/contract';
 import type { ServerContext } from '../../context';
-import { prepareInsertStatement } from './message-insertion';
 import {
   commitOptimistically,
   commitUnderLock,
@@ -27,7 +26,6 @@ export interface SendQueue {
 }
 
 export function createSendQueue(context: ServerContext): SendQueue {
-  const statement = prepareInsertStatement(context.db);
   const queuesByRoom = new Map<string, QueuedSend[]>();
   const snapshots = new LRUCache<string, AccessSnapshot>({
     maxSize: MAX_CACHED_MEMBERSHIPS,
@@ -36,8 +34,7 @@ export function createSendQueue(context: ServerContext): SendQueue {
 
   async function commitBatch(roomId: string, sends: Send[]): Promise<SendResults> {
     const cached = snapshots.get(roomId);
-    const optimisticResults =
-      cached && (await commitOptimistically(context, statement, cached, sends));
+    const optimisticResults = cached && (await commitOptimistically(context, cached, sends));
     if (optimisticResults) return optimisticResults;
     const { snapshot, results } = await commitUnderLock(context, roomId, sends);
     snapshots.set(roomId, snapshot);

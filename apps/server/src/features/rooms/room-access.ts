@@ -1,5 +1,5 @@
 /** The central access checks. Everything inside a room is reached through one of them. */
-import { and, eq } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import {
   ApiError,
   findPostingRestriction,
@@ -7,7 +7,7 @@ import {
   type Participation,
   type Restriction,
 } from '@halaqa/contract';
-import type { Executor } from '../../db/database';
+import { definePreparedQuery, type Executor } from '../../db/database';
 import { memberships, type MembershipRow } from '../members/tables';
 import { rooms, type RoomRow } from './tables';
 
@@ -32,16 +32,25 @@ export function authorizeMember(
   return { userId, room, membership, isOwner: room.ownerId === userId };
 }
 
+const getAccessQuery = definePreparedQuery('room_access', executor =>
+  executor
+    .select({ room: rooms, membership: { role: memberships.role, status: memberships.status } })
+    .from(rooms)
+    .innerJoin(memberships, eq(memberships.roomId, rooms.id))
+    .where(
+      and(
+        eq(rooms.id, sql.placeholder('roomId')),
+        eq(memberships.userId, sql.placeholder('userId'))
+      )
+    )
+);
+
 export async function requireMember(
   executor: Executor,
   userId: string,
   roomId: string
 ): Promise<RoomAccess> {
-  const [row] = await executor
-    .select({ room: rooms, membership: { role: memberships.role, status: memberships.status } })
-    .from(rooms)
-    .innerJoin(memberships, and(eq(memberships.roomId, rooms.id), eq(memberships.userId, userId)))
-    .where(eq(rooms.id, roomId));
+  const [row] = await getAccessQuery(executor).execute({ userId, roomId });
   return authorizeMember(userId, row?.room, row?.membership);
 }
 

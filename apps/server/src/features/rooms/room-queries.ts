@@ -8,14 +8,20 @@ import {
   type RoomDetails,
   type RoomListing,
 } from '@halaqa/contract';
-import { containsSearchText, takeSingleRow, type Executor } from '../../db/database';
+import {
+  containsSearchText,
+  definePreparedQuery,
+  takeSingleRow,
+  type Executor,
+} from '../../db/database';
 import { users } from '../accounts/tables';
 import { memberships } from '../members/tables';
-import { isVisibleTo, listPinnedMessages } from '../messages/message-queries';
+import { defineMessageQuery, isVisibleTo } from '../messages/message-queries';
 import { messages } from '../messages/tables';
 import { rooms, type RoomRow } from './tables';
 
 const OPEN_ROOMS_PAGE_SIZE = 30;
+const READER_ID = sql.placeholder('userId');
 
 export function presentRoomListing(room: RoomRow, ownerAlias: string): RoomListing {
   const { id, title, description, visibility, courseLink, ownerId } = room;
@@ -37,7 +43,7 @@ export function presentRoomDetails(room: RoomRow, ownerAlias: string): RoomDetai
   return { ...presentRoomListing(room, ownerAlias), rev, teacherOnly, archived };
 }
 
-function selectUnreadCount(executor: Executor, userId: string): SQL<number> {
+function selectUnreadCount(executor: Executor): SQL<number> {
   const unread = executor
     .select({ seq: messages.seq })
     .from(messages)
@@ -45,9 +51,9 @@ function selectUnreadCount(executor: Executor, userId: string): SQL<number> {
       and(
         eq(messages.roomId, memberships.roomId),
         gt(messages.seq, memberships.lastReadSeq),
-        ne(messages.senderId, userId),
+        ne(messages.senderId, READER_ID),
         eq(messages.state, 'sent'),
-        isVisibleTo(userId)
+        isVisibleTo(READER_ID)
       )
     )
     .limit(LIMITS.maxUnreadCount)
@@ -55,36 +61,60 @@ function selectUnreadCount(executor: Executor, userId: string): SQL<number> {
   return sql`${executor.select({ count: count() }).from(unread)}`.mapWith(Number);
 }
 
-/** Lists the rooms that the user is a current member of, optionally narrowed by `condition`. */
-export async function listMemberRooms(
-  executor: Executor,
-  userId: string,
-  condition?: SQL
-): Promise<Room[]> {
-  const rows = await executor
-    .select({
-      room: rooms,
-      membership: memberships,
-      ownerAlias: users.alias,
-      unreadCount: selectUnreadCount(executor, userId),
-    })
-    .from(memberships)
-    .innerJoin(rooms, and(eq(rooms.id, memberships.roomId), eq(rooms.status, 'active')))
-    .innerJoin(users, eq(users.id, rooms.ownerId))
-    .where(and(eq(memberships.userId, userId), eq(memberships.enrollment, 'joined'), condition))
-    .orderBy(desc(sql`coalesce(${rooms.lastMessageAt}, ${rooms.createdAt})`));
-  const roomIds = rows.map(row => row.room.id);
-  const pinnedMessages = await listPinnedMessages(executor, roomIds);
+/** Reads the rooms that the user is a current member of, narrowed by `membershipCondition`. */
+function defineMemberRoomQuery(
+  name: string,
+  membershipCondition?: SQL
+): (executor: Executor, values: { userId: string; roomId?: string }) => Promise<Room[]> {
+  const isListed = and(
+    eq(memberships.userId, READER_ID),
+    eq(memberships.enrollment, 'joined'),
+    membershipCondition
+  );
+  const { status, muted, lastReadSeq } = memberships;
+  const getRoomQuery = definePreparedQuery(name, executor =>
+    executor
+      .select({
+        room: rooms,
+        membership: { status, muted, lastReadSeq },
+        ownerAlias: users.alias,
+        unreadCount: selectUnreadCount(executor),
+      })
+      .from(memberships)
+      .innerJoin(rooms, and(eq(rooms.id, memberships.roomId), eq(rooms.status, 'active')))
+      .innerJoin(users, eq(users.id, rooms.ownerId))
+      .where(isListed)
+      .orderBy(desc(sql`coalesce(${rooms.lastMessageAt}, ${rooms.createdAt})`))
+  );
+  const queryPins = defineMessageQuery(
+    `${name}_pins`,
+    sql`${messages.pinned} and ${messages.roomId} = any(array(
+      select ${memberships.roomId} from ${memberships} where ${isListed}))`
+  );
 
-  return rows.map(({ room, membership, ownerAlias, unreadCount }) => ({
-    ...presentRoomDetails(room, ownerAlias),
-    myStatus: membership.status,
-    muted: membership.muted,
-    lastReadSeq: membership.lastReadSeq,
-    unreadCount,
-    pinned: pinnedMessages.filter(message => message.roomId === room.id),
-    joinCode: room.ownerId === userId ? room.joinCode : undefined,
-  }));
+  return async (executor, values) => {
+    const rows = await getRoomQuery(executor).execute(values);
+    const pinnedMessages = await queryPins(executor, values);
+    return rows.map(({ room, membership, ownerAlias, unreadCount }) => ({
+      ...presentRoomDetails(room, ownerAlias),
+      myStatus: membership.status,
+      muted: membership.muted,
+      lastReadSeq: membership.lastReadSeq,
+      unreadCount,
+      pinned: pinnedMessages.filter(message => message.roomId === room.id),
+      joinCode: room.ownerId === values.userId ? room.joinCode : undefined,
+    }));
+  };
+}
+
+const queryMemberRooms = defineMemberRoomQuery('member_rooms');
+const queryMemberRoom = defineMemberRoomQuery(
+  'member_room',
+  eq(memberships.roomId, sql.placeholder('roomId'))
+);
+
+export function listMemberRooms(executor: Executor, userId: string): Promise<Room[]> {
+  return queryMemberRooms(executor, { userId });
 }
 
 /** The user must be a member within `executor`'s snapshot or lock. */
@@ -93,7 +123,7 @@ export async function getMemberRoom(
   userId: string,
   roomId: string
 ): Promise<Room> {
-  return takeSingleRow(await listMemberRooms(executor, userId, eq(rooms.id, roomId)));
+  return takeSingleRow(await queryMemberRoom(executor, { userId, roomId }));
 }
 
 export async function listOpenRooms(

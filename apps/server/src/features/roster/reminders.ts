@@ -3,7 +3,7 @@ import { ApiError, needsReminder, type RosterEntry } from '@halaqa/contract';
 import type { ServerContext } from '../../context';
 import { changeAssignment, type AssignmentAccess } from '../assignments/assignment-access';
 import { buildCardDraft } from '../assignments/assignment-cards';
-import { insertMessages, prepareInsertStatement } from '../messages/message-insertion';
+import { insertMessages } from '../messages/message-insertion';
 import { announceMessage } from '../messages/message-posting';
 import { notifyUsers } from '../notifications/notify-users';
 import { assertCanPublish } from '../rooms/room-access';
@@ -19,7 +19,7 @@ async function postReminderCards(
   const { context, tx } = change;
   const card = buildCardDraft(room, assignment, 'submission_reminder');
   const drafts = recipients.map(({ studentId }) => ({ ...card, visibleTo: studentId }));
-  const cards = await insertMessages(prepareInsertStatement(tx), room, drafts, context.clock.now());
+  const cards = await insertMessages(tx, room, drafts, context.clock.now());
   change.afterCommit(() => cards.forEach(inserted => announceMessage(context, inserted)));
 }
 

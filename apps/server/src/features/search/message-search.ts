@@ -10,7 +10,7 @@ import {
   type SharedFilesQuery,
 } from '@halaqa/contract';
 import { containsSearchText, type Executor } from '../../db/database';
-import { findMessages, matchReadableMessages } from '../messages/message-queries';
+import { findMessages, isVisibleTo, matchReadableMessages } from '../messages/message-queries';
 import { messages } from '../messages/tables';
 import type { RoomAccess } from '../rooms/room-access';
 
@@ -43,19 +43,30 @@ export async function searchMessages(
 ): Promise<MessagePage> {
   const foldedQuery = foldForSearch(q);
   if (foldedQuery === '') return buildPage([]);
-  const isMatch = and(
-    matchReadableMessages(access),
+  const hasWords = and(
     ...foldedQuery.split(' ').map(word => containsSearchText(messages.searchText, word))
   );
   const boundarySeq = TRIGRAM_PATTERN.test(foldedQuery) ? cursor - RECENT_SEQ_COUNT : 0;
   const recent = await findMessages(
     executor,
-    and(isMatch, gte(messages.seq, boundarySeq), lt(messages.seq, cursor)),
+    and(
+      matchReadableMessages(access),
+      hasWords,
+      gte(messages.seq, boundarySeq),
+      lt(messages.seq, cursor)
+    ),
     { orderBy: desc(messages.seq), limit: PAGE_SIZE + 1 }
   );
   if (recent.length > PAGE_SIZE || boundarySeq <= 0) return buildPage(recent);
 
-  const older = await findMessages(executor, and(isMatch, lt(messages.seq, boundarySeq)), {
+  const isOlderMatch = and(
+    // In this form the trigram index itself excludes the other rooms.
+    sql`array[${messages.roomId}] @> array[${access.room.id}::uuid]`,
+    isVisibleTo(access.userId),
+    hasWords,
+    lt(messages.seq, boundarySeq)
+  );
+  const older = await findMessages(executor, isOlderMatch, {
     // Ordering by an expression keeps the planner from walking the whole room in `seq` order.
     orderBy: desc(sql`${messages.seq} + 0`),
     limit: PAGE_SIZE + 1 - recent.length,

@@ -51,10 +51,7 @@ export async function findSubmissions(
   }));
 }
 
-export function findLatestSubmissions(
-  executor: Executor,
-  condition: SQL | undefined
-): Promise<SubmissionRecord[]> {
+export function isLatestVersion(executor: Executor): SQL {
   const newer = alias(submissions, 'newer');
   const newerVersions = executor
     .select({ id: newer.id })
@@ -66,5 +63,12 @@ export function findLatestSubmissions(
         gt(newer.version, submissions.version)
       )
     );
-  return findSubmissions(executor, and(condition, notExists(newerVersions)));
+  return notExists(newerVersions);
+}
+
+export function findLatestSubmissions(
+  executor: Executor,
+  condition: SQL | undefined
+): Promise<SubmissionRecord[]> {
+  return findSubmissions(executor, and(condition, isLatestVersion(executor)));
 }
