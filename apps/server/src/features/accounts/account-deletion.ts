@@ -40,7 +40,6 @@ export async function deleteAccount(context: ServerContext, credentials: SignIn)
   await runChange(context, async change => {
     const { tx } = change;
     await assertOwnsNoRoom(tx, user.id);
-    // A send locks its room, then its sender's key. Taking the rooms first prevents a deadlock.
     await changeMemberIdentity(change, user.id, { alias: '' }, { enrollment: 'left' });
     await erasePersonalData(tx, user);
     await tx.delete(challenges).where(eq(challenges.email, credentials.email));

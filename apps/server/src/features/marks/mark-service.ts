@@ -13,8 +13,7 @@ import { assertCanPublish } from '../rooms/room-access';
 import type { Change } from '../rooms/room-change';
 import {
   assertRoomStudent,
-  isCurrentStudent,
-  listRoomStudents,
+  filterCurrentStudents,
   type StudentReference,
 } from '../roster/room-students';
 import { announceSubmissionChange } from '../submissions/submission-events';
@@ -103,11 +102,10 @@ async function announceReturnedMarks(
   returnedMarks: MarkRow[]
 ): Promise<void> {
   const { room, assignment } = access;
-  const students =
-    assignment.status === 'published' ? await listRoomStudents(change.tx, room.id) : [];
-  const readerIds = new Set(students.filter(isCurrentStudent).map(student => student.studentId));
-  const visibleMarks = returnedMarks.filter(mark => readerIds.has(mark.studentId));
   const listStudentIds = (rows: MarkRow[]): string[] => rows.map(mark => mark.studentId);
+  const markedIds = assignment.status === 'published' ? listStudentIds(returnedMarks) : [];
+  const readerIds = await filterCurrentStudents(change.tx, room.id, markedIds);
+  const visibleMarks = returnedMarks.filter(mark => readerIds.has(mark.studentId));
   announceSubmissionChange(change, access, listStudentIds(visibleMarks));
   await notifyUsers(change, listStudentIds(visibleMarks.filter(mark => !isBlankMark(mark))), {
     kind: 'mark',

@@ -12,9 +12,7 @@ import {
 } from 'drizzle-orm/pg-core';
 import { ALERT_PRESETS, MESSAGE_STATES, MESSAGE_TYPES, type SystemKey } from '@halaqa/contract';
 import { defineIdColumn, defineInstantColumn } from '../../db/columns';
-import { users } from '../accounts/tables';
 import { attachments } from '../attachments/tables';
-import { rooms } from '../rooms/tables';
 
 export const messageTypeEnum = pgEnum('message_type', MESSAGE_TYPES);
 export const messageStateEnum = pgEnum('message_state', MESSAGE_STATES);
@@ -24,15 +22,12 @@ export const messages = pgTable(
   'messages',
   {
     id: defineIdColumn(),
-    roomId: uuid()
-      .notNull()
-      .references(() => rooms.id),
+    // Rooms and users are never deleted, so foreign keys would only add two row locks to each send.
+    roomId: uuid().notNull(),
     seq: integer().notNull(),
     rev: integer().notNull(),
     clientId: uuid().notNull(),
-    senderId: uuid()
-      .notNull()
-      .references(() => users.id),
+    senderId: uuid().notNull(),
     type: messageTypeEnum().notNull(),
     text: text(),
     /** The text and the file name, folded for search. */

@@ -1,5 +1,5 @@
 /** The students of a room, former ones included, as its owner sees them. */
-import { and, eq } from 'drizzle-orm';
+import { and, eq, inArray } from 'drizzle-orm';
 import { ApiError, assignStudentLabels, type StudentLabel } from '@halaqa/contract';
 import type { Executor } from '../../db/database';
 import { users } from '../accounts/tables';
@@ -37,6 +37,24 @@ export async function listRoomStudents(executor: Executor, roomId: string): Prom
 
 export function isCurrentStudent({ memberStatus }: Pick<RoomStudent, 'memberStatus'>): boolean {
   return memberStatus === 'active' || memberStatus === 'suspended';
+}
+
+export async function filterCurrentStudents(
+  executor: Executor,
+  roomId: string,
+  userIds: string[]
+): Promise<Set<string>> {
+  const rows = await executor
+    .select({ userId: memberships.userId, memberStatus: memberships.status })
+    .from(memberships)
+    .where(
+      and(
+        eq(memberships.roomId, roomId),
+        eq(memberships.role, 'student'),
+        inArray(memberships.userId, userIds)
+      )
+    );
+  return new Set(rows.filter(isCurrentStudent).map(row => row.userId));
 }
 
 export async function assertRoomStudent(
