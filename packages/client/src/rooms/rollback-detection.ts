@@ -7,7 +7,7 @@ import type { Assignment, Member, Message, RoomChanges } from '@halaqa/contract'
 import type { RoomContent } from './cached-room';
 
 /** More than one, because an event of the new history may be applied before the first catch-up. */
-const CHECKPOINT_COUNT = 5;
+export const CHECKPOINT_COUNT = 5;
 
 export interface Checkpoint {
   id: string;
