@@ -298,8 +298,6 @@ ALTER TABLE "marks" ADD CONSTRAINT "marks_student_id_users_id_fk" FOREIGN KEY ("
 ALTER TABLE "marks" ADD CONSTRAINT "marks_attachment_id_attachments_id_fk" FOREIGN KEY ("attachment_id") REFERENCES "public"."attachments"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_room_id_rooms_id_fk" FOREIGN KEY ("room_id") REFERENCES "public"."rooms"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
-ALTER TABLE "messages" ADD CONSTRAINT "messages_room_id_rooms_id_fk" FOREIGN KEY ("room_id") REFERENCES "public"."rooms"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
-ALTER TABLE "messages" ADD CONSTRAINT "messages_sender_id_users_id_fk" FOREIGN KEY ("sender_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "messages" ADD CONSTRAINT "messages_attachment_id_attachments_id_fk" FOREIGN KEY ("attachment_id") REFERENCES "public"."attachments"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "moodle_accounts" ADD CONSTRAINT "moodle_accounts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "moodle_announcements" ADD CONSTRAINT "moodle_announcements_room_id_rooms_id_fk" FOREIGN KEY ("room_id") REFERENCES "public"."rooms"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -335,7 +333,7 @@ CREATE UNIQUE INDEX "messages_room_id_client_id_sender_id_index" ON "messages" U
 CREATE INDEX "messages_pinned_index" ON "messages" USING btree ("room_id") WHERE pinned;--> statement-breakpoint
 CREATE INDEX "messages_questions_index" ON "messages" USING btree ("room_id") WHERE vote_count is not null;--> statement-breakpoint
 CREATE INDEX "messages_files_index" ON "messages" USING btree ("room_id","seq") WHERE attachment_id is not null;--> statement-breakpoint
-CREATE INDEX "messages_search_index" ON "messages" USING gin ("search_text" gin_trgm_ops) WITH (gin_pending_list_limit=256);--> statement-breakpoint
+CREATE INDEX "messages_search_index" ON "messages" USING gin ((array[room_id]),"search_text" gin_trgm_ops) WITH (gin_pending_list_limit=256);--> statement-breakpoint
 CREATE UNIQUE INDEX "messages_attachment_id_index" ON "messages" USING btree ("attachment_id") WHERE attachment_id is not null;--> statement-breakpoint
 CREATE INDEX "moodle_hand_ins_waiting_index" ON "moodle_hand_ins" USING btree ("student_id") WHERE state = 'waiting';--> statement-breakpoint
 CREATE UNIQUE INDEX "moodle_imports_room_id_moodle_assignment_id_index" ON "moodle_imports" USING btree ("room_id","moodle_assignment_id");--> statement-breakpoint
