@@ -7,11 +7,22 @@ import { selectUser, startClient, type Client } from '@halaqa/client';
 import type { Device } from '../device/device';
 import type { PushService } from '../features/notifications/push-service';
 import { LanguageProvider } from '../i18n/language-provider';
-import { SignedOutNavigator } from '../navigation/signed-out-navigator';
-import { createStyles, DirectionView, ToastProvider, useTheme } from '../ui';
+import {
+  createLazyComponent,
+  createStyles,
+  DirectionView,
+  ThemeContext,
+  ToastProvider,
+  useSystemTheme,
+  useTheme,
+} from '../ui';
 import { AccountRoot } from './account-root';
 import { ClientContext, DeviceContext, PreferencesContext, usePreferences } from './contexts';
 import { useStoredPreferences } from './preferences';
+
+const SignedOutNavigator = createLazyComponent(
+  async () => (await import('../navigation/signed-out-navigator')).SignedOutNavigator
+);
 
 export interface HalaqaAppProps {
   device: Device;
@@ -60,7 +71,7 @@ function ClientRoot({ client, pushService }: ClientRootProps): ReactNode {
   );
 }
 
-export function HalaqaApp({ device, pushService }: HalaqaAppProps): ReactNode {
+function ThemedApp({ device, pushService }: HalaqaAppProps): ReactNode {
   const styles = useStyles();
   const { isDark } = useTheme();
   const preferences = useStoredPreferences(device);
@@ -76,6 +87,14 @@ export function HalaqaApp({ device, pushService }: HalaqaAppProps): ReactNode {
         </DeviceContext>
       </SafeAreaProvider>
     </GestureHandlerRootView>
+  );
+}
+
+export function HalaqaApp(props: HalaqaAppProps): ReactNode {
+  return (
+    <ThemeContext value={useSystemTheme()}>
+      <ThemedApp {...props} />
+    </ThemeContext>
   );
 }
 
