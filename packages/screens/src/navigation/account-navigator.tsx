@@ -58,7 +58,8 @@ export function AccountNavigator(): ReactNode {
     <ScreenBannerContext value={BANNER}>
       <AccountNavigationRoot>
         <Stack.Navigator
-          screenOptions={{ headerShown: false }}
+          // From iOS 26 any sideways drag goes back by default, including the swipe to reply.
+          screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}
           layout={({ state, children }) => <SplitLayout state={state}>{children}</SplitLayout>}
           screenLayout={({ route, children }) => <StackScene route={route}>{children}</StackScene>}
         >

@@ -5,7 +5,7 @@
 import Check from 'lucide-react-native/icons/check';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useId, useRef, useState, type ReactNode } from 'react';
-import { StyleSheet, View, type CellRendererProps } from 'react-native';
+import { StatusBar, StyleSheet, View, type CellRendererProps } from 'react-native';
 import { Dropdown, type IDropdownRef } from 'react-native-element-dropdown';
 import { AppText } from './app-text';
 import type { ChoiceProps } from './choice-row';
@@ -112,6 +112,8 @@ const useStyles = createStyles(({ colors, spacing, radii, sizes }) => ({
   // Hidden visibility removes the library's trigger from a browser's tab order.
   anchor: { opacity: 0, visibility: 'hidden' },
   list: {
+    // The library adds Android's status bar, which an edge-to-edge window has already counted.
+    top: -(StatusBar.currentHeight ?? 0),
     overflow: 'hidden',
     borderRadius: radii.control,
     borderWidth: 1,

@@ -12,9 +12,7 @@ import {
 } from 'drizzle-orm/pg-core';
 import { ALERT_PRESETS, MESSAGE_STATES, MESSAGE_TYPES, type SystemKey } from '@halaqa/contract';
 import { defineIdColumn, defineInstantColumn } from '../../db/columns';
-import { users } from '../accounts/tables';
 import { attachments } from '../attachments/tables';
-import { rooms } from '../rooms/tables';
 
 export const messageTypeEnum = pgEnum('message_type', MESSAGE_TYPES);
 export const messageStateEnum = pgEnum('message_state', MESSAGE_STATES);
@@ -24,15 +22,12 @@ export const messages = pgTable(
   'messages',
   {
     id: defineIdColumn(),
-    roomId: uuid()
-      .notNull()
-      .references(() => rooms.id),
+    // Rooms and users are never deleted, so foreign keys would only add two row locks to each send.
+    roomId: uuid().notNull(),
     seq: integer().notNull(),
     rev: integer().notNull(),
     clientId: uuid().notNull(),
-    senderId: uuid()
-      .notNull()
-      .references(() => users.id),
+    senderId: uuid().notNull(),
     type: messageTypeEnum().notNull(),
     text: text(),
     /** The text and the file name, folded for search. */
@@ -65,8 +60,9 @@ export const messages = pgTable(
       .on(table.roomId, table.seq)
       .where(sql`attachment_id is not null`),
     // An insert only appends to the pending list. Each search reads all of it, so it is 256 kB.
+    // The room is an array because GIN has no built-in operator class for a plain uuid.
     index('messages_search_index')
-      .using('gin', table.searchText.op('gin_trgm_ops'))
+      .using('gin', sql`(array[room_id])`, table.searchText.op('gin_trgm_ops'))
       .with({ gin_pending_list_limit: 256 }),
     uniqueIndex()
       .on(table.attachmentId)

@@ -2,7 +2,6 @@
  * An image that zooms by pinch, double tap or button, and is dismissed by a swipe. While zoomed, it
  * pans by a drag, or by a tap on the point to centre.
  */
-import { Image } from 'expo-image';
 import ZoomIn from 'lucide-react-native/icons/zoom-in';
 import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,6 +9,7 @@ import { Animated, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { createStyles } from '../../ui';
 import { CARD_COLORS } from './card-layout';
+import { Image } from './lazy-image';
 import { MediaButton } from './media-button';
 
 const MAX_SCALE = 6;
