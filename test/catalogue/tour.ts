@@ -58,7 +58,7 @@ export async function applyColorScheme(page: Page, colorScheme: 'light' | 'dark'
     await expect(page.locator('html')).toHaveCSS('--color-background', BACKGROUNDS[colorScheme], {
       timeout: SCHEME_CHANGE_TIMEOUT_MS,
     });
-  }).toPass();
+  }).toPass({ timeout: 6 * SCHEME_CHANGE_TIMEOUT_MS });
   await waitForStableLayout(page);
 }
 

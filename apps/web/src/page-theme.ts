@@ -1,9 +1,9 @@
 import { useEffect } from 'react';
-import { useTheme } from '@halaqa/screens';
+import { useSystemTheme } from '@halaqa/screens';
 
 /** Hands the theme's colours to page.css. */
 export function PageTheme(): null {
-  const { colors } = useTheme();
+  const { colors } = useSystemTheme();
   useEffect(() => {
     for (const role of ['primary', 'background', 'text'] as const) {
       document.documentElement.style.setProperty(`--color-${role}`, colors[role]);

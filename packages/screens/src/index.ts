@@ -11,5 +11,6 @@ export {
   Icon,
   Touchable,
   useFieldStyles,
+  useSystemTheme,
   useTheme,
 } from './ui';
