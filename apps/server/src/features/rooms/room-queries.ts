@@ -1,5 +1,5 @@
 /** Reads rooms in the shapes that the API returns. */
-import { and, count, desc, eq, gt, inArray, lt, ne, sql, type SQL } from 'drizzle-orm';
+import { and, count, desc, eq, gt, lt, ne, sql, type SQL } from 'drizzle-orm';
 import {
   LIMITS,
   type OpenRoomsPage,
@@ -147,8 +147,7 @@ export async function listOpenRooms(
     .orderBy(desc(rooms.id))
     .limit(OPEN_ROOMS_PAGE_SIZE + 1);
   const pageRows = rows.slice(0, OPEN_ROOMS_PAGE_SIZE);
-  const roomIds = pageRows.map(row => row.room.id);
-  const memberRooms = await listMemberRooms(executor, userId, inArray(rooms.id, roomIds));
+  const memberRooms = await listMemberRooms(executor, userId);
   const items = pageRows.map(
     ({ room, ownerAlias }) =>
       memberRooms.find(({ id }) => id === room.id) ?? presentRoomListing(room, ownerAlias)
