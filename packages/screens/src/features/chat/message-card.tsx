@@ -59,11 +59,8 @@ export function MessageCard({ item }: { item: ChatItem }): ReactNode {
   const { type, text, replyToId } = item.message ?? item.entry;
   const placement = getStatusPlacement(item);
   const statusColor = item.isOwn ? 'onPrimary' : 'secondaryText';
-  const runStartStyle = item.isOwn ? styles.ownRunStart : styles.otherRunStart;
   return (
-    <View
-      style={[styles.card, item.isOwn ? styles.own : styles.other, item.startsRun && runStartStyle]}
-    >
+    <View style={[styles.card, item.isOwn ? styles.own : styles.other]}>
       {replyToId ? <ReplyQuote originalId={replyToId} reply={item} /> : null}
       {type !== 'text' && <MessageAttachment item={item} />}
       {/* The status shares a short text's line, and wraps below a long one. */}
@@ -83,8 +80,6 @@ const useStyles = createStyles(({ colors, spacing, radii }) => ({
   card: { maxWidth: '100%', padding: spacing.xs, borderRadius: radii.card },
   own: { backgroundColor: colors.primary },
   other: { backgroundColor: colors.mutedSurface },
-  ownRunStart: { borderTopEndRadius: spacing.xs },
-  otherRunStart: { borderTopStartRadius: spacing.xs },
   removed: {
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm + spacing.xxs,
