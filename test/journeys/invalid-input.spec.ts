@@ -54,3 +54,13 @@ test('leaving a form with typed text asks first', async ({ server, openApp }) =>
 
   await expect(app.getField('Title')).toHaveValue('Linear algebra');
 });
+
+test('a very long file name keeps its extension in view', async ({ server, openApp }) => {
+  const { teacher, student, room } = await createClass(server, { students: [{}] });
+  const { id } = await teacher.upload({ name: `notes.pdf${' x'.repeat(100)}.exe` });
+  await teacher.sendMessage(room.id, { type: 'file', attachmentId: id });
+
+  const app = await openApp({ user: student, path: `/app/rooms/${room.id}` });
+
+  await expect(app.getText(/^notes\.pdf.*….*\.exe$/)).toBeVisible();
+});

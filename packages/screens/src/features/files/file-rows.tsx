@@ -9,7 +9,8 @@ import { selectUploadProgress, type DownloadState, type OutboxFile } from '@hala
 import { attachmentEndpoints, type Attachment } from '@halaqa/contract';
 import { useAccount, useAccountSelector, useDevice } from '../../app/contexts';
 import { useFormatters } from '../../i18n/formatters';
-import { AppText, Column, IconAvatar, IconButton, ListRow, ProgressBar, UserText } from '../../ui';
+import { AppText, Column, IconAvatar, IconButton, ListRow, ProgressBar } from '../../ui';
+import { FileName } from './file-name';
 import { useDownload } from './use-download';
 
 interface FileRowProps {
@@ -24,7 +25,7 @@ export function FileRow({ file, trailing, children }: FileRowProps): ReactNode {
   return (
     <ListRow
       leading={<IconAvatar icon={file.mimeType.startsWith('image/') ? Image : FileText} />}
-      title={<UserText text={file.fileName} variant="label" numberOfLines={2} />}
+      title={<FileName name={file.fileName} />}
       description={
         <Column gap="xs">
           <AppText variant="caption" color="secondaryText">

@@ -8,7 +8,8 @@ import type { MediaFile } from '@halaqa/client';
 import type { Attachment } from '@halaqa/contract';
 import { useDevice } from '../../app/contexts';
 import { useFormatters } from '../../i18n/formatters';
-import { AppText, Column, createStyles, IconButton, Row, UserText } from '../../ui';
+import { AppText, Column, createStyles, IconButton, Row } from '../../ui';
+import { FileName } from '../files/file-name';
 import { useMediaWidth, type CardColors } from './card-layout';
 import { MediaButton, TransferButton } from './media-button';
 import { getDownloadFraction, useFileActions, useMediaDownload } from './use-media-file';
@@ -29,7 +30,7 @@ export function FileLayout({ file, colors, button, status, trailing }: FileLayou
     <Row gap="md" style={[styles.card, { minWidth: useMediaWidth() }]}>
       {button}
       <Column style={styles.texts}>
-        <UserText text={file.fileName} variant="label" color={colors.text} numberOfLines={2} />
+        <FileName name={file.fileName} color={colors.text} />
         <AppText variant="caption" color={colors.detail}>
           {status ?? formatBytes(file.sizeBytes)}
         </AppText>
