@@ -28,14 +28,14 @@ function fitsLength(text: string, max: number): boolean {
   return text.length <= max * MAX_CODE_UNITS_PER_GRAPHEME && countGraphemes(text) <= max;
 }
 
-function reachesLength(text: string, min: number): boolean {
+function hasMinLength(text: string, min: number): boolean {
   return countGraphemes(text.slice(0, min * MAX_CODE_UNITS_PER_GRAPHEME)) >= min;
 }
 
 export function limitLength(schema: z.ZodString, { min, max }: LengthRange): z.ZodString {
   return schema
     .refine(text => min === 0 || text !== '', reportFieldError({ reason: 'required' }))
-    .refine(text => reachesLength(text, min), reportFieldError({ reason: 'too_short', limit: min }))
+    .refine(text => hasMinLength(text, min), reportFieldError({ reason: 'too_short', limit: min }))
     .refine(text => fitsLength(text, max), reportFieldError({ reason: 'too_long', limit: max }));
 }
 

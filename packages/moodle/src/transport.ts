@@ -80,13 +80,13 @@ export async function callFunction<Result>(
     wsfunction: name,
     moodlewsrestformat: 'json',
   });
-  const send = (): Promise<Result> =>
+  const sendCall = (): Promise<Result> =>
     postRequest(session, '/webservice/rest/server.php', form, schema);
   try {
-    return await send();
+    return await sendCall();
   } catch (error) {
     // An expired token gives this code once and `invalidtoken` afterwards. Nothing was executed.
-    if (error instanceof MoodleError && error.detail === 'accessexception') return send();
+    if (error instanceof MoodleError && error.detail === 'accessexception') return sendCall();
     throw error;
   }
 }

@@ -21,12 +21,12 @@ export function chooseFiles({
   // Safari does not report the choice of an input that is outside the document.
   document.body.append(input);
   return new Promise(resolve => {
-    const finish = (): void => {
+    const resolveSelection = (): void => {
       resolve(Array.from(input.files ?? []));
       input.remove();
     };
-    input.addEventListener('change', finish);
-    input.addEventListener('cancel', finish);
+    input.addEventListener('change', resolveSelection);
+    input.addEventListener('cancel', resolveSelection);
     input.click();
   });
 }

@@ -2,12 +2,12 @@
 import type { IncomingFileListener } from '@halaqa/screens';
 import { preparePhotos } from './photo-picker';
 
-function carriesFiles({ dataTransfer }: DragEvent): boolean {
+function hasFiles({ dataTransfer }: DragEvent): boolean {
   return dataTransfer?.types.includes('Files') ?? false;
 }
 
 /** Word and Excel put a picture of the copied text beside the text itself. */
-function carriesRichText({ clipboardData }: ClipboardEvent): boolean {
+function hasRichText({ clipboardData }: ClipboardEvent): boolean {
   return ['text/plain', 'text/html'].every(type => clipboardData?.types.includes(type));
 }
 
@@ -21,7 +21,7 @@ export function subscribeToIncomingFiles({
   let dragDepth = 0;
 
   function setDragDepth(event: DragEvent, depth: number): void {
-    if (!carriesFiles(event)) return;
+    if (!hasFiles(event)) return;
     dragDepth = Math.max(0, depth);
     onDragChange(dragDepth > 0);
   }
@@ -38,12 +38,12 @@ export function subscribeToIncomingFiles({
   }
 
   function handlePaste(event: ClipboardEvent): void {
-    if (!carriesRichText(event)) receiveFiles(event, event.clipboardData);
+    if (!hasRichText(event)) receiveFiles(event, event.clipboardData);
   }
 
   addEventListener('dragenter', event => setDragDepth(event, dragDepth + 1), options);
   addEventListener('dragleave', event => setDragDepth(event, dragDepth - 1), options);
-  addEventListener('dragover', event => carriesFiles(event) && event.preventDefault(), options);
+  addEventListener('dragover', event => hasFiles(event) && event.preventDefault(), options);
   addEventListener('drop', handleDrop, options);
   addEventListener('paste', handlePaste, options);
   return () => subscription.abort();

@@ -62,7 +62,7 @@ export function createApi(
     });
   }
 
-  async function send(request: AxiosRequestConfig): Promise<AxiosResponse<unknown>> {
+  async function sendRequest(request: AxiosRequestConfig): Promise<AxiosResponse<unknown>> {
     if (!tokenManager) return sendOnce(request);
     const token = await tokenManager.getAccessToken();
     try {
@@ -75,7 +75,7 @@ export function createApi(
 
   return {
     async call<E extends Endpoint>(endpoint: E, ...[input, overrides]: CallArguments<E>) {
-      const { data } = await send({ ...buildRequest(endpoint, input), ...overrides });
+      const { data } = await sendRequest({ ...buildRequest(endpoint, input), ...overrides });
       const result = endpoint.response?.safeParse(data);
       if (result?.error) {
         const message = `Unexpected response to ${endpoint.method} ${endpoint.path}: ${result.error.message}`;
@@ -85,7 +85,7 @@ export function createApi(
     },
     buildUrl: (endpoint, input) => http.getUri(buildRequest(endpoint, input)),
     async fetchContentLength(url) {
-      const { headers } = await send({ method: 'HEAD', url });
+      const { headers } = await sendRequest({ method: 'HEAD', url });
       return Number(headers['content-length']);
     },
   };

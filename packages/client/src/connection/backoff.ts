@@ -13,13 +13,13 @@ export function computeBackoffMs(failureCount: number): number {
 /** Resolves after `delayMs`, or as soon as `signal` is aborted. */
 export function waitForDelay(delayMs: number, signal: AbortSignal): Promise<void> {
   return new Promise(resolve => {
-    const finish = (): void => {
+    const endDelay = (): void => {
       clearTimeout(timer);
-      signal.removeEventListener('abort', finish);
+      signal.removeEventListener('abort', endDelay);
       resolve();
     };
-    const timer = setTimeout(finish, signal.aborted ? 0 : delayMs);
-    signal.addEventListener('abort', finish);
+    const timer = setTimeout(endDelay, signal.aborted ? 0 : delayMs);
+    signal.addEventListener('abort', endDelay);
   });
 }
 

@@ -27,14 +27,14 @@ export function createTransfers<Result>(context: AccountContext): Transfers<Resu
 
   function waitUntilOnline(signal: AbortSignal): Promise<void> {
     return new Promise(resolve => {
-      const check = (): void => {
+      const checkWaitCondition = (): void => {
         if (!signal.aborted && !selectIsOnline(store.getState())) return;
         unsubscribe();
         resolve();
       };
-      const unsubscribe = store.subscribe(check);
-      signal.addEventListener('abort', check);
-      check();
+      const unsubscribe = store.subscribe(checkWaitCondition);
+      signal.addEventListener('abort', checkWaitCondition);
+      checkWaitCondition();
     });
   }
 

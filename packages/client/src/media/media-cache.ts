@@ -51,7 +51,7 @@ export function openMediaCache(context: AccountContext, tokenManager: TokenManag
     return uri;
   }
 
-  async function download(file: MediaFile, controls: TransferControls): Promise<string | null> {
+  async function downloadFile(file: MediaFile, controls: TransferControls): Promise<string | null> {
     const key = buildMediaKey(file);
     const uri = await downloadMedia(context, file, await tokenManager.getAccessToken(), controls);
     if (eviction.isTracked(key) && !context.signal.aborted) {
@@ -68,8 +68,8 @@ export function openMediaCache(context: AccountContext, tokenManager: TokenManag
       (await find(file)) ??
       transfers.run(buildMediaUrl(api, file), controls =>
         file.variant === 'thumbnail'
-          ? limitThumbnails(download, file, controls)
-          : download(file, controls)
+          ? limitThumbnails(downloadFile, file, controls)
+          : downloadFile(file, controls)
       )
     );
   }

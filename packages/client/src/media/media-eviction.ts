@@ -23,7 +23,7 @@ export function startMediaEviction(
   const locationsByKey = new Map<string, MessageLocation>();
   const track = (key: string): void => void locationsByKey.set(key, parseMediaKey(key));
 
-  function evict(key: string): void {
+  function evictFile(key: string): void {
     locationsByKey.delete(key);
     onEvict(key);
     // A file that cannot be deleted now is listed again at the next start.
@@ -32,7 +32,7 @@ export function startMediaEviction(
 
   function evictWhere(isStale: (location: MessageLocation) => boolean): void {
     if (signal.aborted) return;
-    for (const [key, location] of locationsByKey) if (isStale(location)) evict(key);
+    for (const [key, location] of locationsByKey) if (isStale(location)) evictFile(key);
   }
 
   const evictRemoved = (): void =>
@@ -41,7 +41,7 @@ export function startMediaEviction(
   async function trackStoredFiles(): Promise<void> {
     for (const { key, storedAtMs } of await device.mediaStore.list()) {
       const isExpired = Date.now() - storedAtMs > MAX_AGE_MS && !locationsByKey.has(key);
-      if (isExpired) evict(key);
+      if (isExpired) evictFile(key);
       else track(key);
     }
     evictRemoved();

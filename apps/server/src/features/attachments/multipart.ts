@@ -41,7 +41,7 @@ export function readMultipartUpload(request: IncomingMessage): Promise<Multipart
     const parser = new Busboy({ headers: request.headers as BusboyHeaders, limits: PARSER_LIMITS });
     const fields: Record<string, string> = {};
     let fileStream: BusboyFileStream | undefined;
-    const abort = (error: unknown): void => {
+    const abortParsing = (error: unknown): void => {
       fileStream?.destroy();
       reject(error);
     };
@@ -52,8 +52,8 @@ export function readMultipartUpload(request: IncomingMessage): Promise<Multipart
       resolve({ fields, partFileName, declaredMimeType, content: readBoundedContent(stream) });
     });
     parser.on('finish', () => reject(createInvalidInputError({ file: { reason: 'required' } })));
-    parser.on('error', abort);
-    finished(request, error => error && abort(error));
+    parser.on('error', abortParsing);
+    finished(request, error => error && abortParsing(error));
     request.pipe(parser);
   }).catch((error: unknown) => {
     throw error instanceof ApiError ? error : createMalformedBodyError();

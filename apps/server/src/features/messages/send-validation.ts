@@ -15,7 +15,7 @@ export function hasReferences(send: Send): boolean {
   return Boolean(send.attachmentId ?? send.replyToId);
 }
 
-function suitsMessageType(attachment: AttachmentRow, type: Send['type']): boolean {
+function matchesMessageType(attachment: AttachmentRow, type: Send['type']): boolean {
   if (type === 'image' || type === 'gif') return attachment.purpose === 'chat_image';
   return type !== 'voice' || (attachment.durationSec ?? 0) <= LIMITS.maxVoiceDurationSec;
 }
@@ -34,7 +34,7 @@ export async function resolveReferences(tx: Executor, send: Send): Promise<Messa
   if (!send.attachmentId) return send;
 
   const [attachment] = await lockUploads(tx, send.senderId, [send.attachmentId]);
-  if (!attachment || !suitsMessageType(attachment, send.type)) {
+  if (!attachment || !matchesMessageType(attachment, send.type)) {
     throw createInvalidInputError({ attachmentId: { reason: 'invalid' } });
   }
   await claimUploads(tx, [attachment], { usage: 'message', roomId: send.roomId });

@@ -26,7 +26,7 @@ function isListedFile(fingerprints: FileFingerprint[], file: FileFingerprint): b
   );
 }
 
-function holdsExactly(status: moodle.SubmissionStatus, expected: FileFingerprint[]): boolean {
+function hasExactFiles(status: moodle.SubmissionStatus, expected: FileFingerprint[]): boolean {
   return (
     ['draft', 'submitted'].includes(status.state) &&
     status.files.length === expected.length &&
@@ -73,7 +73,7 @@ async function replaceFiles(
   await moodle.saveSubmission(session, target.moodleAssignmentId, draft.id, previous.onlineText);
 
   const status = await moodle.getSubmissionStatus(session, target.moodleAssignmentId);
-  if (!holdsExactly(status, sentFiles)) return null;
+  if (!hasExactFiles(status, sentFiles)) return null;
   await saveProgress({
     sentVersion: submission.version,
     replaceableFiles: status.files.map(buildFingerprint),
@@ -95,7 +95,10 @@ export async function deliverSubmission(delivery: Delivery): Promise<HandInReaso
   if (assignment.statement && !handIn.isStatementAccepted) return 'statement_required';
 
   let status = await moodle.getSubmissionStatus(session, assignment.id);
-  if (handIn.sentVersion !== submission.version || !holdsExactly(status, handIn.replaceableFiles)) {
+  if (
+    handIn.sentVersion !== submission.version ||
+    !hasExactFiles(status, handIn.replaceableFiles)
+  ) {
     if (!status.canEdit) return explainClosure(assignment, status, context.clock.now().getTime());
     const otherFiles = status.files.filter(file => !isListedFile(handIn.replaceableFiles, file));
     if (otherFiles.length > 0) {

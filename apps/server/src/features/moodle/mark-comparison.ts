@@ -27,7 +27,7 @@ export interface GradebookComparison extends Omit<MarkPreview, 'items'> {
 }
 
 /** Whitespace is ignored, because a comment's does not survive the conversion to HTML and back. */
-export function holdsMark(
+export function matchesMark(
   entry: Pick<moodle.GradebookEntry, 'points' | 'comment'>,
   mark: Mark
 ): boolean {
@@ -45,7 +45,7 @@ export function classifyMark(
   if (moodleUserId === undefined) return 'unmatched';
   if (!entry) return 'no_access';
   const comment = entry.comment ?? transfer?.sentComment ?? null;
-  if (holdsMark({ points: entry.points, comment }, mark)) return 'sent';
+  if (matchesMark({ points: entry.points, comment }, mark)) return 'sent';
   if (entry.isLocked) return 'locked';
   if (entry.isOverridden) return 'overridden';
   return (mark.points ?? 0) > maxPoints ? 'out_of_range' : 'ready';

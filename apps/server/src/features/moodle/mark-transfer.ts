@@ -17,7 +17,7 @@ import { findLinkedImport, type LinkedImport } from './import-queries';
 import {
   classifyMark,
   compareWithGradebook,
-  holdsMark,
+  matchesMark,
   type MarkComparison,
 } from './mark-comparison';
 import { announceMoodleChange, requestAsMoodleUser, runAsMoodleUser } from './moodle-access';
@@ -32,7 +32,7 @@ function presentComparison(row: MarkComparison, maxPoints: number): MarkPreviewI
     displayName: student.displayName,
     points: mark.points,
     moodlePoints: entry?.points ?? null,
-    replacesComment: Boolean(entry?.comment && !holdsMark(entry, { ...mark, points: null })),
+    replacesComment: Boolean(entry?.comment && !matchesMark(entry, { ...mark, points: null })),
     state: state === 'ready' && transfer && transfer.state !== 'sent' ? transfer.state : state,
   };
 }
@@ -65,7 +65,8 @@ async function sendMark(
 
   await moodle.catchRefusal(moodle.saveGrade(session, moodleAssignmentId, moodleUserId, mark));
   const saved = await moodle.getGradebookEntry(session, courseId, moodleAssignmentId, moodleUserId);
-  const isRecorded = saved && holdsMark({ ...saved, comment: saved.comment ?? mark.comment }, mark);
+  const isRecorded =
+    saved && matchesMark({ ...saved, comment: saved.comment ?? mark.comment }, mark);
   return isRecorded ? 'sent' : 'not_recorded';
 }
 

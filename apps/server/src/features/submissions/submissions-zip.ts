@@ -32,20 +32,20 @@ function streamZip({ fileStore, logger }: ServerContext, entries: ZipEntry[]): R
   const zip = new ZipFile();
   const output = zip.outputStream as Readable;
   let currentContent: Readable | undefined;
-  const abort = (error: Error): void => {
+  const abortZip = (error: Error): void => {
     logger.error({ err: error }, 'Reading a submitted file for a zip failed');
     output.destroy(error);
   };
-  zip.on('error', abort);
+  zip.on('error', abortZip);
   // A cancelled download would otherwise leave the current file open.
   output.on('close', () => currentContent?.destroy());
 
   void writeEntries(zip, entries, (entry, callback) => {
     fileStore.read(entry.storageKey).then(content => {
-      currentContent = content.on('error', abort);
+      currentContent = content.on('error', abortZip);
       if (output.destroyed) content.destroy();
       else callback(null, content);
-    }, abort);
+    }, abortZip);
   });
   return output;
 }

@@ -43,16 +43,16 @@ describe('the first import', () => {
 
   it('skips what is hidden, restricted or not yet open', async () => {
     const { course, sync, listAssignments } = await createCourse();
-    const inSection = values => ({ section: addSection(site, course, values) });
-    const inSubsection = values =>
-      inSection({ parent: addModule(site, course, { modname: 'subsection', ...values }) });
+    const buildSectionFields = values => ({ section: addSection(site, course, values) });
+    const buildSubsectionFields = values =>
+      buildSectionFields({ parent: addModule(site, course, { modname: 'subsection', ...values }) });
     const future = restrict({ type: 'date', d: '>=', t: getUnixTime(1) });
     const teacherOverride = new Map([
       [teacher.moodle, { allowsubmissionsfromdate: getUnixTime(-1) }],
     ]);
     for (const [name, values] of Object.entries({
       open: {},
-      'open in a subsection': inSubsection({}),
+      'open in a subsection': buildSubsectionFields({}),
       hidden: { visible: 0 },
       stealth: { visibleoncoursepage: 0 },
       'future date': { availability: future },
@@ -62,11 +62,11 @@ describe('the first import', () => {
         allowsubmissionsfromdate: getUnixTime(1),
         overrides: teacherOverride,
       },
-      'hidden section': inSection({ visible: 0 }),
-      'greyed section': inSection({ availabilityinfo: 'Available later' }),
-      'section for one group': inSection({ groupMembers: [student.moodle] }),
-      'restricted subsection': inSubsection({ availability: future }),
-      'subsection of a hidden section': inSubsection(inSection({ visible: 0 })),
+      'hidden section': buildSectionFields({ visible: 0 }),
+      'greyed section': buildSectionFields({ availabilityinfo: 'Available later' }),
+      'section for one group': buildSectionFields({ groupMembers: [student.moodle] }),
+      'restricted subsection': buildSubsectionFields({ availability: future }),
+      'subsection of a hidden section': buildSubsectionFields(buildSectionFields({ visible: 0 })),
     })) {
       addAssignment(site, course, { name, ...values });
     }
