@@ -1,8 +1,8 @@
 /** The invitation as a QR code and a large join code, scaled to the window for a projector. */
 import Archive from 'lucide-react-native/icons/archive';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, useWindowDimensions } from 'react-native';
+import { ScrollView, useWindowDimensions, type LayoutRectangle } from 'react-native';
 import type { RouteProps } from '../../navigation/routes';
 import {
   AppText,
@@ -64,19 +64,22 @@ function JoinInstructions({ url, width }: { url: string; width: number }): React
 function InvitationPoster(): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { spacing, sizes } = useTheme();
-  const { width, height } = useWindowDimensions();
+  const { spacing } = useTheme();
+  const windowSize = useWindowDimensions();
+  const [layout, setLayout] = useState<LayoutRectangle>();
   const url = useInvitationUrl();
   if (useRoom().archived) return <EmptyState icon={Archive} title={t('restrictions.archived')} />;
 
+  // The header and a wide window's tabs take part of the window. A hidden screen measures 0.
+  const { width, height } = layout?.width ? layout : windowSize;
   const isLandscape = width > height;
-  const contentHeight = height - sizes.header;
-  const cellSize = isLandscape
-    ? Math.min(width / 2, contentHeight)
-    : Math.min(width, contentHeight / 2);
+  const cellSize = isLandscape ? Math.min(width / 2, height) : Math.min(width, height / 2);
   const size = cellSize - 2 * spacing.xl;
   return (
-    <ScrollView contentContainerStyle={[styles.poster, isLandscape && styles.landscape]}>
+    <ScrollView
+      contentContainerStyle={[styles.poster, isLandscape && styles.landscape]}
+      onLayout={event => setLayout(event.nativeEvent.layout)}
+    >
       <QrCode text={url} label={t('invitations.qrLabel')} size={size} />
       <JoinInstructions url={url} width={isLandscape ? size : width - 2 * spacing.xl} />
     </ScrollView>
