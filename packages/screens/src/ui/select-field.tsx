@@ -81,6 +81,8 @@ export function SelectField<Value extends string>({
             onFocus={() => setIsOpen(true)}
             onBlur={() => setIsOpen(false)}
             autoScroll={false}
+            // The default mode centres the list in a landscape window, away from its field.
+            mode="auto"
             style={StyleSheet.absoluteFill}
             containerStyle={styles.list}
             flatListProps={{
