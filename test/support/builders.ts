@@ -25,14 +25,14 @@ export function buildSignUp(overrides = {}) {
 
 function createTestUser(server: TestServer, tokens) {
   const http = createHttpCaller(server, () => tokens.accessToken);
-  const connect = () => connectSocket(server, tokens.accessToken);
-  const upload = (file = {}) => http.post('/attachments', buildUploadForm(file));
+  const openSocket = () => connectSocket(server, tokens.accessToken);
+  const uploadFile = (file = {}) => http.post('/attachments', buildUploadForm(file));
   return {
     ...tokens.user,
     ...http,
     tokens,
-    connect,
-    upload,
+    connect: openSocket,
+    upload: uploadFile,
     /** Needed after the server's clock moves past the access token's lifetime. */
     async refreshTokens() {
       Object.assign(
@@ -42,14 +42,14 @@ function createTestUser(server: TestServer, tokens) {
     },
     /** Sends one message over a temporary socket and resolves with it. */
     async sendMessage(roomId: string, fields = {}) {
-      const { socket, sendMessage } = await connect();
+      const { socket, sendMessage } = await openSocket();
       const ack = await sendMessage(roomId, fields);
       socket.disconnect();
       if (!ack.ok) throw new Error(`message:send failed: ${JSON.stringify(ack.error)}`);
       return ack.message;
     },
     async submit(assignmentId: string, files = [{}]) {
-      const attachmentIds = (await Promise.all(files.map(upload))).map(({ id }) => id);
+      const attachmentIds = (await Promise.all(files.map(uploadFile))).map(({ id }) => id);
       return http.post(`/assignments/${assignmentId}/submissions`, {
         clientId: randomUUID(),
         attachmentIds,

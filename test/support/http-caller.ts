@@ -8,7 +8,7 @@ export function createHttpCaller(server: Pick<TestServer, 'url'>, getAccessToken
   }
 
   /** Resolves for any status. `code` is the error code of a failure. */
-  async function request(method: string, path: string, body?: unknown) {
+  async function sendRequest(method: string, path: string, body?: unknown) {
     const isJson = body !== undefined && !(body instanceof FormData);
     const response = await fetchResponse(path, {
       method,
@@ -25,14 +25,14 @@ export function createHttpCaller(server: Pick<TestServer, 'url'>, getAccessToken
   }
 
   async function requireSuccess(method: string, path: string, body?: unknown) {
-    const result = await request(method, path, body);
+    const result = await sendRequest(method, path, body);
     if (result.code) throw new Error(`${method} ${path} failed: ${JSON.stringify(result.body)}`);
     return result.body;
   }
 
   return {
     fetchResponse,
-    request,
+    request: sendRequest,
     get: (path: string) => requireSuccess('GET', path),
     post: (path: string, body?: unknown) => requireSuccess('POST', path, body),
     put: (path: string, body?: unknown) => requireSuccess('PUT', path, body),

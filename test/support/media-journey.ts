@@ -23,12 +23,12 @@ export async function sendFiles(app: App, source: 'library' | 'camera' | 'docume
 /** Presses the microphone and keeps it held. Returns a function that moves the pointer from there. */
 export async function holdMicrophone({ page, t, getButton, getText }: App) {
   const { x, y, width, height } = await getButton(t('composer.record')).boundingBox();
-  const slide = (offsetX: number, offsetY: number) =>
+  const movePointer = (offsetX: number, offsetY: number) =>
     page.mouse.move(x + width / 2 + offsetX, y + height / 2 + offsetY, { steps: 8 });
-  await slide(0, 0);
+  await movePointer(0, 0);
   await page.mouse.down();
   await getText(t('composer.recordingStatus.held')).waitFor();
-  return slide;
+  return movePointer;
 }
 
 /** Records a short WebM video of a canvas. */

@@ -46,7 +46,7 @@ export async function startMoodleClassForFile(serverOptions = {}) {
     const listAssignments = async (user = teacher) =>
       (await user.get(`${roomPath}/assignments`)).items;
 
-    async function sync() {
+    async function syncCourse() {
       if (await getLink()) await teacher.post(`${roomPath}/moodle/sync`);
       else await teacher.put(`${roomPath}/moodle`, { courseId: course.id });
       await server.waitForDueJobs();
@@ -56,13 +56,21 @@ export async function startMoodleClassForFile(serverOptions = {}) {
     /** Adds an assignment in Moodle as `source`, imports it and publishes it. */
     async function publishAssignment(values = {}) {
       const source = addAssignment(site, course, values);
-      await sync();
+      await syncCourse();
       const { id } = (await listAssignments()).find(({ published }) => !published);
       await teacher.post(`${roomPath}/moodle/publish`, { assignmentIds: [id] });
       return { source, id, path: `/assignments/${id}` };
     }
 
-    return { course, room, roomPath, getLink, listAssignments, sync, publishAssignment };
+    return {
+      course,
+      room,
+      roomPath,
+      getLink,
+      listAssignments,
+      sync: syncCourse,
+      publishAssignment,
+    };
   }
 
   return { site, server, teacher, student, classmate, createCourse };

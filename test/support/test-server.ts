@@ -46,13 +46,14 @@ export async function startTestServer(options: TestServerOptions = {}) {
     ...options.settings,
   });
   const pool = new pg.Pool({ connectionString: settings.DATABASE_URL, max: 1 });
-  const query = async (text: string, values?: unknown[]) => (await pool.query(text, values)).rows;
+  const runQuery = async (text: string, values?: unknown[]) =>
+    (await pool.query(text, values)).rows;
 
-  async function start() {
+  async function startInstance() {
     running = await startServer({ clock, ...options, settings });
   }
 
-  async function stop() {
+  async function stopInstance() {
     const stopping = running;
     running = undefined;
     proxy.dropConnections();
@@ -62,22 +63,22 @@ export async function startTestServer(options: TestServerOptions = {}) {
   async function waitForDueJobs() {
     const dueJobsQuery =
       'select from graphile_worker.jobs where run_at <= now() and last_error is null';
-    while ((await query(dueJobsQuery)).length > 0) await waitForTimeout(25);
+    while ((await runQuery(dueJobsQuery)).length > 0) await waitForTimeout(25);
   }
 
-  await start();
+  await startInstance();
   return {
     url: proxy.url,
     settings,
     mailbox,
     clock,
-    query,
-    start,
-    stop,
+    query: runQuery,
+    start: startInstance,
+    stop: stopInstance,
     waitForDueJobs,
     /** Runs a scheduled job now, and waits for it and for the jobs that it enqueues. */
     async runJob(name: string) {
-      await query('select graphile_worker.add_job($1)', [name]);
+      await runQuery('select graphile_worker.add_job($1)', [name]);
       await waitForDueJobs();
     },
     async listStoredFiles() {
@@ -93,7 +94,7 @@ export async function startTestServer(options: TestServerOptions = {}) {
     },
     async close() {
       await this.runCleanups();
-      await stop();
+      await stopInstance();
       await Promise.all([proxy.close(), mailbox.close(), pool.end()]);
       await rm(settings.STORAGE_DIR, { recursive: true });
       await dropDatabase(databaseName);

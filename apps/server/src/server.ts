@@ -42,11 +42,11 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
   const url = await httpServer.listen(settings.HOST, settings.PORT);
   context.logger.info({ url }, 'Server is listening');
 
-  async function close(): Promise<void> {
+  async function closeServer(): Promise<void> {
     await Promise.all([httpServer.close(), sockets.close(), jobRunner.stop(), metrics.close()]);
     await downloadAuditor.stop();
     await closeContext();
   }
 
-  return { url, close };
+  return { url, close: closeServer };
 }

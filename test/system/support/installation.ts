@@ -49,7 +49,7 @@ export async function createInstallation(overrides = {}) {
   async function startNode({ settings: nodeSettings = {}, wrapper = [] } = {}) {
     const port = await findFreePort();
     let child;
-    async function start() {
+    async function launchNode() {
       child = startProcess([...wrapper, process.execPath, join(BUILD_DIRECTORY, 'main.js')], {
         cwd: directory,
         env: { ...env, PORT: port, ...nodeSettings },
@@ -57,13 +57,13 @@ export async function createInstallation(overrides = {}) {
       await child.waitUntil(output => output.includes('Server is listening'));
     }
     onTestFinished(() => child.kill());
-    await start();
+    await launchNode();
     return {
       url: `http://127.0.0.1:${port}`,
       mailbox,
       clock: { now: () => new Date() },
       addCleanup: onTestFinished,
-      start,
+      start: launchNode,
       kill: (signal?: NodeJS.Signals) => child.kill(signal),
       getOutput: () => child.getOutput(),
       /** As the node sees them, which may be in its own mount namespace. */

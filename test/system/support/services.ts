@@ -9,7 +9,7 @@ import { findFreePort, startProcess } from './processes';
 export async function startRedis() {
   const port = await findFreePort();
   let redis;
-  async function start() {
+  async function launchRedis() {
     redis = startProcess([
       'redis-server',
       '--bind',
@@ -21,10 +21,10 @@ export async function startRedis() {
     ]);
     await redis.waitUntil(output => output.includes('Ready to accept connections'));
   }
-  await start();
+  await launchRedis();
   return {
     settings: { REDIS_URL: `redis://127.0.0.1:${port}` },
-    start,
+    start: launchRedis,
     stop: () => redis.kill(),
     /** The connections stay open, but nothing is answered. */
     suspend: () => void redis.kill('SIGSTOP'),

@@ -70,7 +70,7 @@ export function openConnection(options: ConnectionOptions): Connection {
 
   function handleFailure(): void {
     closeSocket();
-    timer = setTimeout(() => void connect(), computeBackoffMs(++failureCount));
+    timer = setTimeout(() => void connectSocket(), computeBackoffMs(++failureCount));
     store.dispatch(statusChanged('offline'));
   }
 
@@ -84,11 +84,11 @@ export function openConnection(options: ConnectionOptions): Connection {
 
   function handleDisconnect(): void {
     closeSocket();
-    timer = setTimeout(() => void connect(), computeBackoffMs(0));
+    timer = setTimeout(() => void connectSocket(), computeBackoffMs(0));
     store.dispatch(statusChanged('connecting'));
   }
 
-  async function connect(): Promise<void> {
+  async function connectSocket(): Promise<void> {
     if (signal.aborted) return;
     closeSocket();
     const attempt = io(serverUrl, {
@@ -113,7 +113,7 @@ export function openConnection(options: ConnectionOptions): Connection {
     attempt.on('disconnect', handleDisconnect);
     attempt.on('connect_error', error => {
       if (error.message === 'unauthorized') rejectedToken = token;
-      if (rejectedToken && failureCount++ === 0) void connect();
+      if (rejectedToken && failureCount++ === 0) void connectSocket();
       else handleFailure();
     });
     timer = setTimeout(handleFailure, REQUEST_TIMEOUT_MS);
@@ -156,7 +156,7 @@ export function openConnection(options: ConnectionOptions): Connection {
     reconnect() {
       failureCount = 0;
       // No timer is involved, because React Native pauses timers in the background.
-      void connect();
+      void connectSocket();
     },
     checkLiveness,
     setViewedRoom(roomId) {

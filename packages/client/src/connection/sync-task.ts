@@ -28,7 +28,7 @@ export function createSyncTask(
     await waitBeforeRetry({ connection, signal, error, failureCount });
     isRetryScheduled = false;
     // While offline the next `connect` event triggers the task.
-    if (selectIsOnline(store.getState())) trigger();
+    if (selectIsOnline(store.getState())) triggerRun();
   }
 
   async function runUntilCurrent(): Promise<void> {
@@ -47,15 +47,15 @@ export function createSyncTask(
     }
   }
 
-  function run(): Promise<void> {
+  function requestRun(): Promise<void> {
     isRequested = true;
     return (currentRun ??= runUntilCurrent());
   }
 
-  function trigger(): void {
+  function triggerRun(): void {
     const isBackingOff = isRetryScheduled && failureCount > 0;
-    if (!isBackingOff) run().catch(() => undefined);
+    if (!isBackingOff) requestRun().catch(() => undefined);
   }
 
-  return { run, trigger, getCurrentRun: () => currentRun };
+  return { run: requestRun, trigger: triggerRun, getCurrentRun: () => currentRun };
 }

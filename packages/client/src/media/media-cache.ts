@@ -35,15 +35,15 @@ export function openMediaCache(context: AccountContext, tokenManager: TokenManag
   const transfers = createTransfers<string | null>(context);
   const limitThumbnails = createLimiter(MAX_PARALLEL_THUMBNAILS);
   const entriesByKey = new Map<string, { file: MediaFile; uri: string | null }>();
-  const cancel = (file: MediaFile): void => transfers.cancel(buildMediaUrl(api, file));
+  const cancelDownload = (file: MediaFile): void => transfers.cancel(buildMediaUrl(api, file));
 
   const eviction = startMediaEviction(context, key => {
     const entry = entriesByKey.get(key);
     entriesByKey.delete(key);
-    if (entry) cancel(entry.file);
+    if (entry) cancelDownload(entry.file);
   });
 
-  async function find(file: MediaFile): Promise<string | null> {
+  async function findFile(file: MediaFile): Promise<string | null> {
     const key = buildMediaKey(file);
     eviction.track(key);
     const uri = await device.mediaStore.find(key, file.attachment.fileName);
@@ -63,9 +63,9 @@ export function openMediaCache(context: AccountContext, tokenManager: TokenManag
     return null;
   }
 
-  async function load(file: MediaFile): Promise<string | null> {
+  async function loadFile(file: MediaFile): Promise<string | null> {
     return (
-      (await find(file)) ??
+      (await findFile(file)) ??
       transfers.run(buildMediaUrl(api, file), controls =>
         file.variant === 'thumbnail'
           ? limitThumbnails(downloadFile, file, controls)
@@ -76,15 +76,15 @@ export function openMediaCache(context: AccountContext, tokenManager: TokenManag
 
   return {
     peek: file => entriesByKey.get(buildMediaKey(file))?.uri ?? null,
-    find,
-    load,
+    find: findFile,
+    load: loadFile,
     async loadForPlayback(file) {
       const isStreamed = file.attachment.sizeBytes > MAX_CACHED_PLAYBACK_BYTES;
-      const uri = await (isStreamed ? find(file) : load(file));
+      const uri = await (isStreamed ? findFile(file) : loadFile(file));
       if (uri) return { uri };
       if (!isStreamed) return null;
       return { uri: buildMediaUrl(api, file), accessToken: await tokenManager.getAccessToken() };
     },
-    cancel,
+    cancel: cancelDownload,
   };
 }

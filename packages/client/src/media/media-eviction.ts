@@ -21,7 +21,7 @@ export function startMediaEviction(
   onEvict: (key: string) => void
 ): MediaEviction {
   const locationsByKey = new Map<string, MessageLocation>();
-  const track = (key: string): void => void locationsByKey.set(key, parseMediaKey(key));
+  const trackKey = (key: string): void => void locationsByKey.set(key, parseMediaKey(key));
 
   function evictFile(key: string): void {
     locationsByKey.delete(key);
@@ -42,7 +42,7 @@ export function startMediaEviction(
     for (const { key, storedAtMs } of await device.mediaStore.list()) {
       const isExpired = Date.now() - storedAtMs > MAX_AGE_MS && !locationsByKey.has(key);
       if (isExpired) evictFile(key);
-      else track(key);
+      else trackKey(key);
     }
     evictRemoved();
   }
@@ -65,5 +65,5 @@ export function startMediaEviction(
     },
   });
 
-  return { track, isTracked: key => locationsByKey.has(key) };
+  return { track: trackKey, isTracked: key => locationsByKey.has(key) };
 }

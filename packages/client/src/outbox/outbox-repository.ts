@@ -23,32 +23,34 @@ export function createOutboxRepository({
   storage,
   device,
 }: AccountContext): OutboxRepository {
-  const list = (): OutboxEntry[] => selectOutboxEntries(store.getState());
-  const find = (clientId: string): OutboxEntry | undefined =>
-    list().find(entry => entry.clientId === clientId);
+  const listEntries = (): OutboxEntry[] => selectOutboxEntries(store.getState());
+  const findEntry = (clientId: string): OutboxEntry | undefined =>
+    listEntries().find(entry => entry.clientId === clientId);
   const runLocked = (task: () => Promise<void>): Promise<void> =>
     storage.runExclusive('outbox', task);
 
   /** A failed read yields this tab's copy, so that it is never taken for a removal. */
   function readEntry(clientId: string): Promise<OutboxEntry | null> {
-    return storage.read('outbox', clientId, OutboxEntrySchema).catch(() => find(clientId) ?? null);
+    return storage
+      .read('outbox', clientId, OutboxEntrySchema)
+      .catch(() => findEntry(clientId) ?? null);
   }
 
-  function reload(clientId: string): Promise<void> {
+  function reloadEntry(clientId: string): Promise<void> {
     return runLocked(async () => {
       const stored = await readEntry(clientId);
       if (!stored) store.dispatch(outboxActions.entryRemoved(clientId));
-      else if (find(clientId)) store.dispatch(outboxActions.entryUpdated(stored));
+      else if (findEntry(clientId)) store.dispatch(outboxActions.entryUpdated(stored));
       else store.dispatch(outboxActions.entriesAdded([stored]));
     });
   }
 
-  storage.subscribe('outbox', clientId => void reload(clientId));
+  storage.subscribe('outbox', clientId => void reloadEntry(clientId));
 
   return {
-    list,
-    find,
-    reload,
+    list: listEntries,
+    find: findEntry,
+    reload: reloadEntry,
     restore: () =>
       runLocked(async () => {
         const entries = await storage.readAll('outbox', OutboxEntrySchema);

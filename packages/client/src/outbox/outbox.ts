@@ -77,7 +77,7 @@ export async function openOutbox(context: AccountContext, rooms: RoomSync): Prom
     return runAddition(() => addEntry(fields, files, purpose));
   }
 
-  async function discard(clientId: string): Promise<void> {
+  async function discardEntry(clientId: string): Promise<void> {
     const entry = repository.find(clientId);
     if (entry) await repository.remove(entry);
   }
@@ -94,10 +94,10 @@ export async function openOutbox(context: AccountContext, rooms: RoomSync): Prom
       const entry = repository.find(clientId);
       if (entry) await repository.update({ ...entry, error: undefined });
     },
-    discard,
+    discard: discardEntry,
     async discardAll() {
       await repository.restore();
-      await Promise.all(repository.list().map(entry => discard(entry.clientId)));
+      await Promise.all(repository.list().map(entry => discardEntry(entry.clientId)));
       await context.storage.removeAll('outbox');
     },
   };

@@ -16,7 +16,7 @@ export interface Profile {
 export function startProfileSync(context: AccountContext): Profile {
   const { store, listeners, api, connection, device, signal } = context;
 
-  async function update(body: ProfileUpdate): Promise<void> {
+  async function updateProfile(body: ProfileUpdate): Promise<void> {
     store.dispatch(userChanged(await api.call(accountEndpoints.updateProfile, { body })));
   }
 
@@ -25,7 +25,7 @@ export function startProfileSync(context: AccountContext): Profile {
     const user = await api.call(accountEndpoints.getProfile);
     store.dispatch(userChanged(user));
     const timeZone = device.getTimeZone();
-    if (user.timeZone !== timeZone) await update({ timeZone });
+    if (user.timeZone !== timeZone) await updateProfile({ timeZone });
     isLoaded = true;
   });
 
@@ -51,5 +51,5 @@ export function startProfileSync(context: AccountContext): Profile {
     effect: ({ payload }) => payload.pages.flatMap(page => page.members).forEach(refreshIfRenamed),
   });
 
-  return { update };
+  return { update: updateProfile };
 }

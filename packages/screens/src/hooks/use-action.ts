@@ -20,7 +20,7 @@ export function useAction<Args extends unknown[]>(
   const [isPending, setIsPending] = useState(false);
   const isRunning = useRef(false);
 
-  async function run(...args: Args): Promise<void> {
+  async function runAction(...args: Args): Promise<void> {
     if (isRunning.current) return;
     isRunning.current = true;
     setIsPending(true);
@@ -34,5 +34,5 @@ export function useAction<Args extends unknown[]>(
     setIsPending(false);
   }
 
-  return { run: (...args) => void run(...args), isPending };
+  return { run: (...args) => void runAction(...args), isPending };
 }

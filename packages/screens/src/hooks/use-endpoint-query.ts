@@ -23,9 +23,12 @@ export function useEndpointQuery<E extends Endpoint>(
   { tags = [], skip = false, timeoutMs }: QueryOptions = {}
 ): QueryResult<EndpointResponse<E>> {
   const { api } = useAccount();
-  const load = (): Promise<unknown> =>
+  const callEndpoint = (): Promise<unknown> =>
     api.call(endpoint, ...([input, { timeout: timeoutMs }] as CallArguments<E>));
-  const query = useLoadQuery({ cacheKey: api.buildUrl(endpoint, input), tags, load }, { skip });
+  const query = useLoadQuery(
+    { cacheKey: api.buildUrl(endpoint, input), tags, load: callEndpoint },
+    { skip }
+  );
   return {
     data: query.currentData as EndpointResponse<E> | undefined,
     error: query.isFetching ? undefined : (query.error as ErrorPayload | undefined),

@@ -41,12 +41,12 @@ function useNeedsFullWidth({ name, params }: Destination): boolean {
 function useSidePaneNavigation(): NavigationProp<ParamListBase> {
   const root = useContext(NavigationContainerRefContext);
   return useMemo(() => {
-    function navigate(name: string, params: Destination['params']): void {
+    function openRoute(name: string, params: Destination['params']): void {
       const state = root?.getRootState();
       if (!state || isCurrentDestination(state, { name, params })) return;
       root?.dispatch({ ...buildOpenAction(state, { name, params }), target: state.key });
     }
-    return { ...root, navigate } as unknown as NavigationProp<ParamListBase>;
+    return { ...root, navigate: openRoute } as unknown as NavigationProp<ParamListBase>;
   }, [root]);
 }
 

@@ -9,8 +9,11 @@ import { useParticipation, useRoomContent, useRoomSelector } from '../rooms/room
 export function useMessage(messageId: string): Message | undefined {
   const { history } = useAccount();
   const message = useRoomContent(content => content.messages.find(({ id }) => id === messageId));
-  const load = (): Promise<boolean> => history.loadMessage(messageId).then(() => true);
-  useLoadQuery({ cacheKey: `message:${messageId}`, tags: [], load }, { skip: Boolean(message) });
+  const loadMessage = (): Promise<boolean> => history.loadMessage(messageId).then(() => true);
+  useLoadQuery(
+    { cacheKey: `message:${messageId}`, tags: [], load: loadMessage },
+    { skip: Boolean(message) }
+  );
   return message;
 }
 

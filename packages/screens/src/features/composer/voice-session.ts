@@ -56,10 +56,10 @@ export function createVoiceSession(recorder: VoiceRecorder): VoiceSession {
   function updateElapsedTime(): void {
     const elapsedSec = Math.min(LIMITS.maxVoiceDurationSec, Math.floor(getElapsedMs() / 1000));
     if (elapsedSec !== state.elapsedSec) setState({ elapsedSec });
-    if (elapsedSec === LIMITS.maxVoiceDurationSec) stop();
+    if (elapsedSec === LIMITS.maxVoiceDurationSec) stopRecording();
   }
 
-  function stop(): void {
+  function stopRecording(): void {
     if (!active || active.file) return;
     clearInterval(active.timer);
     active.file = active.recording.stop();
@@ -68,7 +68,7 @@ export function createVoiceSession(recorder: VoiceRecorder): VoiceSession {
     setState({ phase: 'stopped', isHeld: false });
   }
 
-  function discard(): void {
+  function discardRecording(): void {
     clearInterval(active?.timer);
     active?.recording.release().catch(() => undefined);
     active = null;
@@ -82,7 +82,7 @@ export function createVoiceSession(recorder: VoiceRecorder): VoiceSession {
       timer: setInterval(updateElapsedTime, TICK_MS),
     };
     const isCancelled = state.phase === 'idle';
-    if (isCancelled) discard();
+    if (isCancelled) discardRecording();
     else setState({ phase: 'recording' });
   }
 
@@ -101,7 +101,7 @@ export function createVoiceSession(recorder: VoiceRecorder): VoiceSession {
       try {
         beginRecording(await recorder.start());
       } catch (error) {
-        discard();
+        discardRecording();
         throw error;
       } finally {
         isRecorderStarting = false;
@@ -109,13 +109,13 @@ export function createVoiceSession(recorder: VoiceRecorder): VoiceSession {
     },
     lock: () => setState({ isHeld: false }),
     isLongHold: () => getElapsedMs() >= MIN_HOLD_MS,
-    stop,
+    stop: stopRecording,
     async send(queueFile) {
-      stop();
+      stopRecording();
       if (!active?.file || state.phase === 'sending') return;
       setState({ phase: 'sending' });
       const file = await active.file.catch((error: unknown) => {
-        discard();
+        discardRecording();
         throw error;
       });
       try {
@@ -124,8 +124,8 @@ export function createVoiceSession(recorder: VoiceRecorder): VoiceSession {
         setState({ phase: 'stopped' });
         throw error;
       }
-      discard();
+      discardRecording();
     },
-    discard,
+    discard: discardRecording,
   };
 }

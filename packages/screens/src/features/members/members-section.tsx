@@ -18,9 +18,9 @@ const MAX_PREVIEW_ROWS = 6;
 function useMemberRefresh(): void {
   const roomId = useRoomId();
   const { rooms } = useAccount();
-  const load = (): Promise<boolean> => rooms.refreshMembers(roomId).then(() => true);
+  const loadMembers = (): Promise<boolean> => rooms.refreshMembers(roomId).then(() => true);
   useLoadQuery(
-    { cacheKey: `members:${roomId}`, tags: [], load },
+    { cacheKey: `members:${roomId}`, tags: [], load: loadMembers },
     { skip: !useParticipation().isOwner }
   );
 }

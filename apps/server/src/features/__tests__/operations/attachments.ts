@@ -5,11 +5,11 @@ const DOWNLOAD_ROUTE = 'GET /attachments/:attachmentId';
 
 /** Unlike `FormData`, this escapes nothing, so that malformed values reach the server's parser. */
 function encodeMultipart(body) {
-  const format = value => (typeof value === 'string' ? value : JSON.stringify(value));
+  const formatValue = value => (typeof value === 'string' ? value : JSON.stringify(value));
   const { partFileName, partType, content, ...fields } = { ...body };
   const parts = [
-    ...Object.entries(fields).map(([name, value]) => `name="${name}"\r\n\r\n${format(value)}`),
-    `name="file"; filename="${format(partFileName)}"\r\nContent-Type: ${format(partType)}\r\n\r\n${format(content)}`,
+    ...Object.entries(fields).map(([name, value]) => `name="${name}"\r\n\r\n${formatValue(value)}`),
+    `name="file"; filename="${formatValue(partFileName)}"\r\nContent-Type: ${formatValue(partType)}\r\n\r\n${formatValue(content)}`,
   ];
   const sections = parts.map(part => `--boundary\r\nContent-Disposition: form-data; ${part}\r\n`);
   return `${sections.join('')}--boundary--\r\n`;

@@ -12,7 +12,7 @@ import {
 const { site, server, teacher, student, createCourse } = await startMoodleClassForFile();
 const toInstant = unixTime => new Date(unixTime * 1000).toISOString();
 const readHandout = async (user, { id }) => (await user.fetchResponse(`/attachments/${id}`)).text();
-const restrict = condition => JSON.stringify({ op: '&', c: [condition], showc: [false] });
+const buildRestriction = condition => JSON.stringify({ op: '&', c: [condition], showc: [false] });
 
 describe('the first import', () => {
   it('reaches only the owner, unpublished and without a chat message', async () => {
@@ -46,7 +46,7 @@ describe('the first import', () => {
     const buildSectionFields = values => ({ section: addSection(site, course, values) });
     const buildSubsectionFields = values =>
       buildSectionFields({ parent: addModule(site, course, { modname: 'subsection', ...values }) });
-    const future = restrict({ type: 'date', d: '>=', t: getUnixTime(1) });
+    const future = buildRestriction({ type: 'date', d: '>=', t: getUnixTime(1) });
     const teacherOverride = new Map([
       [teacher.moodle, { allowsubmissionsfromdate: getUnixTime(-1) }],
     ]);
@@ -56,7 +56,7 @@ describe('the first import', () => {
       hidden: { visible: 0 },
       stealth: { visibleoncoursepage: 0 },
       'future date': { availability: future },
-      'one group': { availability: restrict({ type: 'group', id: 1 }) },
+      'one group': { availability: buildRestriction({ type: 'group', id: 1 }) },
       'not open': { allowsubmissionsfromdate: getUnixTime(1) },
       "open only for the teacher's group": {
         allowsubmissionsfromdate: getUnixTime(1),

@@ -8,23 +8,23 @@ const { site, server, teacher, student, classmate, createCourse } = await startM
 async function createAssignment(values = {}, teacherRole = undefined) {
   const { course, roomPath, publishAssignment, sync } = await createCourse(teacherRole);
   const { source, path } = await publishAssignment(values);
-  const preview = () => teacher.get(`${path}/moodle/marks`);
+  const previewMarks = () => teacher.get(`${path}/moodle/marks`);
   return {
     course,
     roomPath,
     source,
     path,
     sync,
-    preview,
+    preview: previewMarks,
     async returnMark(user, mark) {
       await teacher.put(`${path}/marks/${user.id}`, mark);
       await teacher.post(`${path}/marks/return`, { studentIds: [user.id] });
     },
     /** Sends every row of `approved`, or of a fresh preview, and resolves with the states. */
     async send(approved = undefined) {
-      await teacher.post(`${path}/moodle/marks`, approved ?? (await preview()));
+      await teacher.post(`${path}/moodle/marks`, approved ?? (await previewMarks()));
       await server.waitForDueJobs();
-      return (await preview()).items.map(item => item.state);
+      return (await previewMarks()).items.map(item => item.state);
     },
   };
 }

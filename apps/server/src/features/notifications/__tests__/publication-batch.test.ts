@@ -12,10 +12,10 @@ const server = await startServerForFile();
 /** Publishes `titles` in one change, and resolves with the notifications that it emits. */
 async function publishTogether({ teacher, room }, titles) {
   const notifications = [];
-  const emit = (name, payload) => name === 'notification:new' && notifications.push(payload);
+  const recordEvent = (name, payload) => name === 'notification:new' && notifications.push(payload);
   const db = openDatabase(server.settings.DATABASE_URL, pino({ level: 'silent' }));
   server.addCleanup(() => db.$client.end());
-  const context = { db, clock: server.clock, io: { to: () => ({ emit }) } };
+  const context = { db, clock: server.clock, io: { to: () => ({ emit: recordEvent }) } };
   await changeRoom(context, teacher.id, room.id, async (change, access) => {
     for (const title of titles) {
       const values = { title, deadline: new Date(0), status: 'unpublished' };

@@ -28,8 +28,8 @@ describe('the composer on a phone', () => {
 
   it('leads from a refused microphone to the system settings', async () => {
     const openSettings = vi.fn();
-    const start = () => Promise.reject(new PermissionDeniedError('microphone'));
-    await openRoom({ openSettings, voiceRecorder: { start } });
+    const startRecording = () => Promise.reject(new PermissionDeniedError('microphone'));
+    await openRoom({ openSettings, voiceRecorder: { start: startRecording } });
     // Touches go to the gesture around the button; a screen reader clicks the button itself.
     fireEvent(await screen.findByRole('button', { name: 'Record a voice note' }), 'click');
     await pressButton('Open settings');
