@@ -13,6 +13,7 @@ export const LIMITS = {
   markCommentLength: { min: 0, max: 4000 },
   searchQueryLength: { min: 0, max: 100 },
   fileNameLength: { min: 1, max: 255 },
+  mailedCodeLifetimeMs: 10 * 60_000,
   maxUrlLength: 2000,
   maxFileBytes: 25 * 2 ** 20,
   maxJsonBytes: 2 ** 19,

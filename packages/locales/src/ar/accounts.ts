@@ -31,6 +31,7 @@ export const accounts = {
   codeResent: 'أرسلنا رمزًا جديدًا',
   verify: 'تأكيد',
   resendCode: 'إرسال رمز جديد',
+  startAgain: 'البدء من جديد',
   changeEmail: 'استخدام بريد آخر',
   forgotPassword: 'هل نسيت كلمة المرور؟',
   resetPassword: 'إعادة تعيين كلمة المرور',

@@ -31,6 +31,7 @@ export const accounts = {
   codeResent: 'We sent a new code',
   verify: 'Verify',
   resendCode: 'Send a new code',
+  startAgain: 'Start again',
   changeEmail: 'Use another address',
   forgotPassword: 'Forgot your password?',
   resetPassword: 'Reset password',

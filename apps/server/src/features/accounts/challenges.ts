@@ -1,7 +1,7 @@
 /** Mailed six-digit codes that prove control of an e-mail address. */
 import { randomInt } from 'node:crypto';
 import { and, eq, gt, lt, sql } from 'drizzle-orm';
-import { ApiError, type ChallengeAnswer } from '@halaqa/contract';
+import { ApiError, LIMITS, type ChallengeAnswer } from '@halaqa/contract';
 import { getTranslator } from '@halaqa/locales';
 import { computeHmac } from '../../config/keys';
 import type { ServerContext } from '../../context';
@@ -9,7 +9,6 @@ import { takeSingleRow } from '../../db/database';
 import { enqueueJob, type Job } from '../../jobs/job';
 import { challenges, users, type ChallengeRow } from './tables';
 
-const CODE_LIFETIME_MS = 10 * 60_000;
 const MAX_ATTEMPTS = 5;
 
 function hashCode(context: ServerContext, { challengeId, code }: ChallengeAnswer): string {
@@ -17,7 +16,7 @@ function hashCode(context: ServerContext, { challengeId, code }: ChallengeAnswer
 }
 
 function computeExpiry(context: ServerContext): Date {
-  return new Date(context.clock.now().getTime() + CODE_LIFETIME_MS);
+  return new Date(context.clock.now().getTime() + LIMITS.mailedCodeLifetimeMs);
 }
 
 /**

@@ -11,7 +11,7 @@ export const MAILED_CODE_INPUT = {
 } satisfies BareTextInputProps;
 
 interface MailedCodeActionsProps {
-  onResend: () => Promise<void>;
+  onResend?: () => Promise<void>;
   onChangeEmail: () => void;
 }
 
@@ -24,18 +24,24 @@ export function MailedCodeActions({ onResend, onChangeEmail }: MailedCodeActions
   const { t } = useTranslation();
   const showToast = useToast();
   const resend = useAction(async () => {
-    await onResend();
+    await onResend?.();
     showToast({ text: t('accounts.codeResent') });
   });
   return (
     <Column>
+      {onResend && (
+        <Button
+          variant="plain"
+          label={t('accounts.resendCode')}
+          isPending={resend.isPending}
+          onPress={resend.run}
+        />
+      )}
       <Button
         variant="plain"
-        label={t('accounts.resendCode')}
-        isPending={resend.isPending}
-        onPress={resend.run}
+        label={onResend ? t('accounts.changeEmail') : t('accounts.startAgain')}
+        onPress={onChangeEmail}
       />
-      <Button variant="plain" label={t('accounts.changeEmail')} onPress={onChangeEmail} />
     </Column>
   );
 }

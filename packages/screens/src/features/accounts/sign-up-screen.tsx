@@ -1,7 +1,7 @@
 /** Sign-up in two steps: the account's details, then the mailed code. */
 import GraduationCap from 'lucide-react-native/icons/graduation-cap';
 import Presentation from 'lucide-react-native/icons/presentation';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type * as z from 'zod';
@@ -20,6 +20,7 @@ import {
   SubmitButton,
 } from '../../ui';
 import { LanguageButton } from './language-button';
+import { usePendingSignUp } from './use-pending-sign-up';
 import { VerifyCodeStep } from './verify-code-step';
 
 type SignUpValues = z.input<typeof SignUpSchema>;
@@ -100,11 +101,12 @@ export function SignUpScreen(): ReactNode {
   const { t } = useTranslation();
   const { publicApi } = useClient();
   const language = useLanguage();
-  const [challengeId, setChallengeId] = useState<string | null>(null);
+  const [pendingSignUp, setPendingSignUp] = usePendingSignUp();
 
   async function requestCode(values: SignUpValues): Promise<void> {
     const body = { ...values, language };
-    setChallengeId((await publicApi.call(accountEndpoints.signUp, { body })).challengeId);
+    const { challengeId } = await publicApi.call(accountEndpoints.signUp, { body });
+    setPendingSignUp({ challengeId, email: values.email.trim() });
   }
 
   const form = useSchemaForm({
@@ -116,13 +118,15 @@ export function SignUpScreen(): ReactNode {
   return (
     <Screen title={t('accounts.createAccount')} actions={<LanguageButton />}>
       <ScreenScroll>
-        {challengeId ? (
+        {pendingSignUp ? (
           <VerifyCodeStep
-            key={challengeId}
-            challengeId={challengeId}
-            email={form.getValues('email').trim()}
-            onResend={() => requestCode(form.getValues())}
-            onChangeEmail={() => setChallengeId(null)}
+            key={pendingSignUp.challengeId}
+            challengeId={pendingSignUp.challengeId}
+            email={pendingSignUp.email}
+            // A new code needs the password, which is not stored across a restart.
+            onResend={form.getValues('password') ? () => requestCode(form.getValues()) : undefined}
+            onChangeEmail={() => setPendingSignUp(null)}
+            onSignedIn={() => setPendingSignUp(null)}
           />
         ) : (
           <DetailsStep form={form} />

@@ -7,15 +7,26 @@ import { useSchemaForm } from '../../hooks/use-schema-form';
 import { FormTextField, Notice, SubmitButton } from '../../ui';
 import { MAILED_CODE_INPUT, MailedCodeActions, type MailedCodeStepProps } from './mailed-code';
 
-export function VerifyCodeStep({ challengeId, email, ...actions }: MailedCodeStepProps): ReactNode {
+interface VerifyCodeStepProps extends MailedCodeStepProps {
+  onSignedIn: () => void;
+}
+
+export function VerifyCodeStep({
+  challengeId,
+  email,
+  onSignedIn,
+  ...actions
+}: VerifyCodeStepProps): ReactNode {
   const { t } = useTranslation();
   const client = useClient();
   const form = useSchemaForm({
     schema: ChallengeAnswerSchema,
     defaultValues: { challengeId, code: '' },
     fieldByErrorCode: { wrong_code: 'code' },
-    onSubmit: async body =>
-      client.signIn(await client.publicApi.call(accountEndpoints.verifySignUp, { body })),
+    async onSubmit(body) {
+      await client.signIn(await client.publicApi.call(accountEndpoints.verifySignUp, { body }));
+      onSignedIn();
+    },
   });
   return (
     <>
