@@ -1,5 +1,5 @@
 /** Reads rooms in the shapes that the API returns. */
-import { and, count, desc, eq, gt, inArray, lt, ne, sql, type SQL } from 'drizzle-orm';
+import { and, count, desc, eq, exists, gt, inArray, lt, ne, sql, type SQL } from 'drizzle-orm';
 import {
   LIMITS,
   type OpenRoomsPage,
@@ -79,6 +79,12 @@ function defineMemberRoomQuery(
         membership: { status, muted, lastReadSeq },
         ownerAlias: users.alias,
         unreadCount: selectUnreadCount(executor),
+        hasPins: exists(
+          executor
+            .select()
+            .from(messages)
+            .where(and(eq(messages.roomId, rooms.id), sql`${messages.pinned}`))
+        ),
       })
       .from(memberships)
       .innerJoin(rooms, and(eq(rooms.id, memberships.roomId), eq(rooms.status, 'active')))
@@ -94,7 +100,7 @@ function defineMemberRoomQuery(
 
   return async (executor, values) => {
     const rows = await getRoomQuery(executor).execute(values);
-    const pinnedMessages = await queryPins(executor, values);
+    const pinnedMessages = rows.some(row => row.hasPins) ? await queryPins(executor, values) : [];
     return rows.map(({ room, membership, ownerAlias, unreadCount }) => ({
       ...presentRoomDetails(room, ownerAlias),
       myStatus: membership.status,
@@ -115,6 +121,15 @@ const queryMemberRoom = defineMemberRoomQuery(
 
 export function listMemberRooms(executor: Executor, userId: string): Promise<Room[]> {
   return queryMemberRooms(executor, { userId });
+}
+
+export async function findMemberRoom(
+  executor: Executor,
+  userId: string,
+  roomId: string
+): Promise<Room | undefined> {
+  const [room] = await queryMemberRoom(executor, { userId, roomId });
+  return room;
 }
 
 /** The user must be a member within `executor`'s snapshot or lock. */
