@@ -1,5 +1,5 @@
 /** Formats times and sizes in the interface language and the device's time zone. */
-import type { Language } from '@halaqa/contract';
+import { normalizeDigits, type Language } from '@halaqa/contract';
 import { getTranslator } from '@halaqa/locales';
 import { useLanguage } from './language';
 
@@ -53,7 +53,8 @@ function createDateFormat(
   // One digit script throughout, so that times match counts, codes and file names.
   const locale = `${language}-u-ca-gregory-nu-latn`;
   const format = new Intl.DateTimeFormat(locale, { ...options, timeZone: 'UTC' });
-  return instant => format.format(toWallClock(instant));
+  // Hermes on iOS ignores the locale's numbering system.
+  return instant => normalizeDigits(format.format(toWallClock(instant)));
 }
 
 function createFormatters(language: Language): Formatters {

@@ -1,11 +1,15 @@
 /** Props that react-native-web adds, and that React Native ignores. */
-import 'react-native';
+import type { GestureResponderEvent } from 'react-native';
 
 declare module 'react-native' {
   interface ViewProps {
+    onKeyDown?: (event: GestureResponderEvent & { nativeEvent: { key: string } }) => void;
     'aria-current'?: 'page';
-    onKeyDown?: (event: { nativeEvent: { key: string } }) => void;
     dir?: 'ltr' | 'rtl' | 'auto';
+    'aria-controls'?: string;
+  }
+  interface ViewStyle {
+    visibility?: 'hidden';
   }
   interface TextProps {
     href?: string;

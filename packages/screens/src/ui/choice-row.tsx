@@ -1,11 +1,13 @@
 /** A single choice among a few options, each with room for an explanation. */
-import Check from 'lucide-react-native/icons/check';
+import Circle from 'lucide-react-native/icons/circle';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactNode } from 'react';
 import { AppText } from './app-text';
 import { Column } from './card';
 import { Icon, type IconSource } from './icon';
 import { createStyles, getWashColor } from './theme';
 import { Touchable } from './touchable';
+import { useArrowKeys } from './use-arrow-keys';
 
 export interface Choice<Value> {
   value: Value;
@@ -28,6 +30,8 @@ export function ChoiceRows<Value extends string>({
   onChange,
 }: ChoiceProps<Value>): ReactNode {
   const styles = useStyles();
+  const values = choices.map(choice => choice.value);
+  const getItemProps = useArrowKeys(values, value, onChange);
   return (
     <Column role="radiogroup" aria-label={label} gap="sm">
       {choices.map(choice => {
@@ -35,6 +39,7 @@ export function ChoiceRows<Value extends string>({
         return (
           <Touchable
             key={choice.value}
+            {...getItemProps(choice.value)}
             role="radio"
             aria-checked={isChosen}
             onPress={() => onChange(choice.value)}
@@ -55,7 +60,10 @@ export function ChoiceRows<Value extends string>({
                 </AppText>
               )}
             </Column>
-            {isChosen && <Icon source={Check} color="primary" />}
+            <Icon
+              source={isChosen ? CircleCheck : Circle}
+              color={isChosen ? 'primary' : 'outline'}
+            />
           </Touchable>
         );
       })}

@@ -24,3 +24,4 @@ export * from './text-field';
 export * from './theme';
 export * from './toast';
 export * from './touchable';
+export * from './use-arrow-keys';

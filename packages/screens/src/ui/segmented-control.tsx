@@ -5,6 +5,7 @@ import { AppText } from './app-text';
 import type { ChoiceProps } from './choice-row';
 import { createStyles } from './theme';
 import { Touchable } from './touchable';
+import { useArrowKeys } from './use-arrow-keys';
 
 export function SegmentedControl<Value extends string>({
   label,
@@ -13,6 +14,9 @@ export function SegmentedControl<Value extends string>({
   onChange,
 }: ChoiceProps<Value>): ReactNode {
   const styles = useStyles();
+  const values = choices.map(choice => choice.value);
+  const getItemProps = useArrowKeys(values, value, onChange);
+  const minWidth = `${Math.floor(100 / choices.length) - 1}%` as const;
   return (
     <View role="tablist" aria-label={label} style={styles.track}>
       {choices.map(choice => {
@@ -20,10 +24,11 @@ export function SegmentedControl<Value extends string>({
         return (
           <Touchable
             key={choice.value}
+            {...getItemProps(choice.value)}
             role="tab"
             aria-selected={isSelected}
             onPress={() => onChange(choice.value)}
-            style={[styles.segment, isSelected && styles.selected]}
+            style={[styles.segment, { minWidth }, isSelected && styles.selected]}
           >
             <AppText
               variant="label"
@@ -42,12 +47,14 @@ export function SegmentedControl<Value extends string>({
 const useStyles = createStyles(({ colors, spacing, radii, sizes }) => ({
   track: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     padding: spacing.xxs,
     borderRadius: radii.control + spacing.xxs,
     backgroundColor: colors.mutedSurface,
   },
   segment: {
-    flex: 1,
+    // Sized from its label, so that large text wraps the segments instead of breaking a word.
+    flexGrow: 1,
     minHeight: sizes.touchTarget,
     justifyContent: 'center',
     paddingHorizontal: spacing.sm,

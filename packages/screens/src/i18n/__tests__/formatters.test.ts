@@ -7,6 +7,7 @@ const TIME_ZONES = ['Asia/Riyadh', 'Africa/Cairo', 'America/St_Johns', 'Asia/Kat
 const dates = fc.date({ min: new Date('2020'), max: new Date('2040'), noInvalidDate: true });
 
 afterEach(() => {
+  vi.restoreAllMocks();
   vi.unstubAllEnvs();
   vi.useRealTimers();
 });
@@ -24,6 +25,13 @@ describe.each(['ar', 'en'])('formatDeadline in %s', language => {
       expect(text).toContain(`GMT${expected.toFormat('Z')}`);
     });
     fc.assert(property, { seed: 1, numRuns: 30 });
+  });
+});
+
+describe('formatTime', () => {
+  it('gives ASCII digits on an engine that ignores the numbering system', () => {
+    vi.spyOn(Intl.DateTimeFormat.prototype, 'format', 'get').mockReturnValue(() => '١١:٥٩ م');
+    expect(getFormatters('ar').formatTime('2030-01-15T23:59:00Z')).toBe('11:59 م');
   });
 });
 
