@@ -12,7 +12,7 @@ import {
 const { site, server, teacher, student, createCourse } = await startMoodleClassForFile();
 const toInstant = unixTime => new Date(unixTime * 1000).toISOString();
 const readHandout = async (user, { id }) => (await user.fetchResponse(`/attachments/${id}`)).text();
-const restrict = condition => JSON.stringify({ op: '&', c: [condition], showc: [false] });
+const buildRestriction = condition => JSON.stringify({ op: '&', c: [condition], showc: [false] });
 
 describe('the first import', () => {
   it('reaches only the owner, unpublished and without a chat message', async () => {
@@ -43,30 +43,30 @@ describe('the first import', () => {
 
   it('skips what is hidden, restricted or not yet open', async () => {
     const { course, sync, listAssignments } = await createCourse();
-    const inSection = values => ({ section: addSection(site, course, values) });
-    const inSubsection = values =>
-      inSection({ parent: addModule(site, course, { modname: 'subsection', ...values }) });
-    const future = restrict({ type: 'date', d: '>=', t: getUnixTime(1) });
+    const buildSectionFields = values => ({ section: addSection(site, course, values) });
+    const buildSubsectionFields = values =>
+      buildSectionFields({ parent: addModule(site, course, { modname: 'subsection', ...values }) });
+    const future = buildRestriction({ type: 'date', d: '>=', t: getUnixTime(1) });
     const teacherOverride = new Map([
       [teacher.moodle, { allowsubmissionsfromdate: getUnixTime(-1) }],
     ]);
     for (const [name, values] of Object.entries({
       open: {},
-      'open in a subsection': inSubsection({}),
+      'open in a subsection': buildSubsectionFields({}),
       hidden: { visible: 0 },
       stealth: { visibleoncoursepage: 0 },
       'future date': { availability: future },
-      'one group': { availability: restrict({ type: 'group', id: 1 }) },
+      'one group': { availability: buildRestriction({ type: 'group', id: 1 }) },
       'not open': { allowsubmissionsfromdate: getUnixTime(1) },
       "open only for the teacher's group": {
         allowsubmissionsfromdate: getUnixTime(1),
         overrides: teacherOverride,
       },
-      'hidden section': inSection({ visible: 0 }),
-      'greyed section': inSection({ availabilityinfo: 'Available later' }),
-      'section for one group': inSection({ groupMembers: [student.moodle] }),
-      'restricted subsection': inSubsection({ availability: future }),
-      'subsection of a hidden section': inSubsection(inSection({ visible: 0 })),
+      'hidden section': buildSectionFields({ visible: 0 }),
+      'greyed section': buildSectionFields({ availabilityinfo: 'Available later' }),
+      'section for one group': buildSectionFields({ groupMembers: [student.moodle] }),
+      'restricted subsection': buildSubsectionFields({ availability: future }),
+      'subsection of a hidden section': buildSubsectionFields(buildSectionFields({ visible: 0 })),
     })) {
       addAssignment(site, course, { name, ...values });
     }
