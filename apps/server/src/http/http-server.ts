@@ -12,8 +12,6 @@ const TIMEOUTS = {
   // Longer than a proxy keeps an idle connection, so that it never reuses a closing one.
   keepAliveTimeout: 75_000,
 };
-/** After a restart every device connects at once. Linux caps this at `net.core.somaxconn`. */
-const LISTEN_BACKLOG = 2 ** 14;
 const STALLED_CONNECTION_TIMEOUT_MS = 120_000;
 const DRAIN_TIMEOUT_MS = 20_000;
 const DRAIN_POLL_INTERVAL_MS = 50;
@@ -55,7 +53,7 @@ export function createHttpServer(fetch: Parameters<typeof getRequestListener>[0]
   return {
     nodeServer,
     async listen(host, requestedPort) {
-      await once(nodeServer.listen(requestedPort, host, LISTEN_BACKLOG), 'listening');
+      await once(nodeServer.listen(requestedPort, host), 'listening');
       const { address, family, port } = nodeServer.address() as AddressInfo;
       return `http://${family === 'IPv6' ? `[${address}]` : address}:${port}`;
     },
