@@ -1,6 +1,12 @@
 /** Accepts a student's submission. */
 import { and, eq } from 'drizzle-orm';
-import { ApiError, isLate, type Submission, type SubmissionCreate } from '@halaqa/contract';
+import {
+  ApiError,
+  hasErrorCode,
+  isLate,
+  type Submission,
+  type SubmissionCreate,
+} from '@halaqa/contract';
 import type { ServerContext } from '../../context';
 import { takeSingleRow } from '../../db/database';
 import { changeAssignment } from '../assignments/assignment-access';
@@ -11,7 +17,7 @@ import { announceSubmissionChange } from './submission-events';
 import { findSubmissions, presentSubmission } from './submission-queries';
 import { submissions } from './tables';
 
-export function createSubmission(
+function acceptSubmission(
   context: ServerContext,
   studentId: string,
   assignmentId: string,
@@ -59,4 +65,28 @@ export function createSubmission(
     announceSubmissionChange(change, access, [studentId]);
     return presentSubmission(takeSingleRow(await findSubmissions(tx, eq(submissions.id, id))));
   });
+}
+
+/** A repeated `clientId` gets its receipt, also if the student has been removed since. */
+export async function createSubmission(
+  context: ServerContext,
+  studentId: string,
+  assignmentId: string,
+  input: SubmissionCreate
+): Promise<Submission> {
+  try {
+    return await acceptSubmission(context, studentId, assignmentId, input);
+  } catch (error) {
+    if (!hasErrorCode(error, 'removed')) throw error;
+    const [accepted] = await findSubmissions(
+      context.db,
+      and(
+        eq(submissions.assignmentId, assignmentId),
+        eq(submissions.studentId, studentId),
+        eq(submissions.clientId, input.clientId)
+      )
+    );
+    if (!accepted) throw error;
+    return presentSubmission(accepted);
+  }
 }

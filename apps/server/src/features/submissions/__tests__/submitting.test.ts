@@ -24,6 +24,15 @@ describe('POST /assignments/:id/submissions', () => {
     expect(await student.post(path, body)).toEqual(first);
   });
 
+  it('repeats a receipt although the student was removed since', async () => {
+    const { student, createAssignment, setMemberStatus } = await createClass(server);
+    const path = `/assignments/${(await createAssignment()).id}/submissions`;
+    const body = { clientId: randomUUID(), attachmentIds: [(await student.upload()).id] };
+    const first = await student.post(path, body);
+    await setMemberStatus(student, 'removed');
+    expect(await student.post(path, body)).toEqual(first);
+  });
+
   it('lets a resubmission keep a file of the previous version', async () => {
     const { student, createAssignment } = await createClass(server);
     const { id } = await createAssignment();
