@@ -92,10 +92,26 @@ export function startRoomSync(context: AccountContext): RoomSync {
     if (isOwnMembership && member.status === 'left') return replica.drop('not_found');
     replica.receiveEvent({ roomId, rev: member.rev, kind: 'member', member });
     if (isOwnMembership) replica.catchUp.trigger();
+  }
+
+  /** Runs once a member change is applied, when the assignments that preceded it are cached too. */
+  function refreshStudentCounts(roomId: string): void {
     const hasAssignments = selectRoomContent(store.getState(), roomId)?.assignments.length;
     if (isOwnedRoom(roomId) && hasAssignments) refreshAssignments();
   }
 
+  listeners.startListening({
+    actionCreator: roomActions.eventReceived,
+    effect({ payload: { kind, roomId } }) {
+      if (kind === 'member') refreshStudentCounts(roomId);
+    },
+  });
+  listeners.startListening({
+    actionCreator: roomActions.changesReceived,
+    effect({ payload: { pages, roomId } }) {
+      if (pages.some(page => page.members.length > 0)) refreshStudentCounts(roomId);
+    },
+  });
   listeners.startListening({
     actionCreator: roomDeletionReported,
     effect: () => listTask.trigger(),
