@@ -12,7 +12,6 @@ import {
   Column,
   createStyles,
   getIdentityTone,
-  getWashColor,
   Row,
   Tag,
   useIsWideLayout,
@@ -128,12 +127,19 @@ export const MessageRow = memo(
   (previous, next) => shallowEqual(previous.item, next.item)
 );
 
-const useStyles = createStyles(({ colors, spacing, sizes }) => ({
+const useStyles = createStyles(({ colors, radii, spacing, sizes }) => ({
   separator: { alignItems: 'center', paddingHorizontal: spacing.md, paddingTop: spacing.md },
   rule: { flex: 1, height: 1, opacity: 0.3, backgroundColor: colors.primary },
   body: { paddingVertical: spacing.xxs },
   runStart: { marginTop: spacing.sm },
-  highlighted: { backgroundColor: getWashColor(colors.primary) },
+  // A tinted background would lower the contrast of the tags in the row.
+  highlighted: {
+    borderRadius: radii.card,
+    outlineWidth: 2,
+    outlineOffset: -2,
+    outlineStyle: 'solid',
+    outlineColor: colors.primary,
+  },
   banner: { paddingStart: spacing.md, paddingEnd: spacing.md },
   bannerWithMenu: { paddingEnd: 0 },
   line: { flexDirection: 'row' },
