@@ -68,6 +68,12 @@ export async function startSeaweedFs() {
   const client = new S3({ endpoint, credentials, region: 'us-east-1', forcePathStyle: true });
   const bucket = { Bucket: 'halaqa' };
   await weed.waitUntil(() => client.createBucket(bucket).catch(() => false));
+  // A bucket needs only the filer; storing bytes also needs a registered volume server.
+  const probe = { ...bucket, Key: 'readiness-probe' };
+  await weed.waitUntil(() =>
+    client.putObject({ ...probe, Body: Buffer.alloc(2 ** 20) }).catch(() => false)
+  );
+  await client.deleteObject(probe);
   return {
     settings: {
       S3_ENDPOINT: endpoint,
