@@ -1,13 +1,14 @@
 /** Stores files in a bucket of an S3-compatible server. */
 import { randomUUID } from 'node:crypto';
-import { open, unlink, writeFile } from 'node:fs/promises';
+import { open, unlink, writeFile, type FileHandle } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import type { Readable } from 'node:stream';
+import { Readable } from 'node:stream';
 import { NotFound, S3, S3ServiceException } from '@aws-sdk/client-s3';
 import type { Settings } from '../config/settings-schema';
 import { FileStoreUnavailableError, type FileStore } from './file-store';
 
+const CHUNK_BYTES = 2 ** 16;
 /** Each running download holds a connection. */
 const AGENT_OPTIONS = { keepAlive: true, maxSockets: 1024 };
 
@@ -38,6 +39,17 @@ function throwUnavailable(error: NodeJS.ErrnoException): never {
   throw new FileStoreUnavailableError(`A request for S3_BUCKET at S3_ENDPOINT failed: ${reason}`);
 }
 
+/** Unlike a read stream, this never closes `file`, so it can be read again. */
+async function* readChunks(file: FileHandle): AsyncGenerator<Buffer> {
+  for (let position = 0; ;) {
+    const buffer = Buffer.allocUnsafe(CHUNK_BYTES);
+    const { bytesRead } = await file.read({ buffer, position });
+    if (bytesRead === 0) return;
+    position += bytesRead;
+    yield buffer.subarray(0, bytesRead);
+  }
+}
+
 export async function openS3FileStore(settings: Settings): Promise<FileStore> {
   const client = createClient(settings);
   const bucket = { Bucket: settings.S3_BUCKET };
@@ -49,17 +61,16 @@ export async function openS3FileStore(settings: Settings): Promise<FileStore> {
     async write(key, content) {
       const spoolPath = join(tmpdir(), `halaqa-${randomUUID()}`);
       const spool = await open(spoolPath, 'wx+', 0o600);
-      let body: Readable | undefined;
       try {
         await unlink(spoolPath);
         await writeFile(spool, content);
         const { size } = await spool.stat();
-        body = spool.createReadStream({ start: 0 });
-        await client
-          .putObject({ ...bucket, Key: key, Body: body, ContentLength: size })
-          .catch(throwUnavailable);
+        const request = { ...bucket, Key: key, ContentLength: size };
+        const putObject = (): Promise<unknown> =>
+          client.putObject({ ...request, Body: Readable.from(readChunks(spool)) });
+        // The SDK retries its other requests, but never one with a streamed body.
+        await putObject().catch(putObject).catch(throwUnavailable);
       } finally {
-        body?.destroy();
         await spool.close();
       }
     },
