@@ -91,7 +91,11 @@ export default defineConfig(({ mode }) => ({
   },
   resolve: { alias: [{ find: /^react-native$/, replacement: 'react-native-web' }], extensions },
   // shimMissingExports is for libraries that import types as if they were values.
-  optimizeDeps: { rolldownOptions: { resolve: { extensions }, shimMissingExports: true } },
+  optimizeDeps: {
+    // index.html names no script to scan, and a dependency found late reloads the page.
+    entries: ['src/main.ts'],
+    rolldownOptions: { resolve: { extensions }, shimMissingExports: true },
+  },
   build: {
     chunkSizeWarningLimit: 2000,
     modulePreload: { polyfill: false },
