@@ -1,45 +1,17 @@
 /** Makes one attempt to deliver an entry: uploads its files, then sends or submits it. */
 import { ApiError, submissionEndpoints } from '@halaqa/contract';
-import { uploadFile } from '../api/upload';
-import type { AccountContext } from '../context';
-import { selectAssignment, selectUnavailableReason } from '../rooms/room-selectors';
+import { selectAssignment } from '../rooms/room-selectors';
 import type { RoomSync } from '../rooms/room-sync';
-import type { MessageEntry, OutboxEntry, SubmissionEntry } from './outbox-entry';
-import type { OutboxRepository } from './outbox-repository';
-import { outboxActions } from './outbox-slice';
+import { uploadPendingFiles, type DeliveryAttempt, type UploadContext } from './entry-uploads';
+import {
+  isUploadPending,
+  type MessageEntry,
+  type OutboxEntry,
+  type SubmissionEntry,
+} from './outbox-entry';
 
-export interface DeliveryContext extends AccountContext {
-  repository: OutboxRepository;
+export interface DeliveryContext extends UploadContext {
   rooms: RoomSync;
-}
-
-async function uploadMissingFiles(
-  { store, api, device, repository }: DeliveryContext,
-  entry: OutboxEntry,
-  signal: AbortSignal
-): Promise<OutboxEntry> {
-  let updated = entry;
-  for (const file of entry.files.filter(candidate => !candidate.attachmentId)) {
-    // The server would accept the upload and then refuse its use.
-    const unavailableReason = selectUnavailableReason(store.getState(), entry.roomId);
-    if (unavailableReason) throw new ApiError(unavailableReason);
-    const { uri, purpose } = file;
-    try {
-      const { id: attachmentId } = await uploadFile(api, device.files, file, {
-        purpose,
-        signal,
-        onProgress: fraction => store.dispatch(outboxActions.uploadProgressed({ uri, fraction })),
-      });
-      const files = updated.files.map(other =>
-        other === file ? { ...file, attachmentId } : other
-      );
-      updated = { ...updated, files };
-      await repository.update(updated);
-    } finally {
-      store.dispatch(outboxActions.uploadEnded(uri));
-    }
-  }
-  return updated;
 }
 
 async function sendMessage(context: DeliveryContext, entry: MessageEntry): Promise<void> {
@@ -48,7 +20,10 @@ async function sendMessage(context: DeliveryContext, entry: MessageEntry): Promi
   const payload = { roomId, clientId, type, text, replyToId, attachmentId };
   const { message } = await context.connection.request('message:send', payload);
   context.rooms.receiveMessage(message);
-  await context.repository.update({ ...entry, acknowledgedSeq: message.seq });
+  await context.repository.update(clientId, current => ({
+    ...current,
+    acknowledgedSeq: message.seq,
+  }));
 }
 
 async function sendSubmission(context: DeliveryContext, entry: SubmissionEntry): Promise<void> {
@@ -69,13 +44,30 @@ function isExpiredUploadError(error: unknown): boolean {
   return error instanceof ApiError && error.code === 'not_found' && !!error.fields?.attachmentId;
 }
 
+/** Leaves `entry` pending if the user has retried one of its files since the last upload. */
+function failIfUploadsFailed(entry: OutboxEntry): OutboxEntry {
+  if (entry.files.some(isUploadPending)) return entry;
+  return { ...entry, error: entry.files.find(file => file.error)?.error };
+}
+
+function clearUploads(entry: OutboxEntry): OutboxEntry {
+  return { ...entry, files: entry.files.map(file => ({ ...file, attachmentId: undefined })) };
+}
+
 export async function deliverEntry(
   context: DeliveryContext,
   entry: OutboxEntry,
-  signal: AbortSignal
+  attempt: DeliveryAttempt
 ): Promise<void> {
-  const uploaded = await uploadMissingFiles(context, entry, signal);
-  if (signal.aborted) return;
+  const { repository } = context;
+  const { clientId } = entry;
+  await uploadPendingFiles(context, entry, attempt);
+  const uploaded = repository.find(clientId);
+  if (!uploaded || attempt.signal.aborted) return;
+  if (uploaded.files.some(file => !file.attachmentId)) {
+    await repository.update(clientId, failIfUploadsFailed);
+    return;
+  }
   try {
     await (uploaded.kind === 'message'
       ? sendMessage(context, uploaded)
@@ -84,7 +76,7 @@ export async function deliverEntry(
     const hadEarlierUploads = entry.files.some(file => file.attachmentId);
     if (!hadEarlierUploads || !isExpiredUploadError(error)) throw error;
     // The server has swept an upload from an earlier attempt.
-    const files = entry.files.map(file => ({ ...file, attachmentId: undefined }));
-    await deliverEntry(context, { ...entry, files }, signal);
+    await repository.update(clientId, clearUploads);
+    await deliverEntry(context, clearUploads(entry), attempt);
   }
 }

@@ -7,6 +7,11 @@ import {
   UPLOAD_PURPOSES,
 } from '@halaqa/contract';
 
+/** An error code that this version lacks must not lose the entry. */
+const StoredErrorSchema = ErrorPayloadSchema.optional().catch(
+  new ApiError('internal_error').toPayload()
+);
+
 const OutboxFileSchema = z.object({
   /** The private copy that `DeviceFiles.storeCopy` made. */
   uri: z.string(),
@@ -19,6 +24,8 @@ const OutboxFileSchema = z.object({
   purpose: z.enum(UPLOAD_PURPOSES),
   /** Set once uploaded, so that a retry skips the file. */
   attachmentId: z.string().optional(),
+  /** Set when this file's upload has failed, until the user retries it. */
+  error: StoredErrorSchema,
 });
 export type OutboxFile = z.infer<typeof OutboxFileSchema>;
 
@@ -31,8 +38,8 @@ const EntryBaseSchema = z.object({
   queuedAt: z.string(),
   queuedOffline: z.boolean(),
   files: z.array(OutboxFileSchema),
-  /** Set when the entry has failed. A code that this version lacks must not lose the entry. */
-  error: ErrorPayloadSchema.optional().catch(new ApiError('internal_error').toPayload()),
+  /** Set when the entry has failed. */
+  error: StoredErrorSchema,
 });
 
 const MessageEntrySchema = EntryBaseSchema.extend({
@@ -65,6 +72,16 @@ export function isAcknowledged(entry: OutboxEntry): boolean {
 
 export function isPending(entry: OutboxEntry): boolean {
   return !entry.error && !isAcknowledged(entry);
+}
+
+export function isUploadPending(file: OutboxFile): boolean {
+  return !file.attachmentId && !file.error;
+}
+
+/** Replaces the file of `entry` that has the `uri` of `replacement`. */
+export function replaceFile(entry: OutboxEntry, replacement: OutboxFile): OutboxEntry {
+  const files = entry.files.map(file => (file.uri === replacement.uri ? replacement : file));
+  return { ...entry, files };
 }
 
 /** Only a text may overtake, and only an upload. What was queued offline keeps its order. */

@@ -13,8 +13,8 @@ export interface OutboxRepository {
   reload(clientId: string): Promise<void>;
   /** The entry reaches the store, and so the screen, only once it is durable. */
   add(entry: OutboxEntry): Promise<void>;
-  /** Does nothing if the entry has been removed meanwhile, in any tab. */
-  update(entry: OutboxEntry): Promise<void>;
+  /** Applies `change` to the current entry, unless any tab has removed it. */
+  update(clientId: string, change: (entry: OutboxEntry) => OutboxEntry): Promise<void>;
   remove(entry: OutboxEntry): Promise<void>;
 }
 
@@ -61,12 +61,15 @@ export function createOutboxRepository({
         await storage.write('outbox', entry.clientId, entry);
         store.dispatch(outboxActions.entriesAdded([entry]));
       }),
-    update: entry =>
+    update: (clientId, change) =>
       runLocked(async () => {
-        if (!(await readEntry(entry.clientId))) return;
-        store.dispatch(outboxActions.entryUpdated(entry));
+        if (!(await readEntry(clientId))) store.dispatch(outboxActions.entryRemoved(clientId));
+        const entry = findEntry(clientId);
+        if (!entry) return;
+        const updated = change(entry);
+        store.dispatch(outboxActions.entryUpdated(updated));
         // If this fails, the earlier stored state replays under the same clientId, which is safe.
-        await storage.write('outbox', entry.clientId, entry).catch(() => undefined);
+        await storage.write('outbox', clientId, updated).catch(() => undefined);
       }),
     async remove({ clientId, files }) {
       await runLocked(async () => {

@@ -1,10 +1,11 @@
 /** Sends the outbox while online, and decides what each failure means for its entry. */
+import type { ApiError } from '@halaqa/contract';
 import { isTransientError, toApiError } from '../api/api-errors';
 import { waitBeforeRetry } from '../connection/backoff';
 import { selectIsOnline } from '../connection/connection-slice';
 import { selectRoomContent } from '../rooms/room-selectors';
 import { deliverEntry, type DeliveryContext } from './entry-delivery';
-import { isPending, listSendableEntries, type OutboxEntry } from './outbox-entry';
+import { isPending, listSendableEntries, type OutboxEntry, type OutboxFile } from './outbox-entry';
 
 /** An upload that fails this often within one connection is marked as failed. */
 const MAX_UPLOAD_FAILURES = 3;
@@ -14,6 +15,18 @@ export function startOutboxSender(context: DeliveryContext): void {
   const runningAttempts = new Map<string, AbortController>();
   const runningRemovals = new Set<string>();
   const failureCounts = new Map<string, number>();
+  const uploadFailureCountsByUri = new Map<string, number>();
+
+  async function isFinalUploadError({ uri }: OutboxFile, error: ApiError): Promise<boolean> {
+    if (error.code === 'rate_limited') return false;
+    const failureCount = (uploadFailureCountsByUri.get(uri) ?? 0) + 1;
+    uploadFailureCountsByUri.set(uri, failureCount);
+    const isFinal =
+      !isTransientError(error) ||
+      (failureCount >= MAX_UPLOAD_FAILURES && (await connection.checkLiveness()));
+    if (isFinal) uploadFailureCountsByUri.delete(uri);
+    return isFinal;
+  }
 
   async function handleFailure(
     clientId: string,
@@ -25,16 +38,11 @@ export function startOutboxSender(context: DeliveryContext): void {
     if (!entry || attempt.aborted) return;
     if (error.code === 'room_deleted') context.rooms.dropRoom(entry.roomId, error.code);
 
-    const failureCount = (failureCounts.get(clientId) ?? 0) + 1;
-    const isUploadExhausted =
-      error.code !== 'rate_limited' &&
-      failureCount >= MAX_UPLOAD_FAILURES &&
-      entry.files.some(file => !file.attachmentId) &&
-      (await connection.checkLiveness());
-    if (!isTransientError(error) || isUploadExhausted) {
+    if (!isTransientError(error)) {
       failureCounts.delete(clientId);
-      await repository.update({ ...entry, error: error.toPayload() });
+      await repository.update(clientId, current => ({ ...current, error: error.toPayload() }));
     } else if (selectIsOnline(store.getState())) {
+      const failureCount = (failureCounts.get(clientId) ?? 0) + 1;
       failureCounts.set(clientId, failureCount);
       await waitBeforeRetry({ connection, signal: attempt, error, failureCount });
     }
@@ -45,7 +53,12 @@ export function startOutboxSender(context: DeliveryContext): void {
     const entry = repository.find(clientId);
     if (!entry || !isPending(entry) || !selectIsOnline(store.getState())) return;
     try {
-      await deliverEntry(context, entry, attempt);
+      await deliverEntry(context, entry, {
+        signal: attempt,
+        isFinalUploadError,
+        // The backoff starts again for the next file.
+        onUploadSettled: () => failureCounts.delete(clientId),
+      });
     } catch (error) {
       await handleFailure(clientId, error, attempt);
     }
@@ -90,7 +103,10 @@ export function startOutboxSender(context: DeliveryContext): void {
     }
   }
 
-  connection.on('connect', () => failureCounts.clear());
+  connection.on('connect', () => {
+    failureCounts.clear();
+    uploadFailureCountsByUri.clear();
+  });
   store.subscribe(processEntries);
   signal.addEventListener('abort', () => runningAttempts.forEach(attempt => attempt.abort()));
 }

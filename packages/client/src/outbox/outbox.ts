@@ -6,7 +6,7 @@ import type { AccountContext } from '../context';
 import type { LocalFile } from '../device';
 import type { RoomSync } from '../rooms/room-sync';
 import { createMutex } from '../storage/locks';
-import type { MessageEntry, SubmissionEntry } from './outbox-entry';
+import type { MessageEntry, OutboxFile, SubmissionEntry } from './outbox-entry';
 import { createOutboxRepository } from './outbox-repository';
 import { startOutboxSender } from './outbox-sender';
 
@@ -19,7 +19,10 @@ type EntryFields =
 export interface Outbox {
   queueMessage(message: MessageFields, file?: LocalFile): Promise<void>;
   queueSubmission(submission: SubmissionFields, files: LocalFile[]): Promise<void>;
+  /** Retries the entry with all its failed files. */
   retry(clientId: string): Promise<void>;
+  /** Retries one failed file. The entry is sent once all its files are uploaded. */
+  retryFile(clientId: string, file: OutboxFile): Promise<void>;
   /** Also cancels a running upload. */
   discard(clientId: string): Promise<void>;
   discardAll(): Promise<void>;
@@ -77,6 +80,14 @@ export async function openOutbox(context: AccountContext, rooms: RoomSync): Prom
     return runAddition(() => addEntry(fields, files, purpose));
   }
 
+  function clearErrors(clientId: string, isRetried: (file: OutboxFile) => boolean): Promise<void> {
+    return repository.update(clientId, entry => ({
+      ...entry,
+      error: undefined,
+      files: entry.files.map(file => (isRetried(file) ? { ...file, error: undefined } : file)),
+    }));
+  }
+
   async function discardEntry(clientId: string): Promise<void> {
     const entry = repository.find(clientId);
     if (entry) await repository.remove(entry);
@@ -90,10 +101,8 @@ export async function openOutbox(context: AccountContext, rooms: RoomSync): Prom
     },
     queueSubmission: (submission, files) =>
       queueEntry({ ...submission, kind: 'submission' }, files, 'file'),
-    async retry(clientId) {
-      const entry = repository.find(clientId);
-      if (entry) await repository.update({ ...entry, error: undefined });
-    },
+    retry: clientId => clearErrors(clientId, () => true),
+    retryFile: (clientId, { uri }) => clearErrors(clientId, file => file.uri === uri),
     discard: discardEntry,
     async discardAll() {
       await repository.restore();

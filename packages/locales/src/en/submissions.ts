@@ -13,6 +13,7 @@ export const submissions = {
   limits: 'Up to 5 files of any type, 25 MB each.',
   lateWarning: 'The deadline has passed. Your work will count as late, and you cannot replace it.',
   pendingHint: 'Not submitted yet. It is sent automatically while the app is open and online.',
+  failedFilesHint: 'Not submitted yet. Retry each file that was not uploaded.',
   blocked: '{{reason}}, so you cannot submit.',
   receipt: 'Receipt',
   received: 'Your work was received',

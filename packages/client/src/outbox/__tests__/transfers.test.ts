@@ -14,6 +14,58 @@ function failUploads(app, fault) {
   app.network.interceptRequests(request => (request === 'POST /attachments' ? fault : undefined));
 }
 
+/** Queues a submission of a.txt, b.txt and c.txt, whose first two uploads are refused. */
+async function queuePartlyRefusedSubmission() {
+  const { app, roomId, createAssignment } = await startStudentClient(server);
+  const { id: assignmentId } = await createAssignment();
+  let uploadCount = 0;
+  app.network.interceptRequests(request =>
+    request === 'POST /attachments' && ++uploadCount <= 2 ? 413 : undefined
+  );
+  await app.account.outbox.queueSubmission(
+    { roomId, assignmentId, keptAttachmentIds: [] },
+    ['a.txt', 'b.txt', 'c.txt'].map(fileName => app.device.createFile(fileName, fileName))
+  );
+  await expect.poll(app.listEntries).toMatchObject([{ error: { code: 'too_large' } }]);
+  const getSubmission = () => selectAssignment(app.getState(), roomId, assignmentId)?.mySubmission;
+  return { app, entry: app.listEntries()[0], getSubmission };
+}
+
+function listFileStates(app) {
+  return app
+    .listEntries()[0]
+    .files.map(file => (file.attachmentId ? 'uploaded' : (file.error?.code ?? 'pending')));
+}
+
+describe('a submission with failed files', () => {
+  it('uploads the files after a failed one', async () => {
+    const { app } = await queuePartlyRefusedSubmission();
+    expect(listFileStates(app)).toEqual(['too_large', 'too_large', 'uploaded']);
+  });
+
+  it('keeps the state of each file across a restart', async () => {
+    const { app } = await queuePartlyRefusedSubmission();
+    await app.restart();
+    expect(listFileStates(app)).toEqual(['too_large', 'too_large', 'uploaded']);
+  });
+
+  it('uploads only the retried file, and stays failed while another is missing', async () => {
+    const { app, entry } = await queuePartlyRefusedSubmission();
+    await app.account.outbox.retryFile(entry.clientId, entry.files[1]);
+    await expect.poll(app.listEntries).toMatchObject([{ error: { code: 'too_large' } }]);
+    expect(listFileStates(app)).toEqual(['too_large', 'uploaded', 'uploaded']);
+  });
+
+  it('is submitted in the chosen order once each failed file is retried', async () => {
+    const { app, entry, getSubmission } = await queuePartlyRefusedSubmission();
+    await app.account.outbox.retryFile(entry.clientId, entry.files[1]);
+    await app.account.outbox.retryFile(entry.clientId, entry.files[0]);
+    await expect
+      .poll(() => getSubmission()?.attachments.map(({ fileName }) => fileName))
+      .toEqual(['a.txt', 'b.txt', 'c.txt']);
+  });
+});
+
 describe('queued transfers', () => {
   it('submits files that were queued before a restart, then deletes their copies', async () => {
     const { app, roomId, createAssignment } = await startStudentClient(server);

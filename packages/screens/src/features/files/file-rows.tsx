@@ -1,13 +1,13 @@
-/** Rows that show one file: chosen, uploading, or stored on the server. */
+/** Rows that show one file: chosen, or stored on the server. */
 import Download from 'lucide-react-native/icons/download';
 import FileText from 'lucide-react-native/icons/file-text';
 import Image from 'lucide-react-native/icons/image';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { selectUploadProgress, type DownloadState, type OutboxFile } from '@halaqa/client';
+import type { DownloadState } from '@halaqa/client';
 import { attachmentEndpoints, type Attachment } from '@halaqa/contract';
-import { useAccount, useAccountSelector, useDevice } from '../../app/contexts';
+import { useAccount, useDevice } from '../../app/contexts';
 import { useFormatters } from '../../i18n/formatters';
 import { AppText, Column, IconAvatar, IconButton, ListRow, ProgressBar } from '../../ui';
 import { FileName } from './file-name';
@@ -36,28 +36,6 @@ export function FileRow({ file, trailing, children }: FileRowProps): ReactNode {
       }
       trailing={trailing}
     />
-  );
-}
-
-export function UploadRow({
-  file,
-  hasFailed,
-}: {
-  file: OutboxFile;
-  hasFailed: boolean;
-}): ReactNode {
-  const { t } = useTranslation();
-  const fraction = useAccountSelector(state => selectUploadProgress(state, file));
-  return (
-    <FileRow file={file}>
-      {hasFailed ? (
-        <AppText variant="caption" color="danger">
-          {t('files.notUploaded')}
-        </AppText>
-      ) : (
-        <ProgressBar fraction={fraction} label={t('files.uploading')} />
-      )}
-    </FileRow>
   );
 }
 

@@ -10,11 +10,12 @@ import { useFormatters } from '../../i18n/formatters';
 import { Button, Column, IconAvatar, ListRow, Notice, Section } from '../../ui';
 import { useIsPastDeadline } from '../assignments/assignment-status';
 import { FailedEntryActions } from '../chat/failed-entry-actions';
-import { AttachmentRow, UploadRow } from '../files/file-rows';
+import { AttachmentRow } from '../files/file-rows';
 import { MarkSummary, ResubmissionNotice } from '../marks/mark-summary';
 import { HandInCard } from '../moodle/hand-in-card';
 import { useParticipation } from '../rooms/room-gate';
 import { SubmissionForm } from './submission-form';
+import { UploadRow } from './upload-row';
 
 function Receipt({ submission }: { submission: Submission }): ReactNode {
   const { t } = useTranslation();
@@ -45,14 +46,18 @@ function QueuedSubmission({ entry }: { entry: SubmissionEntry }): ReactNode {
     <Column gap="md">
       <Section title={entry.error ? t('chat.sendStates.failed') : t('chat.sendStates.pending')}>
         {entry.files.map(file => (
-          <UploadRow key={file.uri} file={file} hasFailed={!!entry.error && !file.attachmentId} />
+          <UploadRow key={file.uri} clientId={entry.clientId} file={file} />
         ))}
       </Section>
       {entry.error ? (
         <FailedEntryActions clientId={entry.clientId} error={entry.error} />
       ) : (
         <>
-          <Notice text={t('submissions.pendingHint')} />
+          {entry.files.some(file => file.error) ? (
+            <Notice tone="warning" text={t('submissions.failedFilesHint')} />
+          ) : (
+            <Notice text={t('submissions.pendingHint')} />
+          )}
           <Button variant="plain" label={t('common.cancel')} onPress={cancel.run} />
         </>
       )}
