@@ -47,13 +47,13 @@ export function clearDownloadCookie(http: HttpContext): void {
   deleteCookie(http, DOWNLOAD_COOKIE_NAME);
 }
 
-async function readSessionId(
+function readSessionId(
   context: ServerContext,
   http: HttpContext,
   endpoint: Endpoint
-): Promise<string | null> {
+): string | null {
   const bearerToken = /^Bearer (.+)$/i.exec(http.req.header('Authorization') ?? '')?.[1];
-  if (bearerToken) return (await verifyAccessToken(context, bearerToken)).sessionId;
+  if (bearerToken) return verifyAccessToken(context, bearerToken).sessionId;
   return endpoint.auth === 'download' ? readDownloadCookie(context, http) : null;
 }
 
@@ -63,7 +63,7 @@ export async function authenticateRequest(
   endpoint: Endpoint
 ): Promise<Caller | undefined> {
   if (endpoint.auth === 'none') return undefined;
-  const sessionId = await readSessionId(context, http, endpoint);
+  const sessionId = readSessionId(context, http, endpoint);
   if (!sessionId) throw new ApiError('unauthorized');
   const [row] = await getSessionUserQuery(context.db).execute({ sessionId });
   if (!row) throw new ApiError('unauthorized');

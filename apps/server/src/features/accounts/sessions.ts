@@ -32,13 +32,13 @@ function readSessionId(context: ServerContext, refreshToken: string): string | u
   return readSignedValue(context.keys.refreshToken, refreshToken)?.split('.')[0];
 }
 
-async function issueTokens(
+function issueTokens(
   context: ServerContext,
   user: UserRow,
   sessionId: string,
   refreshToken: string
-): Promise<IssuedSession> {
-  const accessToken = await signAccessToken(context, { userId: user.id, sessionId });
+): IssuedSession {
+  const accessToken = signAccessToken(context, { userId: user.id, sessionId });
   // Authentic but never current, so presenting it anywhere can only end the session.
   const signOutToken = buildRefreshToken(context, sessionId, 'sign-out');
   return {
