@@ -7,6 +7,7 @@ import type { Member } from './members';
 import type { Message, MessageSend } from './messages';
 import type { AppNotification, MessageNotification } from './notifications';
 import type { RoomDetails } from './rooms';
+import type { SyncRequest, SyncResult } from './sync';
 
 export const RoomReferenceSchema = z.object({ roomId: IdSchema });
 export type RoomReference = z.infer<typeof RoomReferenceSchema>;
@@ -17,6 +18,7 @@ export type Ack<Result = object> = ({ ok: true } & Result) | { ok: false; error:
 export interface ClientRequests {
   /** Only acked, which proves that the connection works. */
   'connection:ping': { payload: unknown; result: object };
+  'account:sync': { payload: SyncRequest; result: SyncResult };
   'room:join': { payload: RoomReference; result: object };
   'room:leave': { payload: RoomReference; result: object };
   'message:send': { payload: MessageSend; result: { message: Message } };

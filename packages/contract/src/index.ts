@@ -31,6 +31,7 @@ export * from './rules/posting';
 export * from './search';
 export * from './submissions';
 export * from './support';
+export * from './sync';
 export * from './text/direction';
 export * from './text/normalize';
 export * from './text/notification-headline';

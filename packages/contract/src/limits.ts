@@ -22,6 +22,7 @@ export const LIMITS = {
   maxHandoutFiles: 5,
   maxPoints: 10_000,
   maxPinnedMessages: 3,
+  maxSyncCursors: 50,
   maxPageSize: 100,
   maxUnreadCount: 1000,
 } as const;

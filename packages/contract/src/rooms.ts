@@ -51,6 +51,10 @@ export const RoomSchema = RoomDetailsSchema.extend({
 });
 export type Room = z.infer<typeof RoomSchema>;
 
+/** For a reader that derives the pins from the messages that it holds. */
+export const RoomSummarySchema = RoomSchema.omit({ pinned: true });
+export type RoomSummary = z.infer<typeof RoomSummarySchema>;
+
 /** An http(s) address. A blank one clears the link. */
 export const CourseLinkSchema = z
   .string()

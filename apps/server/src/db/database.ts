@@ -1,5 +1,5 @@
 /** The PostgreSQL connection pool and small query helpers. */
-import { like, type Column, type SQL } from 'drizzle-orm';
+import { like, sql, type Column, type SQL } from 'drizzle-orm';
 import { drizzle, type NodePgDatabase, type NodePgQueryResultHKT } from 'drizzle-orm/node-postgres';
 import type { PgDatabase } from 'drizzle-orm/pg-core';
 import pg from 'pg';
@@ -71,6 +71,15 @@ export function definePreparedQuery<Query>(
     queries.set(owner, query);
     return query;
   };
+}
+
+/**
+ * An array placeholder for a prepared query. The subquery hides the array's length, for which
+ * PostgreSQL would otherwise plan the query again at each execution.
+ */
+export function bindArray(name: string, elementType: 'uuid' | 'integer'): SQL {
+  const arrayType = sql.raw(`${elementType}[]`);
+  return sql`(select ${sql.placeholder(name)}::${arrayType})::${arrayType}`;
 }
 
 /** Returns the only row of a statement that always produces one. */

@@ -44,10 +44,10 @@ export function startDownloadAuditor(context: ServerContext): DownloadAuditor {
     const downloads = [...runningDownloads];
     if (downloads.length === 0) return;
     const sessionIds = downloads.map(download => download.sessionId);
-    const { roomIdsBySession } = await loadSubscriptions(context, sessionIds);
+    const subscriptions = await loadSubscriptions(context, sessionIds);
     for (const download of downloads) {
       if (!runningDownloads.has(download)) continue;
-      const roomIds = roomIdsBySession.get(download.sessionId);
+      const roomIds = subscriptions.get(download.sessionId)?.roomIds;
       if (!(await hasAccess(download, roomIds))) download.response.destroy();
     }
   }

@@ -15,6 +15,8 @@ const TIMEOUTS = {
 const STALLED_CONNECTION_TIMEOUT_MS = 120_000;
 const DRAIN_TIMEOUT_MS = 20_000;
 const DRAIN_POLL_INTERVAL_MS = 50;
+/** Every device reconnects at once after a restart. The kernel caps this at `somaxconn`. */
+const LISTEN_BACKLOG = 4096;
 const MAX_UNANSWERED_BODY_BYTES = 2 * LIMITS.maxFileBytes;
 
 export interface HttpServer {
@@ -53,7 +55,7 @@ export function createHttpServer(fetch: Parameters<typeof getRequestListener>[0]
   return {
     nodeServer,
     async listen(host, requestedPort) {
-      await once(nodeServer.listen(requestedPort, host), 'listening');
+      await once(nodeServer.listen(requestedPort, host, LISTEN_BACKLOG), 'listening');
       const { address, family, port } = nodeServer.address() as AddressInfo;
       return `http://${family === 'IPv6' ? `[${address}]` : address}:${port}`;
     },

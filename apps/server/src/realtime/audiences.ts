@@ -26,8 +26,8 @@ export function listRoomAudiences(roomId: string): string[] {
   return [audiences.members(roomId), audiences.viewers(roomId), audiences.notifiedOfChat(roomId)];
 }
 
-export function listSubscribedRoomIds(socketAudiences: Set<string>): string[] {
-  return [...socketAudiences]
+export function listSubscribedRoomIds(audienceNames: Iterable<string>): string[] {
+  return [...audienceNames]
     .filter(name => name.startsWith(MEMBERS_PREFIX))
     .map(name => name.slice(MEMBERS_PREFIX.length));
 }

@@ -1,20 +1,18 @@
 /** The Socket.IO server: authenticates handshakes and dispatches events to their routes. */
 import type { Server as HttpServer } from 'node:http';
 import { Server } from 'socket.io';
-import { ApiError, LIMITS } from '@halaqa/contract';
+import { LIMITS } from '@halaqa/contract';
 import { startOutageRecovery } from '../cluster/outage-recovery';
 import { createRedisAdapter } from '../cluster/redis-adapter';
 import type { RedisConnection } from '../cluster/redis-connection';
 import type { ServerContext } from '../context';
-import { verifyAccessToken } from '../features/accounts/access-tokens';
 import { convertToApiError } from '../http/error-conversion';
 import type { Metrics } from '../operations/metrics';
-import { audiences } from './audiences';
 import { corkBatchedWrites, dropSlowReader } from './connection-tuning';
 import { createEventDispatcher } from './event-dispatcher';
+import { createHandshakeHandler } from './handshake';
 import { startSocketAuditor } from './socket-auditor';
 import type { SocketRoute, SocketServer, UserSocket } from './socket-route';
-import { listNotificationAudiences, loadSubscriptions } from './subscriptions';
 
 const HANDSHAKE_TIMEOUT_MS = 15_000;
 
@@ -26,20 +24,6 @@ export function createSocketServer(redis?: RedisConnection): SocketServer {
     serveClient: false,
     maxHttpBufferSize: LIMITS.maxJsonBytes,
   });
-}
-
-async function acceptHandshake(context: ServerContext, socket: UserSocket): Promise<void> {
-  const { userId, sessionId } = await verifyAccessToken(context, socket.handshake.auth.token);
-  const subscriptions = await loadSubscriptions(context, [sessionId]);
-  const roomIds = subscriptions.roomIdsBySession.get(sessionId);
-  if (!roomIds) throw new ApiError('unauthorized');
-  socket.data = { userId, sessionId };
-  await socket.join([
-    audiences.user(userId),
-    audiences.session(sessionId),
-    ...roomIds.map(audiences.members),
-    ...listNotificationAudiences(subscriptions, sessionId),
-  ]);
 }
 
 interface SocketOptions {
@@ -63,9 +47,10 @@ export function serveSockets(
 ): { close(): Promise<void> } {
   const { io } = context;
   const dispatcher = createEventDispatcher(context, routes, metrics);
+  const acceptHandshake = createHandshakeHandler(context);
   io.attach(httpServer);
   io.use((socket, next) => {
-    acceptHandshake(context, socket).then(
+    acceptHandshake(socket).then(
       () => next(),
       (error: unknown) => next(new Error(convertToApiError(error, context.logger).code))
     );

@@ -1,7 +1,7 @@
 /** Keeps each socket's audiences equal to its user's memberships and settings in the database. */
 import { and, eq, sql, type SQL } from 'drizzle-orm';
 import type { ServerContext } from '../context';
-import { definePreparedQuery } from '../db/database';
+import { bindArray, definePreparedQuery } from '../db/database';
 import { sessions, users } from '../features/accounts/tables';
 import { memberships } from '../features/members/tables';
 import { pushRegistrations } from '../features/notifications/tables';
@@ -14,93 +14,71 @@ import {
 } from './audiences';
 import type { UserSocket } from './socket-route';
 
-export interface Subscriptions {
-  /** Has no entry for a session that has ended. */
-  roomIdsBySession: Map<string, string[]>;
-  /** Has no entry for a session that is unregistered, or whose user has `pushEnabled` false. */
-  notificationAudiencesBySession: Map<string, string[]>;
-  revByRoom: Map<string, number>;
-}
-
-interface SubscriptionRow {
+/** What the sockets of one session should receive. */
+export interface Subscription {
   sessionId: string;
   userId: string;
+  /** False if the session is unregistered, or its user has `pushEnabled` false. */
   isNotified: boolean;
-  isMuted: boolean | null;
-  room: { id: string; rev: number } | null;
-}
-
-function collectSubscriptions(rows: SubscriptionRow[]): Subscriptions {
-  const roomIdsBySession = new Map<string, string[]>();
-  const notificationAudiencesBySession = new Map<string, string[]>();
-  const revByRoom = new Map<string, number>();
-  for (const { sessionId, userId, isNotified, isMuted, room } of rows) {
-    if (!roomIdsBySession.has(sessionId)) {
-      roomIdsBySession.set(sessionId, []);
-      if (isNotified) notificationAudiencesBySession.set(sessionId, [audiences.notified(userId)]);
-    }
-    if (!room) continue;
-    roomIdsBySession.get(sessionId)?.push(room.id);
-    revByRoom.set(room.id, room.rev);
-    if (isMuted) continue;
-    notificationAudiencesBySession.get(sessionId)?.push(audiences.notifiedOfChat(room.id));
-  }
-  return { roomIdsBySession, notificationAudiencesBySession, revByRoom };
+  roomIds: string[];
+  mutedRoomIds: string[];
 }
 
 function defineSubscriptionQuery(
   name: string,
   sessionCondition: SQL
-): (context: ServerContext, values: Record<string, unknown>) => Promise<Subscriptions> {
-  const getQuery = definePreparedQuery(name, executor =>
-    executor
+): (context: ServerContext, values: Record<string, unknown>) => Promise<Subscription[]> {
+  const getQuery = definePreparedQuery(name, executor => {
+    const joinedRooms = executor
+      .select({
+        ids: sql<string[]>`coalesce(json_agg(${rooms.id}), '[]')`.as('room_ids'),
+        mutedIds: sql<string[]>`coalesce(
+          json_agg(${rooms.id}) filter (where ${memberships.muted}), '[]')`.as('muted_room_ids'),
+      })
+      .from(memberships)
+      .innerJoin(rooms, and(eq(rooms.id, memberships.roomId), eq(rooms.status, 'active')))
+      .where(and(eq(memberships.userId, sessions.userId), eq(memberships.enrollment, 'joined')))
+      .as('joined_rooms');
+    return executor
       .select({
         sessionId: sessions.id,
         userId: sessions.userId,
         isNotified: sql<boolean>`${users.pushEnabled} and ${pushRegistrations.sessionId} is not null`,
-        isMuted: memberships.muted,
-        room: { id: rooms.id, rev: rooms.rev },
+        roomIds: joinedRooms.ids,
+        mutedRoomIds: joinedRooms.mutedIds,
       })
       .from(sessions)
       .innerJoin(users, eq(users.id, sessions.userId))
       .leftJoin(pushRegistrations, eq(pushRegistrations.sessionId, sessions.id))
-      .leftJoin(
-        memberships,
-        and(eq(memberships.userId, sessions.userId), eq(memberships.enrollment, 'joined'))
-      )
-      .leftJoin(rooms, and(eq(rooms.id, memberships.roomId), eq(rooms.status, 'active')))
-      .where(sessionCondition)
-  );
-  return async ({ db }, values) => collectSubscriptions(await getQuery(db).execute(values));
+      .crossJoinLateral(joinedRooms)
+      .where(sessionCondition);
+  });
+  return ({ db }, values) => getQuery(db).execute(values);
 }
 
-const queryBySession = defineSubscriptionQuery(
-  'subscriptions_by_session',
-  eq(sessions.id, sql.placeholder('sessionId'))
-);
 const queryBySessions = defineSubscriptionQuery(
   'subscriptions_by_sessions',
-  sql`${sessions.id} = any(${sql.placeholder('sessionIds')})`
+  sql`${sessions.id} = any(${bindArray('sessionIds', 'uuid')})`
 );
 const queryByUser = defineSubscriptionQuery(
   'subscriptions_by_user',
   eq(sessions.userId, sql.placeholder('userId'))
 );
 
-export function loadSubscriptions(
+/** The result is keyed by session id, and has no entry for a session that has ended. */
+export async function loadSubscriptions(
   context: ServerContext,
-  sessionIds: string[]
-): Promise<Subscriptions> {
-  // PostgreSQL would plan the array query again for every handshake.
-  if (sessionIds.length === 1) return queryBySession(context, { sessionId: sessionIds[0] });
-  return queryBySessions(context, { sessionIds });
+  sessionIds: readonly string[]
+): Promise<Map<string, Subscription>> {
+  const subscriptions = await queryBySessions(context, { sessionIds });
+  return new Map(subscriptions.map(subscription => [subscription.sessionId, subscription]));
 }
 
-export function listNotificationAudiences(
-  subscriptions: Subscriptions,
-  sessionId: string
-): string[] {
-  return subscriptions.notificationAudiencesBySession.get(sessionId) ?? [];
+export function listNotificationAudiences(subscription: Subscription): string[] {
+  const { userId, isNotified, roomIds, mutedRoomIds } = subscription;
+  if (!isNotified) return [];
+  const unmutedRoomIds = roomIds.filter(roomId => !mutedRoomIds.includes(roomId));
+  return [audiences.notified(userId), ...unmutedRoomIds.map(audiences.notifiedOfChat)];
 }
 
 /** Applies a committed registration, mute or `pushEnabled` to the user's sockets on every node. */
@@ -108,9 +86,9 @@ export async function refreshNotificationAudiences(
   context: ServerContext,
   userId: string
 ): Promise<void> {
-  const subscriptions = await queryByUser(context, { userId });
-  for (const [sessionId, roomIds] of subscriptions.roomIdsBySession) {
-    const expected = listNotificationAudiences(subscriptions, sessionId);
+  for (const subscription of await queryByUser(context, { userId })) {
+    const { sessionId, roomIds } = subscription;
+    const expected = listNotificationAudiences(subscription);
     const possible = [audiences.notified(userId), ...roomIds.map(audiences.notifiedOfChat)];
     const sockets = context.io.in(audiences.session(sessionId));
     sockets.socketsLeave(possible.filter(name => !expected.includes(name)));
@@ -118,12 +96,11 @@ export async function refreshNotificationAudiences(
   }
 }
 
-function repairNotificationAudiences(socket: UserSocket, subscriptions: Subscriptions): void {
-  const expected = listNotificationAudiences(subscriptions, socket.data.sessionId);
-  for (const name of socket.rooms) {
-    if (isNotificationAudience(name) && !expected.includes(name)) void socket.leave(name);
-  }
-  void socket.join(expected);
+function repairNotificationAudiences(socket: UserSocket, subscription: Subscription): void {
+  const expected = listNotificationAudiences(subscription);
+  const current = [...socket.rooms].filter(isNotificationAudience);
+  for (const name of current) if (!expected.includes(name)) void socket.leave(name);
+  for (const name of expected) if (!current.includes(name)) void socket.join(name);
 }
 
 /**
@@ -131,12 +108,15 @@ function repairNotificationAudiences(socket: UserSocket, subscriptions: Subscrip
  * reconnects and catches up, which also tells it what it missed. Notification audiences need no
  * catch-up, so they are repaired on the open socket.
  */
-export function disconnectIfStale(socket: UserSocket, subscriptions: Subscriptions): void {
-  const expectedRoomIds = subscriptions.roomIdsBySession.get(socket.data.sessionId);
+export function disconnectIfStale(
+  socket: UserSocket,
+  subscription: Subscription | undefined
+): void {
+  const subscribedRoomIds = listSubscribedRoomIds(socket.rooms);
   const isCurrent =
-    expectedRoomIds?.length === listSubscribedRoomIds(socket.rooms).length &&
-    expectedRoomIds.every(roomId => socket.rooms.has(audiences.members(roomId)));
-  if (isCurrent) repairNotificationAudiences(socket, subscriptions);
+    subscription?.roomIds.length === subscribedRoomIds.length &&
+    subscription.roomIds.every(roomId => subscribedRoomIds.includes(roomId));
+  if (isCurrent) repairNotificationAudiences(socket, subscription);
   else socket.disconnect(true);
 }
 

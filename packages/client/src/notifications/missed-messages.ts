@@ -1,7 +1,7 @@
 /** Finds the rooms whose messages the device missed, since a closed socket is not notified. */
-import { accountEndpoints } from '@halaqa/contract';
 import { selectIsOnline, selectViewedRoomId } from '../connection/connection-slice';
 import type { AccountContext } from '../context';
+import { selectUser } from '../profile/profile-slice';
 import { selectIsRoomListLoaded, selectRoom } from '../rooms/room-selectors';
 import { roomActions } from '../rooms/rooms-slice';
 import type { AccountState } from '../store';
@@ -11,7 +11,7 @@ import type { AccountState } from '../store';
  * because the user is then looking at the unread counts.
  */
 export function watchMissedMessages(
-  { store, listeners, api }: AccountContext,
+  { store, listeners }: AccountContext,
   listener: (roomIds: string[]) => void
 ): void {
   // Taken at the disconnection, because an HTTP response can update a room before the socket is back.
@@ -25,7 +25,7 @@ export function watchMissedMessages(
 
   listeners.startListening({
     actionCreator: roomActions.roomsListed,
-    async effect({ payload: rooms }) {
+    effect({ payload: rooms }) {
       const previousState = stateAtDisconnection;
       stateAtDisconnection = null;
       if (!previousState || !selectIsRoomListLoaded(previousState)) return;
@@ -34,10 +34,7 @@ export function watchMissedMessages(
         .filter(room => room.unreadCount > 0)
         .filter(room => room.lastMessageAt !== selectRoom(previousState, room.id)?.lastMessageAt)
         .map(room => room.id);
-      if (roomIds.length === 0) return;
-      // Another device may have turned notifications off in the meantime.
-      const user = await api.call(accountEndpoints.getProfile).catch(() => null);
-      if (user?.pushEnabled) listener(roomIds);
+      if (roomIds.length > 0 && selectUser(store.getState()).pushEnabled) listener(roomIds);
     },
   });
 }

@@ -62,6 +62,7 @@ export function startNotifications(context: AccountContext, rooms: RoomSync): No
   async function publishMessage({ roomId, seq }: MessageNotification): Promise<void> {
     const findMessage = (): Message | undefined =>
       selectMessageAtSeq(store.getState(), roomId, seq);
+    await rooms.waitForSync();
     // A message that arrived after a gap is not in the store until its room has caught up.
     if (!findMessage()) await rooms.catchUp(roomId).catch(() => undefined);
     const message = findMessage();

@@ -3,13 +3,13 @@ import * as z from 'zod';
 import {
   AssignmentSchema,
   MemberSchema,
-  RoomSchema,
+  RoomSummarySchema,
   type Assignment,
   type Member,
   type Message,
-  type Room,
   type RoomChanges,
   type RoomDetails,
+  type RoomSummary,
 } from '@halaqa/contract';
 import {
   findCompleteRange,
@@ -18,9 +18,11 @@ import {
   MessageHistorySchema,
 } from './message-history';
 
-/** Pins are derived from the messages, so the summary does not repeat them. */
-const RoomSummarySchema = RoomSchema.omit({ pinned: true });
-export type RoomSummary = z.infer<typeof RoomSummarySchema>;
+export type { RoomSummary };
+
+export interface ChangePage extends Omit<RoomChanges, 'room'> {
+  room: RoomSummary;
+}
 
 const RoomContentSchema = MessageHistorySchema.extend({
   /** Every change up to this `rev` has been applied. */
@@ -98,7 +100,7 @@ export function recountUnread(room: CachedRoom, userId: string): CachedRoom {
 /** Takes a room as the server returned it, unless the device already knows a later state. */
 export function applySummary(
   room: CachedRoom | undefined,
-  incoming: Room,
+  incoming: RoomSummary,
   userId: string
 ): CachedRoom {
   const summary = RoomSummarySchema.parse(incoming);
@@ -133,7 +135,7 @@ export function mergeAssignments(assignments: Assignment[], incoming: Assignment
   return [...byId.values()].sort(compareAssignments);
 }
 
-export function applyChanges(content: RoomContent, changes: RoomChanges): RoomContent {
+export function applyChanges(content: RoomContent, changes: ChangePage): RoomContent {
   return {
     ...content,
     cursor: Math.max(content.cursor, changes.rev),

@@ -3,8 +3,8 @@
  * device's. A catch-up asks again for the newest changes that the device holds; a server that
  * lacks one of them has a different history.
  */
-import type { Assignment, Member, Message, RoomChanges } from '@halaqa/contract';
-import type { RoomContent } from './cached-room';
+import type { Assignment, Member, Message } from '@halaqa/contract';
+import type { ChangePage, RoomContent } from './cached-room';
 
 /** More than one, because an event of the new history may be applied before the first catch-up. */
 export const CHECKPOINT_COUNT = 5;
@@ -26,7 +26,7 @@ export function listCheckpoints({ messages, membersById, assignments }: RoomCont
 }
 
 /** `pages` must start before the oldest checkpoint. */
-export function containsCheckpoints(pages: RoomChanges[], checkpoints: Checkpoint[]): boolean {
+export function containsCheckpoints(pages: ChangePage[], checkpoints: Checkpoint[]): boolean {
   const removedIds = pages.flatMap(page => page.removedAssignmentIds);
   const received = pages
     .flatMap(page => [...page.messages, ...page.members, ...page.assignments])
@@ -38,7 +38,7 @@ export function containsCheckpoints(pages: RoomChanges[], checkpoints: Checkpoin
 }
 
 /** Removes what was requested only for the comparison. */
-export function omitChangesUpTo(cursor: number, page: RoomChanges): RoomChanges {
+export function omitChangesUpTo(cursor: number, page: ChangePage): ChangePage {
   const isNew = ({ rev }: { rev: number }): boolean => rev > cursor;
   return {
     ...page,

@@ -4,10 +4,10 @@ import {
   changeEndpoints,
   memberEndpoints,
   roomEndpoints,
-  type RoomChanges,
+  type RoomSummary,
 } from '@halaqa/contract';
 import type { AccountContext } from '../context';
-import { mergeMembers } from './cached-room';
+import { mergeMembers, type ChangePage, type RoomContent } from './cached-room';
 import { mergeMessages } from './message-history';
 import { containsCheckpoints, listCheckpoints, omitChangesUpTo } from './rollback-detection';
 import { fetchPageBefore } from './room-history';
@@ -44,28 +44,45 @@ async function loadRoom(context: AccountContext, roomId: string): Promise<void> 
   store.dispatch(roomActions.roomReceived({ room, content }));
 }
 
+/** The `since` of a catch-up, which asks again for the checkpoints. */
+export function getCatchUpStart(content: RoomContent): number {
+  return Math.min(content.cursor, ...listCheckpoints(content).map(({ rev }) => rev - 1));
+}
+
+/**
+ * `requested` is the room as cached when `pages` were requested. Returns false, with nothing
+ * applied, if they come from a server that was restored from a backup.
+ */
+export function applyChangePages(
+  { store }: AccountContext,
+  requested: { summary: RoomSummary; content: RoomContent },
+  pages: ChangePage[]
+): boolean {
+  const { summary, content } = requested;
+  if (pages.some(page => page.room.rev < summary.rev)) return false;
+  if (!containsCheckpoints(pages, listCheckpoints(content))) return false;
+  const newChanges = pages.map(page => omitChangesUpTo(content.cursor, page));
+  store.dispatch(roomActions.changesReceived({ roomId: summary.id, pages: newChanges }));
+  return true;
+}
+
 export async function catchUpRoom(context: AccountContext, roomId: string): Promise<void> {
   const { store, api } = context;
+  const summary = selectRoom(store.getState(), roomId);
   const content = selectRoomContent(store.getState(), roomId);
-  if (!content) return loadRoom(context, roomId);
+  if (!summary || !content) return loadRoom(context, roomId);
 
-  const { cursor } = content;
-  const knownRev = getKnownRev(context, roomId);
-  const checkpoints = listCheckpoints(content);
-  const fetchChanges = (since: number): Promise<RoomChanges> =>
+  const fetchChanges = (since: number): Promise<ChangePage> =>
     api.call(changeEndpoints.listChanges, { params: { roomId }, query: { since } });
-  let page = await fetchChanges(Math.min(cursor, ...checkpoints.map(({ rev }) => rev - 1)));
-  if (page.room.rev - cursor > MAX_REPLAYED_CHANGES) return loadRoom(context, roomId);
+  let page = await fetchChanges(getCatchUpStart(content));
+  if (page.room.rev - content.cursor > MAX_REPLAYED_CHANGES) return loadRoom(context, roomId);
 
   const pages = [page];
   while (page.more) {
     page = await fetchChanges(page.rev);
     pages.push(page);
   }
-  if (page.room.rev < knownRev || !containsCheckpoints(pages, checkpoints)) {
-    store.dispatch(roomActions.roomReset(page.room));
-    return loadRoom(context, roomId);
-  }
-  const newChanges = pages.map(changes => omitChangesUpTo(cursor, changes));
-  store.dispatch(roomActions.changesReceived({ roomId, pages: newChanges }));
+  if (applyChangePages(context, { summary, content }, pages)) return;
+  store.dispatch(roomActions.roomReset(page.room));
+  await loadRoom(context, roomId);
 }

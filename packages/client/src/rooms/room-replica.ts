@@ -15,6 +15,8 @@ const MAX_BACKGROUND_MESSAGES = 400;
 export interface RoomReplica {
   catchUp: SyncTask;
   receiveEvent(event: RoomEvent): void;
+  /** Buffers events until the returned function is called, while a sync may close their gap. */
+  holdEvents(): () => void;
   drop(reason: UnavailableReason): void;
 }
 
@@ -47,6 +49,7 @@ export function createRoomReplica(context: AccountContext, roomId: string): Room
     if (bufferedEvents.length > 0) catchUp.trigger();
   }
 
+  let isHeld = false;
   let isCatchingUp = false;
   const catchUp = createSyncTask(context, async () => {
     isCatchingUp = true;
@@ -71,7 +74,14 @@ export function createRoomReplica(context: AccountContext, roomId: string): Room
     receiveEvent(event) {
       bufferedEvents.push(event);
       // A running catch-up may replace the room's content, which would undo an applied event.
-      if (!isCatchingUp) applyBufferedEvents();
+      if (!isCatchingUp && !isHeld) applyBufferedEvents();
+    },
+    holdEvents() {
+      isHeld = true;
+      return () => {
+        isHeld = false;
+        if (!isCatchingUp) applyBufferedEvents();
+      };
     },
     drop(reason) {
       dropRoom(reason);

@@ -1,7 +1,6 @@
 /** Keeps all rooms current: socket events are the fast path, and HTTP catch-ups the truth. */
 import {
   memberEndpoints,
-  roomEndpoints,
   type Assignment,
   type Member,
   type Message,
@@ -11,16 +10,18 @@ import { roomDeletionReported } from '../connection/request-observer';
 import { createSyncTask } from '../connection/sync-task';
 import type { AccountContext } from '../context';
 import { selectUser } from '../profile/profile-slice';
+import { syncAccount } from './account-sync';
 import { createAssignmentRefresh } from './assignment-refresh';
-import type { CachedRoom } from './cached-room';
 import { createRoomReplica, type RoomReplica } from './room-replica';
 import { selectRoom, selectRoomContent } from './room-selectors';
 import { roomActions, type UnavailableReason } from './rooms-slice';
 
 /** The `receive` methods take the result of an HTTP call, so a screen need not await its event. */
 export interface RoomSync {
-  /** Lists the rooms, and starts a catch-up for each one whose counter differs. */
+  /** Syncs the account, and starts a catch-up for each room that is still behind. */
   refreshAll(): Promise<void>;
+  /** Resolves when the running sync, if any, has ended and released the events that it held. */
+  waitForSync(): Promise<void>;
   /** Brings a room up to date, or records why it is unavailable. */
   catchUp(roomId: string): Promise<void>;
   /** Reloads the members, which is how an owner's other devices learn of a suspension. */
@@ -30,13 +31,6 @@ export interface RoomSync {
   receiveMember(roomId: string, member: Member): void;
   receiveAssignment(assignment: Assignment): void;
   dropRoom(roomId: string, reason: UnavailableReason): void;
-}
-
-/** A restored server can reach the same counter value with other messages. */
-function isUpToDate(cached: CachedRoom | undefined, listed: Room): boolean {
-  return (
-    cached?.content?.cursor === listed.rev && cached.summary.lastMessageAt === listed.lastMessageAt
-  );
 }
 
 export function startRoomSync(context: AccountContext): RoomSync {
@@ -59,26 +53,17 @@ export function startRoomSync(context: AccountContext): RoomSync {
     if (!content || content.cursor < rev) getReplica(roomId).catchUp.trigger();
   }
 
-  const refreshAssignments = createAssignmentRefresh(context, () =>
+  const assignments = createAssignmentRefresh(context, () =>
     Promise.allSettled([...replicas.values()].map(async ({ catchUp }) => catchUp.getCurrentRun()))
   );
 
-  const listTask = createSyncTask(context, async () => {
-    const roomsBeforeRequest = store.getState().rooms.byId;
-    const { items } = await api.call(roomEndpoints.listMyRooms).catch((error: unknown) => {
-      store.dispatch(roomActions.roomListFailed());
-      throw error;
-    });
-    store.dispatch(roomActions.roomsListed(items));
-    const cachedRooms = Object.values(store.getState().rooms.byId);
-    for (const { summary, content } of cachedRooms) {
-      // The catch-up of a room that is not listed reveals why.
-      const listed = items.find(room => room.id === summary.id);
-      if (content && listed && isUpToDate(roomsBeforeRequest[summary.id], listed)) continue;
-      getReplica(summary.id).catchUp.trigger();
-    }
-    if (cachedRooms.some(room => room.content?.assignments.length)) refreshAssignments();
+  const syncTask = createSyncTask(context, async () => {
+    assignments.refreshIfOutdated(await syncAccount(context, getReplica));
   });
+
+  async function waitForSync(): Promise<void> {
+    await syncTask.getCurrentRun()?.catch(() => undefined);
+  }
 
   function receiveMessage(message: Message): void {
     const { roomId, rev } = message;
@@ -97,7 +82,7 @@ export function startRoomSync(context: AccountContext): RoomSync {
   /** Runs once a member change is applied, when the assignments that preceded it are cached too. */
   function refreshStudentCounts(roomId: string): void {
     const hasAssignments = selectRoomContent(store.getState(), roomId)?.assignments.length;
-    if (isOwnedRoom(roomId) && hasAssignments) refreshAssignments();
+    if (isOwnedRoom(roomId) && hasAssignments) assignments.refresh();
   }
 
   listeners.startListening({
@@ -114,9 +99,9 @@ export function startRoomSync(context: AccountContext): RoomSync {
   });
   listeners.startListening({
     actionCreator: roomDeletionReported,
-    effect: () => listTask.trigger(),
+    effect: () => syncTask.trigger(),
   });
-  connection.on('connect', () => listTask.trigger());
+  connection.on('connect', () => syncTask.trigger());
   connection.on('message:new', receiveMessage);
   connection.on('alert:new', receiveMessage);
   connection.on('message:updated', receiveMessage);
@@ -128,13 +113,16 @@ export function startRoomSync(context: AccountContext): RoomSync {
     if (isOwnedRoom(details.id)) replica.catchUp.trigger();
   });
   connection.on('room:deleted', ({ roomId }) => getReplica(roomId).drop('room_deleted'));
-  connection.on('room:counter', ({ roomId, rev }) => catchUpUnlessAt(roomId, rev));
+  connection.on('room:counter', ({ roomId, rev }) => {
+    void waitForSync().then(() => catchUpUnlessAt(roomId, rev));
+  });
   // The event omits each reader's own part of the assignment, which the changes include.
   connection.on('assignment:updated', ({ roomId, rev }) => catchUpUnlessAt(roomId, rev));
-  connection.on('submission:updated', ({ assignmentId }) => refreshAssignments(assignmentId));
+  connection.on('submission:updated', ({ assignmentId }) => assignments.refresh(assignmentId));
 
   return {
-    refreshAll: () => listTask.run(),
+    refreshAll: () => syncTask.run(),
+    waitForSync,
     catchUp: roomId => getReplica(roomId).catchUp.run(),
     async refreshMembers(roomId) {
       const { items } = await api.call(memberEndpoints.listMembers, { params: { roomId } });

@@ -1,6 +1,6 @@
 /** The cached rooms of the account. */
 import { createSlice, original, type PayloadAction } from '@reduxjs/toolkit';
-import type { Assignment, Member, Message, Room, RoomChanges } from '@halaqa/contract';
+import type { Assignment, Member, Message, RoomSummary } from '@halaqa/contract';
 import {
   advanceReadPosition,
   applyChanges,
@@ -10,6 +10,7 @@ import {
   mergeMembers,
   recountUnread,
   type CachedRoom,
+  type ChangePage,
   type RoomContent,
   type RoomEvent,
 } from './cached-room';
@@ -62,7 +63,7 @@ function updateContent(
   );
 }
 
-function storeRoom(state: RoomsState, room: Room, content?: RoomContent): void {
+function storeRoom(state: RoomsState, room: RoomSummary, content?: RoomContent): void {
   const cached = applySummary(getPlainRoom(state, room.id), room, state.userId);
   state.byId[room.id] = content ? recountUnread({ ...cached, content }, state.userId) : cached;
   delete state.unavailableById[room.id];
@@ -72,7 +73,7 @@ export const roomsSlice = createSlice({
   name: 'rooms',
   initialState,
   reducers: {
-    roomsListed(state, { payload: rooms }: PayloadAction<Room[]>) {
+    roomsListed(state, { payload: rooms }: PayloadAction<RoomSummary[]>) {
       for (const room of rooms) storeRoom(state, room);
       state.isListLoaded = true;
       state.hasListFailed = false;
@@ -80,11 +81,11 @@ export const roomsSlice = createSlice({
     roomListFailed(state) {
       state.hasListFailed = true;
     },
-    roomReceived(state, { payload }: PayloadAction<{ room: Room; content?: RoomContent }>) {
+    roomReceived(state, { payload }: PayloadAction<{ room: RoomSummary; content?: RoomContent }>) {
       storeRoom(state, payload.room, payload.content);
     },
     /** Forgets a room that the server has rolled back, so that its lower `rev` is accepted. */
-    roomReset(state, { payload: room }: PayloadAction<Room>) {
+    roomReset(state, { payload: room }: PayloadAction<RoomSummary>) {
       state.byId[room.id] = applySummary(undefined, room, state.userId);
     },
     roomDropped(state, { payload }: RoomAction<{ reason: UnavailableReason }>) {
@@ -92,7 +93,7 @@ export const roomsSlice = createSlice({
       state.unavailableById[payload.roomId] = payload.reason;
     },
     /** Takes all pages at once: a message edited later is missing from the page of its `seq`. */
-    changesReceived(state, { payload }: RoomAction<{ pages: RoomChanges[] }>) {
+    changesReceived(state, { payload }: RoomAction<{ pages: ChangePage[] }>) {
       updateRoom(state, payload.roomId, room =>
         payload.pages.reduce((current, page) => {
           const content = current.content && applyChanges(current.content, page);

@@ -117,6 +117,7 @@ CREATE TABLE "memberships" (
 	"joined_at" timestamp (3) with time zone NOT NULL,
 	"last_read_seq" integer NOT NULL,
 	"last_read_at" timestamp (3) with time zone NOT NULL,
+	"coursework_version" uuid,
 	CONSTRAINT "memberships_room_id_user_id_pk" PRIMARY KEY("room_id","user_id")
 );
 --> statement-breakpoint

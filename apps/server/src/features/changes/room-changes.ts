@@ -1,93 +1,77 @@
-/** Collects what changed in a room after a given `rev`. */
-import { and, asc, eq, gt, sql } from 'drizzle-orm';
-import type { RoomChanges } from '@halaqa/contract';
-import { readSnapshot, type Database, type Executor } from '../../db/database';
+/** Collects what changed in a room after a given `rev`, as one member may see it. */
+import type { Assignment, RoomChanges } from '@halaqa/contract';
+import { readSnapshot, takeSingleRow, type Database, type Executor } from '../../db/database';
 import { listRoomAssignments } from '../assignments/assignment-queries';
-import { assignments } from '../assignments/tables';
-import { listMembers } from '../members/member-views';
-import { defineMessageQuery, isVisibleTo } from '../messages/message-queries';
-import { messages } from '../messages/tables';
+import { presentMember } from '../members/member-views';
+import { isAddressedTo } from '../messages/message-queries';
+import { findMemberRoom, presentMemberRoom } from '../rooms/member-rooms';
 import { requireMember, type RoomAccess } from '../rooms/room-access';
-import { findMemberRoom, getMemberRoom } from '../rooms/room-queries';
+import { readChangedRows, type ChangedRows, type ChangeRange } from './changed-rows';
+import { fetchChangedRows } from './changed-rows-cache';
 
-const MESSAGES_PER_PAGE = 200;
-
-const queryChangedMessages = defineMessageQuery(
-  'changed_messages',
-  and(
-    eq(messages.roomId, sql.placeholder('roomId')),
-    isVisibleTo(sql.placeholder('userId')),
-    gt(messages.rev, sql.placeholder('since'))
-  ),
-  { orderBy: asc(messages.rev), limit: MESSAGES_PER_PAGE + 1 }
-);
-
-/** `tx` must be a single snapshot, the one that `access` was read in. */
-async function listChangesInSnapshot(
-  tx: Executor,
-  access: RoomAccess,
-  since: number
-): Promise<RoomChanges> {
-  const { room, userId } = access;
-  const changedMessages = await queryChangedMessages(tx, { roomId: room.id, userId, since });
-  const firstOfNextPage = changedMessages[MESSAGES_PER_PAGE];
-  const rev = firstOfNextPage ? firstOfNextPage.rev - 1 : room.rev;
-  const isInPage = (item: { rev: number }): boolean => item.rev <= rev;
-
-  const isChangedAssignment = and(eq(assignments.roomId, room.id), gt(assignments.rev, since));
-  const visibleAssignments = await listRoomAssignments(tx, access, since);
-  const changedAssignments = await tx
-    .select({ id: assignments.id, rev: assignments.rev })
-    .from(assignments)
-    .where(isChangedAssignment);
-
-  return {
-    rev,
-    more: firstOfNextPage !== undefined,
-    room: await getMemberRoom(tx, userId, room.id),
-    messages: changedMessages.filter(isInPage),
-    members: (await listMembers(tx, access, since)).filter(isInPage),
-    assignments: visibleAssignments
-      .filter(isInPage)
-      .sort((first, second) => first.rev - second.rev),
-    removedAssignmentIds: changedAssignments
-      .filter(isInPage)
-      .map(({ id }) => id)
-      .filter(id => !visibleAssignments.some(assignment => assignment.id === id)),
-  };
+interface ChangesRequest {
+  userId: string;
+  roomId: string;
+  since: number;
 }
 
 /**
- * The usual catch-up, which needs no transaction. No two rows share a counter value, so messages
- * that take every value up to the room's are all that changed. Returns null in any other case.
+ * `visibleAssignments` must include the reader's view of `rows.assignmentIds`. Returns undefined
+ * if one of the room's assignments is newer than `access.room`.
  */
-async function listMessageOnlyChanges(
-  db: Database,
-  userId: string,
-  roomId: string,
-  since: number
-): Promise<RoomChanges | null> {
-  const room = await findMemberRoom(db, userId, roomId);
-  if (!room || room.rev - since > MESSAGES_PER_PAGE) return null;
-  const changedMessages = await queryChangedMessages(db, { roomId, userId, since });
-  const page = changedMessages.filter(message => message.rev <= room.rev);
-  // The pins are read after the room, so a later change to a message may already show in them.
-  const hasLaterEdit = changedMessages.some(({ seq, rev }) => rev > room.rev && seq !== rev);
-  if (hasLaterEdit || page.length !== room.rev - since) return null;
-  const otherChanges = { members: [], assignments: [], removedAssignmentIds: [] };
-  return { rev: room.rev, more: false, room, messages: page, ...otherChanges };
+export function presentChanges(
+  access: RoomAccess,
+  rows: ChangedRows,
+  visibleAssignments: Assignment[]
+): Omit<RoomChanges, 'room'> | undefined {
+  const { room, userId } = access;
+  const roomAssignments = visibleAssignments.filter(({ roomId }) => roomId === room.id);
+  if (roomAssignments.some(({ rev }) => rev > room.rev)) return undefined;
+  const assignmentsById = new Map(roomAssignments.map(assignment => [assignment.id, assignment]));
+  return {
+    rev: rows.rev,
+    more: rows.more,
+    messages: rows.messages.filter(item => isAddressedTo(access, item)).map(item => item.message),
+    members: rows.members.map(record => presentMember(room, record, userId)),
+    assignments: rows.assignmentIds.flatMap(id => assignmentsById.get(id) ?? []),
+    removedAssignmentIds: rows.assignmentIds.filter(id => !assignmentsById.has(id)),
+  };
 }
 
-export async function listChanges(
-  db: Database,
-  userId: string,
-  roomId: string,
-  since: number
+/** Returns undefined for a non-member, and if a row was edited between the queries. */
+async function collectChanges(
+  executor: Executor,
+  { userId, roomId, since }: ChangesRequest,
+  loadRows: (range: ChangeRange) => Promise<ChangedRows | undefined>
+): Promise<RoomChanges | undefined> {
+  const memberRoom = await findMemberRoom(executor, userId, roomId);
+  if (!memberRoom) return undefined;
+  const { access } = memberRoom;
+  const room = await presentMemberRoom(executor, memberRoom);
+  const rows = await loadRows({ room: access.room, since });
+  if (!rows) return undefined;
+  const visibleAssignments =
+    rows.assignmentIds.length > 0 ? await listRoomAssignments(executor, access, since) : [];
+  const changes = presentChanges(access, rows, visibleAssignments);
+  return changes && { ...changes, room };
+}
+
+async function collectChangesInSnapshot(
+  tx: Executor,
+  request: ChangesRequest
 ): Promise<RoomChanges> {
+  await requireMember(tx, request.userId, request.roomId);
+  const changes = await collectChanges(tx, request, async range =>
+    takeSingleRow(await readChangedRows(tx, [range]))
+  );
+  if (!changes) throw new Error(`Room ${request.roomId} has a row whose rev exceeds its counter`);
+  return changes;
+}
+
+/** A transaction is needed only if the room is edited during the request. */
+export async function listChanges(db: Database, request: ChangesRequest): Promise<RoomChanges> {
   return (
-    (await listMessageOnlyChanges(db, userId, roomId, since)) ??
-    readSnapshot(db, async tx =>
-      listChangesInSnapshot(tx, await requireMember(tx, userId, roomId), since)
-    )
+    (await collectChanges(db, request, range => fetchChangedRows(db, range))) ??
+    readSnapshot(db, tx => collectChangesInSnapshot(tx, request))
   );
 }

@@ -91,7 +91,7 @@ export function saveDraftMark(
         .values({ ...content, assignmentId, studentId, state: 'draft', updatedAt });
     }
     await deleteUnusedFeedback(tx, assignment);
-    announceSubmissionChange(change, access, []);
+    await announceSubmissionChange(change, access, []);
   });
 }
 
@@ -106,7 +106,7 @@ async function announceReturnedMarks(
   const markedIds = assignment.status === 'published' ? listStudentIds(returnedMarks) : [];
   const readerIds = await filterCurrentStudents(change.tx, room.id, markedIds);
   const visibleMarks = returnedMarks.filter(mark => readerIds.has(mark.studentId));
-  announceSubmissionChange(change, access, listStudentIds(visibleMarks));
+  await announceSubmissionChange(change, access, listStudentIds(visibleMarks));
   await notifyUsers(change, listStudentIds(visibleMarks.filter(mark => !isBlankMark(mark))), {
     kind: 'mark',
     roomId: room.id,

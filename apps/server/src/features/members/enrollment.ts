@@ -1,5 +1,5 @@
 /** Adds users to a room and takes them out of it. */
-import { and, eq, type SQL } from 'drizzle-orm';
+import { and, eq, sql, type SQL } from 'drizzle-orm';
 import { ApiError } from '@halaqa/contract';
 import type { ServerContext } from '../../context';
 import { takeSingleRow } from '../../db/database';
@@ -25,11 +25,13 @@ export async function enrollMember(
   const now = context.clock.now();
   const joined = { enrollment: 'joined', rev, lastReadSeq: rev, lastReadAt: now } as const;
   const firstJoin = { roomId: room.id, userId: user.id, role: user.role, joinedRev: rev };
+  // A former member is not told of marks that are returned meanwhile.
+  const rejoined = { ...joined, courseworkVersion: sql`gen_random_uuid()` };
   const membership = takeSingleRow(
     await tx
       .insert(memberships)
       .values({ ...firstJoin, ...joined, joinedAt: now })
-      .onConflictDoUpdate({ target: [memberships.roomId, memberships.userId], set: joined })
+      .onConflictDoUpdate({ target: [memberships.roomId, memberships.userId], set: rejoined })
       .returning()
   );
   change.afterCommit(() => {

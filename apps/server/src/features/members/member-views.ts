@@ -1,5 +1,5 @@
 /** What each reader may know of a member, in responses and in events. */
-import { and, eq, gt } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import { isCurrentMember, type Member } from '@halaqa/contract';
 import type { Executor } from '../../db/database';
 import { audiences } from '../../realtime/audiences';
@@ -13,6 +13,11 @@ export interface MemberRecord {
   membership: Pick<MembershipRow, 'userId' | 'rev' | 'status'>;
   user: Pick<UserRow, 'alias' | 'fullName'>;
 }
+
+export const MEMBER_RECORD_COLUMNS = {
+  membership: { userId: memberships.userId, rev: memberships.rev, status: memberships.status },
+  user: { alias: users.alias, fullName: users.fullName },
+};
 
 /** A null `readerId` gives the view of any classmate. */
 export function presentMember(
@@ -29,17 +34,13 @@ export function presentMember(
 
 export async function listMembers(
   executor: Executor,
-  { room, userId }: RoomAccess,
-  sinceRev = 0
+  { room, userId }: RoomAccess
 ): Promise<Member[]> {
   const records = await executor
-    .select({
-      membership: { userId: memberships.userId, rev: memberships.rev, status: memberships.status },
-      user: { alias: users.alias, fullName: users.fullName },
-    })
+    .select(MEMBER_RECORD_COLUMNS)
     .from(memberships)
     .innerJoin(users, eq(users.id, memberships.userId))
-    .where(and(eq(memberships.roomId, room.id), gt(memberships.rev, sinceRev)))
+    .where(eq(memberships.roomId, room.id))
     .orderBy(memberships.rev);
   return records.map(record => presentMember(room, record, userId));
 }

@@ -41,6 +41,8 @@ export const memberships = pgTable(
     joinedAt: defineInstantColumn().notNull(),
     lastReadSeq: integer().notNull(),
     lastReadAt: defineInstantColumn().notNull(),
+    /** Replaced when a submission, mark or extension that this member sees changes. */
+    courseworkVersion: uuid(),
   },
   table => [primaryKey({ columns: [table.roomId, table.userId] }), index().on(table.userId)]
 );

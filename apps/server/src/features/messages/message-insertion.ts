@@ -1,11 +1,11 @@
 /** Inserts a batch of messages and advances the room's counter, in one prepared statement. */
 import { and, eq, getTableColumns, sql } from 'drizzle-orm';
 import { v7 as createUuidV7 } from 'uuid';
-import { foldForSearch, type Message } from '@halaqa/contract';
+import { foldForSearch } from '@halaqa/contract';
 import { definePreparedQuery, type Executor } from '../../db/database';
 import type { AttachmentRow } from '../attachments/tables';
 import { rooms, type RoomRow } from '../rooms/tables';
-import { getMessageAudience, presentMessage } from './message-queries';
+import { addressMessage, type AddressedMessage } from './message-queries';
 import { messages, type MessageRow } from './tables';
 
 type OptionalColumn =
@@ -14,11 +14,6 @@ type OptionalColumn =
 export interface MessageDraft
   extends Pick<MessageRow, 'senderId' | 'type'>, Partial<Pick<MessageRow, OptionalColumn>> {
   attachment?: AttachmentRow;
-}
-
-export interface InsertedMessage {
-  message: Message;
-  audience: string;
 }
 
 /**
@@ -91,7 +86,7 @@ export async function insertMessages(
   room: RoomRow,
   drafts: MessageDraft[],
   createdAt: Date
-): Promise<InsertedMessage[]> {
+): Promise<AddressedMessage[]> {
   const rows = drafts.map((draft, index) =>
     buildRow(room.id, draft, index + 1 - drafts.length, createdAt)
   );
@@ -107,9 +102,6 @@ export async function insertMessages(
   const counter = Math.max(...inserted.map(({ seq }) => seq));
   return rows.map((row, index) => {
     const seq = counter + row.seq;
-    return {
-      message: presentMessage({ ...row, seq, rev: seq }, drafts[index]?.attachment ?? null),
-      audience: getMessageAudience(row),
-    };
+    return addressMessage({ ...row, seq, rev: seq }, drafts[index]?.attachment ?? null);
   });
 }

@@ -8,13 +8,13 @@ import { notifyOfMessage } from '../notifications/message-notifications';
 import { assertCanPublish } from '../rooms/room-access';
 import { changeRoom, type Change } from '../rooms/room-change';
 import type { RoomRow } from '../rooms/tables';
-import { insertMessages, type InsertedMessage, type MessageDraft } from './message-insertion';
-import { findMessages } from './message-queries';
+import { insertMessages, type MessageDraft } from './message-insertion';
+import { findMessages, type AddressedMessage } from './message-queries';
 import { messages } from './tables';
 
 export function announceMessage(
   context: ServerContext,
-  { message, audience }: InsertedMessage
+  { message, audience }: AddressedMessage
 ): void {
   context.io.to(audience).emit(message.type === 'alert' ? 'alert:new' : 'message:new', message);
   notifyOfMessage(context.io, { message, audience });

@@ -9,6 +9,7 @@ import {
   lt,
   or,
   sql,
+  type Column,
   type Placeholder,
   type SQL,
 } from 'drizzle-orm';
@@ -20,13 +21,22 @@ import { attachments, type AttachmentRow } from '../attachments/tables';
 import type { RoomAccess } from '../rooms/room-access';
 import { messages, type MessageRow } from './tables';
 
-export function isVisibleTo(userId: string | Placeholder): SQL | undefined {
+export interface AddressedMessage {
+  message: Message;
+  audience: string;
+}
+
+export function isVisibleTo(userId: string | Placeholder | Column): SQL | undefined {
   return or(isNull(messages.visibleTo), eq(messages.visibleTo, userId));
 }
 
 /** The event counterpart of `isVisibleTo`. */
 export function getMessageAudience({ roomId, visibleTo }: MessageRow): string {
   return visibleTo ? audiences.user(visibleTo) : audiences.members(roomId);
+}
+
+export function isAddressedTo({ room, userId }: RoomAccess, item: AddressedMessage): boolean {
+  return item.audience === audiences.members(room.id) || item.audience === audiences.user(userId);
 }
 
 /** Matches the messages that `access` may read. */
@@ -57,6 +67,13 @@ export function presentMessage(row: MessageRow, attachment: AttachmentRow | null
   };
 }
 
+export function addressMessage(
+  row: MessageRow,
+  attachment: AttachmentRow | null
+): AddressedMessage {
+  return { message: presentMessage(row, attachment), audience: getMessageAudience(row) };
+}
+
 interface PageOptions {
   orderBy?: SQL;
   limit?: number;
@@ -71,7 +88,7 @@ interface MessageSelection extends PromiseLike<MessageRecord[]> {
   prepare(name: string): { execute(values: Record<string, unknown>): Promise<MessageRecord[]> };
 }
 
-function selectMessages(
+export function selectMessages(
   executor: Executor,
   condition: SQL | undefined,
   { orderBy = asc(messages.seq), limit }: PageOptions = {}

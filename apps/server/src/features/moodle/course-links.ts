@@ -8,7 +8,7 @@ import { users, type UserRow } from '../accounts/tables';
 import { memberships } from '../members/tables';
 import { assertCanPublish, assertOwner, requireMember, requireOwner } from '../rooms/room-access';
 import { changeRoom, runChange, type Change } from '../rooms/room-change';
-import { getMemberRoom } from '../rooms/room-queries';
+import { getMemberRoom } from '../rooms/member-rooms';
 import { insertRoom, saveRoom } from '../rooms/room-service';
 import { rooms, type RoomRow } from '../rooms/tables';
 import { requestSync } from './course-sync';

@@ -2,7 +2,7 @@
 import type { Message } from '@halaqa/contract';
 import { audiences } from '../../realtime/audiences';
 import type { SocketServer } from '../../realtime/socket-route';
-import type { InsertedMessage } from '../messages/message-insertion';
+import type { AddressedMessage } from '../messages/message-queries';
 
 const THROTTLE_INTERVAL_MS = 2000;
 
@@ -31,7 +31,7 @@ function emitAndThrottle(io: SocketServer, throttledRooms: ThrottledRooms, messa
 }
 
 /** Notifies of a room's first message at once, then of its newest one per throttle interval. */
-export function notifyOfMessage(io: SocketServer, { message, audience }: InsertedMessage): void {
+export function notifyOfMessage(io: SocketServer, { message, audience }: AddressedMessage): void {
   const isPrivate = audience !== audiences.members(message.roomId);
   if (isPrivate || hasOwnNotification(message)) return;
 

@@ -5,7 +5,7 @@ import type { Feature } from '../feature';
 import { matchMembership } from '../members/enrollment';
 import { memberships } from '../members/tables';
 import { requireMember } from '../rooms/room-access';
-import { getMemberRoom } from '../rooms/room-queries';
+import { getMemberRoom } from '../rooms/member-rooms';
 import { cancelMails, fanOutMailsJob, mailNotificationJob } from './mail-jobs';
 import { isMailEnabled, resolveUnsubscribeToken, setMailEnabled } from './mail-preference';
 import { sendRemindersJob } from './reminder-job';

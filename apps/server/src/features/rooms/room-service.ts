@@ -19,7 +19,8 @@ import { lockUser } from '../accounts/user-lock';
 import { enrollMember } from '../members/enrollment';
 import { assertOwner } from './room-access';
 import { changeRoom, runChange, takeNextRev, type Change } from './room-change';
-import { getMemberRoom, presentRoomDetails } from './room-queries';
+import { getMemberRoom } from './member-rooms';
+import { presentRoomDetails } from './room-views';
 import { rooms, type RoomRow } from './tables';
 
 async function createJoinCode(executor: Executor): Promise<string> {

@@ -7,7 +7,8 @@ import type { Feature } from '../feature';
 import { joinByCode, joinOpenRoom, previewInvitation } from '../members/joining';
 import { requireMember } from './room-access';
 import { deleteRoom, purgeRoomJob } from './room-deletion';
-import { getMemberRoom, listMemberRooms, listOpenRooms } from './room-queries';
+import { getMemberRoom, listMemberRooms } from './member-rooms';
+import { listOpenRooms } from './open-rooms';
 import { createRoom, regenerateJoinCode, updateRoom } from './room-service';
 
 export const roomsFeature: Feature = {

@@ -26,6 +26,6 @@ export function setExtension(
       .delete(extensions)
       .where(and(eq(extensions.assignmentId, assignmentId), eq(extensions.studentId, studentId)));
     if (deadline) await tx.insert(extensions).values({ assignmentId, studentId, deadline });
-    announceSubmissionChange(change, access, [studentId]);
+    await announceSubmissionChange(change, access, [studentId]);
   });
 }

@@ -1,16 +1,26 @@
+import { and, eq, inArray, sql } from 'drizzle-orm';
 import { audiences } from '../../realtime/audiences';
 import type { AssignmentAccess } from '../assignments/assignment-access';
+import { memberships } from '../members/tables';
 import type { Change } from '../rooms/room-change';
 
-/** Once `change` commits, tells the owner and `studentIds` to reload their part of the assignment. */
-export function announceSubmissionChange(
+/**
+ * Tells the owner and `studentIds` to reload their part of the assignment: by an event once
+ * `change` commits, and by a new `courseworkVersion` on devices that miss the event.
+ */
+export async function announceSubmissionChange(
   change: Change,
   { room, assignment }: AssignmentAccess,
   studentIds: string[]
-): void {
+): Promise<void> {
+  const readerIds = [room.ownerId, ...studentIds];
+  await change.tx
+    .update(memberships)
+    .set({ courseworkVersion: sql`gen_random_uuid()` })
+    .where(and(eq(memberships.roomId, room.id), inArray(memberships.userId, readerIds)));
   change.afterCommit(() =>
     change.context.io
-      .to([room.ownerId, ...studentIds].map(audiences.user))
+      .to(readerIds.map(audiences.user))
       .emit('submission:updated', { roomId: room.id, assignmentId: assignment.id })
   );
 }

@@ -62,7 +62,7 @@ function acceptSubmission(
     );
 
     await queueHandIn(change, { assignmentId, studentId });
-    announceSubmissionChange(change, access, [studentId]);
+    await announceSubmissionChange(change, access, [studentId]);
     return presentSubmission(takeSingleRow(await findSubmissions(tx, eq(submissions.id, id))));
   });
 }

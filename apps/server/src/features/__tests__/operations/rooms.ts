@@ -72,6 +72,11 @@ export const ROOM_OPERATIONS = [
     foreignIds: { assignmentId: 'ok' },
     build: ({ assignmentId }) => ({ body: { assignmentId } }),
   },
+  {
+    route: 'EMIT account:sync',
+    access: SIGNED_IN,
+    build: ({ roomId }) => ({ body: { cursors: [{ roomId, cursor: 0, since: 0 }] } }),
+  },
   { route: 'EMIT room:join', access: MEMBERS, build: buildRoomReference },
   { route: 'EMIT room:leave', access: SIGNED_IN, build: buildRoomReference },
 ];
