@@ -16,6 +16,7 @@ export { selectMessageAtSeq, type NotificationEvent } from './notifications/noti
 export type { PlaybackSource } from './media/media-cache';
 export { buildMediaUrl, selectIsMediaRemoved, type MediaFile } from './media/media-file';
 export { findFileError } from './outbox/outbox';
+export { isAwaitingReceipt } from './outbox/outbox-entry';
 export type { MessageEntry, OutboxEntry, OutboxFile, SubmissionEntry } from './outbox/outbox-entry';
 export * from './outbox/outbox-selectors';
 export { PermissionDeniedError, type DevicePermission } from './permission-error';

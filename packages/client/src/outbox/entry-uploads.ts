@@ -7,6 +7,7 @@ import { selectUnavailableReason } from '../rooms/room-selectors';
 import { isUploadPending, replaceFile, type OutboxEntry, type OutboxFile } from './outbox-entry';
 import type { OutboxRepository } from './outbox-repository';
 import { outboxActions } from './outbox-slice';
+import type { UploadFailures } from './upload-failures';
 
 export interface UploadContext extends AccountContext {
   repository: OutboxRepository;
@@ -14,8 +15,7 @@ export interface UploadContext extends AccountContext {
 
 export interface DeliveryAttempt {
   signal: AbortSignal;
-  /** Whether `error` fails `file`. Otherwise it ends the attempt, which is repeated later. */
-  isFinalUploadError(file: OutboxFile, error: ApiError): Promise<boolean>;
+  uploadFailures: UploadFailures;
   /** Called when a file has been uploaded, or has failed. */
   onUploadSettled(): void;
 }
@@ -27,6 +27,7 @@ async function attemptUpload(
   attempt: DeliveryAttempt
 ): Promise<OutboxFile> {
   const { uri, purpose } = file;
+  store.dispatch(outboxActions.uploadProgressed({ uri, fraction: 0 }));
   try {
     const attachment = await uploadFile(api, device.files, file, {
       purpose,
@@ -36,7 +37,8 @@ async function attemptUpload(
     return { ...file, attachmentId: attachment.id };
   } catch (cause) {
     const error = toApiError(cause);
-    if (attempt.signal.aborted || !(await attempt.isFinalUploadError(file, error))) throw error;
+    if (attempt.signal.aborted || !(await attempt.uploadFailures.recordFailure(file, error)))
+      throw error;
     return { ...file, error: error.toPayload() };
   }
 }
@@ -48,8 +50,13 @@ export async function uploadPendingFiles(
   attempt: DeliveryAttempt
 ): Promise<void> {
   const { store, repository } = context;
+  const { getCount } = attempt.uploadFailures;
+  // A file that has just failed or stalled waits until the others have had their attempt.
   const findPendingFile = (): OutboxFile | undefined =>
-    repository.find(clientId)?.files.find(isUploadPending);
+    repository
+      .find(clientId)
+      ?.files.filter(isUploadPending)
+      .sort((first, second) => getCount(first) - getCount(second))[0];
 
   for (let file = findPendingFile(); file; file = findPendingFile()) {
     // The server would accept the upload and then refuse its use.

@@ -74,6 +74,11 @@ export function isPending(entry: OutboxEntry): boolean {
   return !entry.error && !isAcknowledged(entry);
 }
 
+/** Whether the server may already hold the submission, so that it can no longer be discarded. */
+export function isAwaitingReceipt(entry: SubmissionEntry): boolean {
+  return isPending(entry) && entry.files.every(file => file.attachmentId);
+}
+
 export function isUploadPending(file: OutboxFile): boolean {
   return !file.attachmentId && !file.error;
 }

@@ -57,6 +57,10 @@ export function selectSubmissionEntry(
   );
 }
 
+export function selectIsUploading(state: AccountState, file: OutboxFile): boolean {
+  return file.uri in state.outbox.progressByUri;
+}
+
 /** The fraction uploaded, from 0 to 1. */
 export function selectUploadProgress(state: AccountState, file: OutboxFile): number {
   return file.attachmentId ? 1 : (state.outbox.progressByUri[file.uri] ?? 0);

@@ -1,32 +1,18 @@
 /** Sends the outbox while online, and decides what each failure means for its entry. */
-import type { ApiError } from '@halaqa/contract';
 import { isTransientError, toApiError } from '../api/api-errors';
 import { waitBeforeRetry } from '../connection/backoff';
 import { selectIsOnline } from '../connection/connection-slice';
 import { selectRoomContent } from '../rooms/room-selectors';
 import { deliverEntry, type DeliveryContext } from './entry-delivery';
-import { isPending, listSendableEntries, type OutboxEntry, type OutboxFile } from './outbox-entry';
-
-/** An upload that fails this often within one connection is marked as failed. */
-const MAX_UPLOAD_FAILURES = 3;
+import { isPending, listSendableEntries, type OutboxEntry } from './outbox-entry';
+import { trackUploadFailures } from './upload-failures';
 
 export function startOutboxSender(context: DeliveryContext): void {
   const { store, storage, repository, connection, signal } = context;
   const runningAttempts = new Map<string, AbortController>();
   const runningRemovals = new Set<string>();
   const failureCounts = new Map<string, number>();
-  const uploadFailureCountsByUri = new Map<string, number>();
-
-  async function isFinalUploadError({ uri }: OutboxFile, error: ApiError): Promise<boolean> {
-    if (error.code === 'rate_limited') return false;
-    const failureCount = (uploadFailureCountsByUri.get(uri) ?? 0) + 1;
-    uploadFailureCountsByUri.set(uri, failureCount);
-    const isFinal =
-      !isTransientError(error) ||
-      (failureCount >= MAX_UPLOAD_FAILURES && (await connection.checkLiveness()));
-    if (isFinal) uploadFailureCountsByUri.delete(uri);
-    return isFinal;
-  }
+  const uploadFailures = trackUploadFailures(connection);
 
   async function handleFailure(
     clientId: string,
@@ -55,7 +41,7 @@ export function startOutboxSender(context: DeliveryContext): void {
     try {
       await deliverEntry(context, entry, {
         signal: attempt,
-        isFinalUploadError,
+        uploadFailures,
         // The backoff starts again for the next file.
         onUploadSettled: () => failureCounts.delete(clientId),
       });
@@ -103,10 +89,7 @@ export function startOutboxSender(context: DeliveryContext): void {
     }
   }
 
-  connection.on('connect', () => {
-    failureCounts.clear();
-    uploadFailureCountsByUri.clear();
-  });
+  connection.on('connect', () => failureCounts.clear());
   store.subscribe(processEntries);
   signal.addEventListener('abort', () => runningAttempts.forEach(attempt => attempt.abort()));
 }

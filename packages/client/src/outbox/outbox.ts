@@ -1,6 +1,7 @@
 /** Queues messages and submissions: stored first, then sent, then retried under the same id. */
 import { v4 as createUuid } from 'uuid';
 import { ApiError, createInvalidInputError, LIMITS, type UploadPurpose } from '@halaqa/contract';
+import { isTransientError } from '../api/api-errors';
 import { selectIsOnline } from '../connection/connection-slice';
 import type { AccountContext } from '../context';
 import type { LocalFile } from '../device';
@@ -23,6 +24,8 @@ export interface Outbox {
   retry(clientId: string): Promise<void>;
   /** Retries one failed file. The entry is sent once all its files are uploaded. */
   retryFile(clientId: string, file: OutboxFile): Promise<void>;
+  /** Drops a failed file from its entry, which is then sent without it. */
+  removeFailedFile(clientId: string, file: OutboxFile): Promise<void>;
   /** Also cancels a running upload. */
   discard(clientId: string): Promise<void>;
   discardAll(): Promise<void>;
@@ -32,6 +35,10 @@ export interface Outbox {
 export function findFileError({ sizeBytes }: LocalFile): ApiError | null {
   if (sizeBytes > LIMITS.maxFileBytes) return new ApiError('too_large');
   return sizeBytes === 0 ? createInvalidInputError({ file: { reason: 'empty_file' } }) : null;
+}
+
+function hasTransientError({ error }: OutboxFile): boolean {
+  return error !== undefined && isTransientError(new ApiError(error.code));
 }
 
 export async function openOutbox(context: AccountContext, rooms: RoomSync): Promise<Outbox> {
@@ -88,6 +95,23 @@ export async function openOutbox(context: AccountContext, rooms: RoomSync): Prom
     }));
   }
 
+  async function removeFailedFile(clientId: string, file: OutboxFile): Promise<void> {
+    await repository.update(clientId, entry => ({
+      ...entry,
+      error: undefined,
+      files: entry.files.filter(({ uri }) => uri !== file.uri),
+    }));
+    await device.files.deleteCopy(file);
+  }
+
+  // Work has a deadline, so a new connection resumes it without waiting for the user.
+  context.connection.on('connect', () => {
+    for (const { kind, clientId, files } of repository.list()) {
+      const isResumable = kind === 'submission' && files.some(hasTransientError);
+      if (isResumable) void clearErrors(clientId, hasTransientError);
+    }
+  });
+
   async function discardEntry(clientId: string): Promise<void> {
     const entry = repository.find(clientId);
     if (entry) await repository.remove(entry);
@@ -103,6 +127,7 @@ export async function openOutbox(context: AccountContext, rooms: RoomSync): Prom
       queueEntry({ ...submission, kind: 'submission' }, files, 'file'),
     retry: clientId => clearErrors(clientId, () => true),
     retryFile: (clientId, { uri }) => clearErrors(clientId, file => file.uri === uri),
+    removeFailedFile,
     discard: discardEntry,
     async discardAll() {
       await repository.restore();

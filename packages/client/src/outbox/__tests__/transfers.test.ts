@@ -64,6 +64,21 @@ describe('a submission with failed files', () => {
       .poll(() => getSubmission()?.attachments.map(({ fileName }) => fileName))
       .toEqual(['a.txt', 'b.txt', 'c.txt']);
   });
+
+  it('resumes on a new connection after a network fault', async () => {
+    const { app, roomId, createAssignment } = await startStudentClient(server);
+    const { id: assignmentId } = await createAssignment();
+    failUploads(app, 502);
+    await app.account.outbox.queueSubmission({ roomId, assignmentId, keptAttachmentIds: [] }, [
+      app.device.createFile('essay.txt', 'essay'),
+    ]);
+    await expect.poll(app.listEntries).toMatchObject([{ error: { code: 'unavailable' } }]);
+    app.network.interceptRequests();
+    app.network.dropConnections();
+    await expect
+      .poll(() => selectAssignment(app.getState(), roomId, assignmentId)?.mySubmission)
+      .toMatchObject({ version: 1 });
+  });
 });
 
 describe('queued transfers', () => {

@@ -13,7 +13,7 @@ interface FileSelectionListProps {
 
 export function FileSelectionList({ selection, title }: FileSelectionListProps): ReactNode {
   const { t } = useTranslation();
-  const { files, refusals, currentUpload, removeFile } = selection;
+  const { files, refusals, currentUpload, isPicking, removeFile } = selection;
   return (
     <>
       {files.length > 0 && (
@@ -27,7 +27,7 @@ export function FileSelectionList({ selection, title }: FileSelectionListProps):
                   icon={X}
                   color="secondaryText"
                   label={t('files.remove', { name: file.fileName })}
-                  disabled={currentUpload !== null}
+                  disabled={currentUpload !== null || isPicking}
                   onPress={() => removeFile(file)}
                 />
               }
@@ -39,6 +39,7 @@ export function FileSelectionList({ selection, title }: FileSelectionListProps):
           ))}
         </Section>
       )}
+      {isPicking && <Notice text={t('submissions.preparingFiles')} />}
       {refusals.length > 0 && <Notice tone="danger" text={refusals.join('\n')} />}
     </>
   );

@@ -17,7 +17,9 @@ export interface FileSelection {
   canAdd: boolean;
   hasChanges: boolean;
   currentUpload: { file: LocalFile; fraction: number } | null;
-  addFiles: (files: LocalFile[]) => void;
+  /** True from opening a picker until its files are resized or copied, and listed. */
+  isPicking: boolean;
+  addPickedFiles: (pickFiles: () => Promise<LocalFile[]>) => void;
   removeFile: (file: SelectedFile) => void;
   pickDocuments: () => void;
   /** Uploads the files that are not stored yet, and resolves with the ids of all. */
@@ -36,26 +38,30 @@ export function useFileSelection(savedFiles: Attachment[], limit: number): FileS
   const [editedFiles, setEditedFiles] = useState<SelectedFile[]>();
   const [refusals, setRefusals] = useState<string[]>([]);
   const [currentUpload, setCurrentUpload] = useState<FileSelection['currentUpload']>(null);
+  const pendingSelection = useRef<Promise<SelectedFile[]>>(null);
   const uploadController = useRef<AbortController>(null);
   useEffect(() => () => uploadController.current?.abort(), []);
   const files: SelectedFile[] = editedFiles ?? savedFiles;
 
-  function addFiles(picked: LocalFile[]): void {
+  /** Returns the new selection. */
+  function addFiles(picked: LocalFile[]): SelectedFile[] {
     const combined = [...files, ...picked.filter(file => !findFileError(file))];
     const surplus = combined.slice(limit);
     setRefusals([
       ...picked.flatMap(file => describeFileRefusal(language, file) ?? []),
       ...surplus.map(file => t('assignments.tooManyFiles', { name: file.fileName, limit })),
     ]);
-    setEditedFiles(combined.slice(0, limit));
+    const accepted = combined.slice(0, limit);
+    setEditedFiles(accepted);
+    return accepted;
   }
 
   async function uploadFiles(): Promise<string[]> {
     uploadController.current = new AbortController();
     const { signal } = uploadController.current;
-    const storedFiles = [...files];
+    const storedFiles = [...((await pendingSelection.current) ?? files)];
     try {
-      for (const [index, file] of files.entries()) {
+      for (const [index, file] of storedFiles.entries()) {
         if ('id' in file) continue;
         const onProgress = (fraction: number): void => setCurrentUpload({ file, fraction });
         onProgress(0);
@@ -70,20 +76,25 @@ export function useFileSelection(savedFiles: Attachment[], limit: number): FileS
     return storedFiles.map(getFileKey);
   }
 
-  const pick = useAction(async () => addFiles(await device.pickDocuments({ multiple: limit > 1 })));
+  // `files` is still current afterwards, because the list cannot be edited while this is pending.
+  const pick = useAction((pickFiles: () => Promise<LocalFile[]>) => {
+    pendingSelection.current = pickFiles().then(addFiles);
+    return pendingSelection.current.finally(() => (pendingSelection.current = null));
+  });
 
   return {
     files,
     refusals,
-    canAdd: files.length < limit && !currentUpload,
+    canAdd: files.length < limit && !currentUpload && !pick.isPending,
     hasChanges: files.map(getFileKey).join() !== savedFiles.map(getFileKey).join(),
     currentUpload,
-    addFiles,
+    isPicking: pick.isPending,
+    addPickedFiles: pick.run,
     removeFile(file) {
       setRefusals([]);
       setEditedFiles(files.filter(other => other !== file));
     },
-    pickDocuments: pick.run,
+    pickDocuments: () => pick.run(() => device.pickDocuments({ multiple: limit > 1 })),
     uploadFiles,
   };
 }

@@ -2,20 +2,18 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { selectSubmissionEntry, type SubmissionEntry } from '@halaqa/client';
+import { selectSubmissionEntry } from '@halaqa/client';
 import { findSubmittingRestriction, type Assignment, type Submission } from '@halaqa/contract';
-import { useAccount, useAccountSelector } from '../../app/contexts';
-import { useAction } from '../../hooks/use-action';
+import { useAccountSelector } from '../../app/contexts';
 import { useFormatters } from '../../i18n/formatters';
-import { Button, Column, IconAvatar, ListRow, Notice, Section } from '../../ui';
+import { Button, IconAvatar, ListRow, Notice, Section } from '../../ui';
 import { useIsPastDeadline } from '../assignments/assignment-status';
-import { FailedEntryActions } from '../chat/failed-entry-actions';
 import { AttachmentRow } from '../files/file-rows';
 import { MarkSummary, ResubmissionNotice } from '../marks/mark-summary';
 import { HandInCard } from '../moodle/hand-in-card';
 import { useParticipation } from '../rooms/room-gate';
+import { QueuedSubmission } from './queued-submission';
 import { SubmissionForm } from './submission-form';
-import { UploadRow } from './upload-row';
 
 function Receipt({ submission }: { submission: Submission }): ReactNode {
   const { t } = useTranslation();
@@ -38,33 +36,6 @@ function Receipt({ submission }: { submission: Submission }): ReactNode {
   );
 }
 
-function QueuedSubmission({ entry }: { entry: SubmissionEntry }): ReactNode {
-  const { t } = useTranslation();
-  const { outbox } = useAccount();
-  const cancel = useAction(() => outbox.discard(entry.clientId));
-  return (
-    <Column gap="md">
-      <Section title={entry.error ? t('chat.sendStates.failed') : t('chat.sendStates.pending')}>
-        {entry.files.map(file => (
-          <UploadRow key={file.uri} clientId={entry.clientId} file={file} />
-        ))}
-      </Section>
-      {entry.error ? (
-        <FailedEntryActions clientId={entry.clientId} error={entry.error} />
-      ) : (
-        <>
-          {entry.files.some(file => file.error) ? (
-            <Notice tone="warning" text={t('submissions.failedFilesHint')} />
-          ) : (
-            <Notice text={t('submissions.pendingHint')} />
-          )}
-          <Button variant="plain" label={t('common.cancel')} onPress={cancel.run} />
-        </>
-      )}
-    </Column>
-  );
-}
-
 function SubmissionControls({ assignment }: { assignment: Assignment }): ReactNode {
   const { t } = useTranslation();
   const entry = useAccountSelector(state => selectSubmissionEntry(state, assignment.id));
@@ -72,7 +43,7 @@ function SubmissionControls({ assignment }: { assignment: Assignment }): ReactNo
   const isPastDeadline = useIsPastDeadline(assignment);
   const [isResubmitting, setIsResubmitting] = useState(false);
 
-  if (entry) return <QueuedSubmission entry={entry} />;
+  if (entry) return <QueuedSubmission assignment={assignment} entry={entry} />;
   if (restriction) {
     return (
       <Notice

@@ -6,7 +6,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LIMITS, type Assignment } from '@halaqa/contract';
 import { useAccount } from '../../app/contexts';
-import type { PhotoPickOptions } from '../../device/device';
 import { useAction } from '../../hooks/use-action';
 import { UnsavedChangesGuard } from '../../navigation/unsaved-changes-guard';
 import { AppText, Button, Column, Notice, Row } from '../../ui';
@@ -25,9 +24,6 @@ function PhotoButtons({ selection }: { selection: FileSelection }): ReactNode {
   const { t } = useTranslation();
   const { pickPhotos, permissionSheet } = usePhotoPicker();
   const limit = LIMITS.maxSubmissionFiles - selection.files.length;
-  const pick = useAction(async (source: PhotoPickOptions['source']) =>
-    selection.addFiles(await pickPhotos({ source, limit }))
-  );
   return (
     <Row>
       {PHOTO_SOURCES.map(({ source, icon }) => (
@@ -36,8 +32,8 @@ function PhotoButtons({ selection }: { selection: FileSelection }): ReactNode {
             icon={icon}
             variant="secondary"
             label={t(`submissions.photoSources.${source}`)}
-            disabled={!selection.canAdd || pick.isPending}
-            onPress={() => pick.run(source)}
+            disabled={!selection.canAdd}
+            onPress={() => selection.addPickedFiles(() => pickPhotos({ source, limit }))}
           />
         </Column>
       ))}
@@ -87,7 +83,7 @@ export function SubmissionForm({ assignment, onClose }: SubmissionFormProps): Re
       {files.length > 0 && (
         <Button
           label={t('submissions.submit')}
-          disabled={!hasChanges}
+          disabled={!hasChanges || selection.isPicking}
           isPending={submit.isPending}
           onPress={submit.run}
         />
@@ -96,7 +92,7 @@ export function SubmissionForm({ assignment, onClose }: SubmissionFormProps): Re
       <AppText variant="caption" color="secondaryText" align="center">
         {t('submissions.limits')}
       </AppText>
-      <UnsavedChangesGuard hasChanges={hasChanges} />
+      <UnsavedChangesGuard hasChanges={hasChanges || selection.isPicking} />
     </Column>
   );
 }
