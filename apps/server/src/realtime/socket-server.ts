@@ -8,7 +8,7 @@ import type { RedisConnection } from '../cluster/redis-connection';
 import type { ServerContext } from '../context';
 import { convertToApiError } from '../http/error-conversion';
 import type { Metrics } from '../operations/metrics';
-import { corkBatchedWrites, dropSlowReader } from './connection-tuning';
+import { corkBatchedWrites, dropSlowReaders } from './connection-tuning';
 import { createEventDispatcher } from './event-dispatcher';
 import { createHandshakeHandler } from './handshake';
 import { startSocketAuditor } from './socket-auditor';
@@ -55,11 +55,9 @@ export function serveSockets(
       (error: unknown) => next(new Error(convertToApiError(error, context.logger).code))
     );
   });
-  io.on('connection', socket => {
-    corkBatchedWrites(socket);
-    dropSlowReader(socket);
-    dispatcher.attach(socket);
-  });
+  corkBatchedWrites(io);
+  dropSlowReaders(io);
+  io.on('connection', socket => dispatcher.attach(socket));
   const auditor = startSocketAuditor(context);
   const outageRecovery = redis && startOutageRecovery(context, redis, auditor);
 
