@@ -103,6 +103,6 @@ test('a large zip is saved whole or not at all', async ({ server, openApp }) => 
     );
     await rm((await server.listStoredFiles()).find(path => path.endsWith(storageKey)));
     await downloadButton.click();
-    await expect(app.getText(t('errors.internal_error'))).toBeVisible();
+    await expect(app.getText(t('errors.file_missing'))).toBeVisible();
   });
 });

@@ -25,10 +25,14 @@ export const HTTP_STATUS_BY_ERROR_CODE = {
   too_large: 413,
   rate_limited: 429,
   internal_error: 500,
+  file_missing: 500,
   unavailable: 503,
 } as const;
 
 export type ApiErrorCode = keyof typeof HTTP_STATUS_BY_ERROR_CODE;
+
+/** Repeats an error's code, because the response to a HEAD request has no body. */
+export const ERROR_CODE_HEADER = 'x-error-code';
 
 const DEFAULT_MESSAGES: Record<ApiErrorCode, string> = {
   invalid_input: 'Invalid input',
@@ -54,6 +58,7 @@ const DEFAULT_MESSAGES: Record<ApiErrorCode, string> = {
   too_large: 'The request body is too large',
   rate_limited: 'Too many requests',
   internal_error: 'Internal server error',
+  file_missing: 'A stored file is missing or incomplete',
   unavailable: 'The service is unavailable',
 };
 

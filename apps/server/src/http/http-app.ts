@@ -6,6 +6,7 @@ import { secureHeaders } from 'hono/secure-headers';
 import {
   ApiError,
   createInvalidInputError,
+  ERROR_CODE_HEADER,
   HTTP_STATUS_BY_ERROR_CODE,
   IdSchema,
   LIMITS,
@@ -93,6 +94,7 @@ function readQuery(http: HttpContext): Record<string, string> {
 function respondWithError(http: HttpContext, error: ApiError): Response {
   if (error.retryAfterSec) http.header('Retry-After', String(error.retryAfterSec));
   http.header('Cache-Control', 'no-store');
+  http.header(ERROR_CODE_HEADER, error.code);
   return http.json({ error: error.toPayload() }, HTTP_STATUS_BY_ERROR_CODE[error.code]);
 }
 

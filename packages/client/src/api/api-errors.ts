@@ -1,17 +1,12 @@
 /** Converts transport failures into `ApiError`, and tells a fault from a refusal. */
 import { isAxiosError } from 'axios';
-import { ApiError, ErrorResponseSchema, hasErrorCode, type ApiErrorCode } from '@halaqa/contract';
-
-/** A HEAD response has no body to carry the code. */
-const ERROR_CODE_BY_HEAD_STATUS: Record<number, ApiErrorCode> = {
-  400: 'invalid_input',
-  401: 'unauthorized',
-  403: 'forbidden',
-  404: 'not_found',
-  409: 'no_submissions',
-  410: 'room_deleted',
-  500: 'internal_error',
-};
+import {
+  ApiError,
+  ApiErrorCodeSchema,
+  ERROR_CODE_HEADER,
+  ErrorResponseSchema,
+  hasErrorCode,
+} from '@halaqa/contract';
 
 /** No response, a timeout, or a response that is not the API's all become `unavailable`. */
 export function toApiError(error: unknown): ApiError {
@@ -20,8 +15,8 @@ export function toApiError(error: unknown): ApiError {
   const payload = ErrorResponseSchema.safeParse(response?.data).data?.error;
   if (payload) return new ApiError(payload.code, payload);
   if (response?.status === 413) return new ApiError('too_large');
-  const code = response?.config.method === 'head' && ERROR_CODE_BY_HEAD_STATUS[response.status];
-  return new ApiError(code || 'unavailable', { message: String(error) });
+  const code = ApiErrorCodeSchema.safeParse(response?.headers[ERROR_CODE_HEADER]).data;
+  return new ApiError(code ?? 'unavailable', { message: String(error) });
 }
 
 /** Whether repeating the same request later may succeed. */

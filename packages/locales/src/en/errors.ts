@@ -21,6 +21,8 @@ export const errors = {
   room_deleted: 'This room no longer exists',
   too_large: 'This is too large to send. A file can be up to 25 MB.',
   rate_limited: 'Too many attempts. Wait a few minutes, then try again.',
+  file_missing:
+    'A submitted file is missing from the server. Ask support to restore it; the others download one by one.',
   internal_error: 'Something went wrong on the server. Try again.',
   unavailable: 'Cannot reach the server. Check your connection and try again.',
   device: 'This device could not complete that. Check its free space and try again.',

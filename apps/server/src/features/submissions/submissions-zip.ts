@@ -50,12 +50,16 @@ function streamZip({ fileStore, logger }: ServerContext, entries: ZipEntry[]): R
   return output;
 }
 
-async function assertFilesStored({ fileStore }: ServerContext, entries: ZipEntry[]): Promise<void> {
+async function assertFilesStored(
+  { fileStore, logger }: ServerContext,
+  entries: ZipEntry[]
+): Promise<void> {
   await Promise.all(
     entries.map(async ({ storageKey, sizeBytes }) => {
       const storedBytes = await fileStore.getSize(storageKey);
       if (storedBytes === sizeBytes) return;
-      throw new Error(`Stored file ${storageKey} has ${storedBytes} bytes, expected ${sizeBytes}`);
+      logger.error({ storageKey, sizeBytes, storedBytes }, 'Stored file is missing or incomplete');
+      throw new ApiError('file_missing');
     })
   );
 }
