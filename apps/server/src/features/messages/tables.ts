@@ -59,11 +59,6 @@ export const messages = pgTable(
     index('messages_files_index')
       .on(table.roomId, table.seq)
       .where(sql`attachment_id is not null`),
-    // An insert only appends to the pending list. Each search reads all of it, so it is 256 kB.
-    // The room is an array because GIN has no built-in operator class for a plain uuid.
-    index('messages_search_index')
-      .using('gin', sql`(array[room_id])`, table.searchText.op('gin_trgm_ops'))
-      .with({ gin_pending_list_limit: 256 }),
     uniqueIndex()
       .on(table.attachmentId)
       .where(sql`attachment_id is not null`),

@@ -1,5 +1,5 @@
 /** Searches a room's messages and lists its files, newest first. A cursor is a `seq`. */
-import { and, desc, gte, inArray, isNotNull, lt, sql } from 'drizzle-orm';
+import { and, desc, gte, inArray, isNotNull, lt, sql, type SQL } from 'drizzle-orm';
 import {
   foldForSearch,
   type Message,
@@ -10,15 +10,15 @@ import {
   type SharedFilesQuery,
 } from '@halaqa/contract';
 import { containsSearchText, type Executor } from '../../db/database';
-import { findMessages, isVisibleTo, matchReadableMessages } from '../messages/message-queries';
+import { findMessages, matchReadableMessages } from '../messages/message-queries';
 import { messages } from '../messages/tables';
 import type { RoomAccess } from '../rooms/room-access';
+import { countIndexedBlocks, listCandidateSeqs } from './search-index';
+import { BLOCK_SIZE } from './tables';
 
 const PAGE_SIZE = 30;
-/** How many `seq` values are scanned in order before the trigram index takes over. */
-const RECENT_SEQ_COUNT = 4000;
-/** pg_trgm cannot narrow a search without three consecutive letters or digits. */
-const TRIGRAM_PATTERN = /[\p{L}\p{N}]{3}/u;
+/** How many `seq` values are scanned in order even if the index covers them. */
+const RECENT_SEQ_COUNT = 1000;
 
 const MESSAGE_TYPES_BY_KIND: Record<SharedFileKind, MessageType[]> = {
   documents: ['file'],
@@ -32,9 +32,20 @@ function buildPage(matches: Message[]): MessagePage {
   return { items, nextCursor: matches.length > PAGE_SIZE ? String(items.at(-1)?.seq) : null };
 }
 
+/** Matches the first `limit` of the room's `seqs` that meet `condition`, and reads no later one. */
+function matchFirstCandidates(condition: SQL | undefined, seqs: number[], limit: number): SQL {
+  // The inner limit keeps the planner from replacing the lookups by a scan of the room.
+  return sql`${messages.id} = any(array(
+    select match.id
+    from unnest(${sql.param(seqs)}::int[]) with ordinality candidate(seq), lateral (
+      select ${messages.id} from ${messages}
+      where ${messages.seq} = candidate.seq and ${condition} limit 1) match
+    order by ordinality limit ${limit}))`;
+}
+
 /**
- * A common word fills the page from the recent messages, where the trigram index would return most
- * of the room. A word that does not is rare enough for the index.
+ * Scans the recent and the unindexed messages, which fills the page for a common word. A word that
+ * does not fill it is rare enough for the index.
  */
 export async function searchMessages(
   executor: Executor,
@@ -43,34 +54,26 @@ export async function searchMessages(
 ): Promise<MessagePage> {
   const foldedQuery = foldForSearch(q);
   if (foldedQuery === '') return buildPage([]);
-  const hasWords = and(
-    ...foldedQuery.split(' ').map(word => containsSearchText(messages.searchText, word))
+  const words = foldedQuery.split(' ');
+  const isMatch = and(
+    matchReadableMessages(access),
+    ...words.map(word => containsSearchText(messages.searchText, word))
   );
-  const boundarySeq = TRIGRAM_PATTERN.test(foldedQuery) ? cursor - RECENT_SEQ_COUNT : 0;
+  const firstUnindexedSeq = (await countIndexedBlocks(executor, access.room.id)) * BLOCK_SIZE;
+  const boundarySeq = Math.min(firstUnindexedSeq, cursor - RECENT_SEQ_COUNT);
   const recent = await findMessages(
     executor,
-    and(
-      matchReadableMessages(access),
-      hasWords,
-      gte(messages.seq, boundarySeq),
-      lt(messages.seq, cursor)
-    ),
+    and(isMatch, gte(messages.seq, boundarySeq), lt(messages.seq, cursor)),
     { orderBy: desc(messages.seq), limit: PAGE_SIZE + 1 }
   );
   if (recent.length > PAGE_SIZE || boundarySeq <= 0) return buildPage(recent);
 
-  const isOlderMatch = and(
-    // In this form the trigram index itself excludes the other rooms.
-    sql`array[${messages.roomId}] @> array[${access.room.id}::uuid]`,
-    isVisibleTo(access.userId),
-    hasWords,
-    lt(messages.seq, boundarySeq)
+  const candidateSeqs = await listCandidateSeqs(executor, access.room.id, words, boundarySeq);
+  const older = await findMessages(
+    executor,
+    matchFirstCandidates(isMatch, candidateSeqs, PAGE_SIZE + 1 - recent.length),
+    { orderBy: desc(messages.seq) }
   );
-  const older = await findMessages(executor, isOlderMatch, {
-    // Ordering by an expression keeps the planner from walking the whole room in `seq` order.
-    orderBy: desc(sql`${messages.seq} + 0`),
-    limit: PAGE_SIZE + 1 - recent.length,
-  });
   return buildPage([...recent, ...older]);
 }
 

@@ -1,15 +1,20 @@
 import { describe, expect, it } from 'vitest';
 import { createClass, createUser, insertMessages } from '@halaqa/test/builders';
 import { startServerForFile } from '@halaqa/test/vitest-server';
+import { BLOCK_SIZE } from '../tables';
 
 const server = await startServerForFile();
 const { teacher, student, room } = await createClass(server, { students: [{}] });
 const outsider = await createUser(server);
+const indexedRoom = await teacher.post('/rooms', { title: 'Calculus', visibility: 'open' });
+await student.post(`/rooms/${indexedRoom.id}/join`);
 
 const TITLE = 'مُقدّمة في الإحصاء';
 for (const text of [TITLE, 'الحل بالكتاب', 'Worth 100% of a_b', 'Worth 1000 of axb', 'صفحة ٤٢']) {
-  await teacher.sendMessage(room.id, { text });
+  for (const { id } of [room, indexedRoom]) await teacher.sendMessage(id, { text });
 }
+await insertMessages(server, indexedRoom.id, teacher.id, BLOCK_SIZE);
+await server.runJob('index_messages');
 
 async function sendFile(type, name) {
   const { id } = await teacher.upload({ name });
@@ -20,24 +25,32 @@ const audioMessage = await sendFile('audio', 'lecture.mp3');
 
 const searchRoom = (user, roomId, query) =>
   user.get(`/rooms/${roomId}/messages/search?${new URLSearchParams(query)}`);
-const searchTexts = async q =>
-  (await searchRoom(student, room.id, { q })).items.map(message => message.text);
+const searchTexts = async (q, roomId = room.id) =>
+  (await searchRoom(student, roomId, { q })).items.map(message => message.text);
 
 describe('GET /rooms/:id/messages/search', () => {
-  it.each([
+  describe.each([
     ['الاحصاء', [TITLE]],
     ['مقدمه', [TITLE]],
     ['مقـدمة', [TITLE]],
     [' احصاء  مقدمة ', [TITLE]],
     ['كتاب', ['الحل بالكتاب']],
-    ['42', ['صفحة ٤٢']],
+    ['كت', ['الحل بالكتاب']],
+    ['ك', ['الحل بالكتاب']],
+    ['صفحه 42', ['صفحة ٤٢']],
     ['100%', ['Worth 100% of a_b']],
     ['A_B', ['Worth 100% of a_b']],
     ['\\', []],
     ['', []],
     ['ـ', []],
-  ])('for %j finds %j', async (q, expectedTexts) => {
-    expect(await searchTexts(q)).toEqual(expectedTexts);
+  ])('for %j finds %j', (q, expectedTexts) => {
+    it('among recent messages', async () => {
+      expect(await searchTexts(q)).toEqual(expectedTexts);
+    });
+
+    it('among indexed messages', async () => {
+      expect(await searchTexts(q, indexedRoom.id)).toEqual(expectedTexts);
+    });
   });
 
   it('finds a file by its name', async () => {
@@ -54,13 +67,14 @@ describe('GET /rooms/:id/messages/search', () => {
 
   it('pages through recent and older matches, each once and newest first', async () => {
     const { id } = await teacher.post('/rooms', { title: 'Archive', visibility: 'open' });
-    await insertMessages(server, id, teacher.id, 5000);
+    await insertMessages(server, id, teacher.id, 10_000);
+    await server.runJob('index_messages');
     const pages = [await searchRoom(teacher, id, { q: 'message 77' })];
     while (pages.at(-1).nextCursor) {
       const cursor = pages.at(-1).nextCursor;
       pages.push(await searchRoom(teacher, id, { q: 'message 77', cursor }));
     }
-    const allTexts = Array.from({ length: 5000 }, (_, index) => `Message ${5000 - index}`);
+    const allTexts = Array.from({ length: 10_000 }, (_, index) => `Message ${10_000 - index}`);
     expect(pages.flatMap(page => page.items.map(message => message.text))).toEqual(
       allTexts.filter(text => text.includes('77'))
     );
