@@ -5,6 +5,7 @@ import type { ServerContext } from '../../context';
 import { takeSingleRow, type Executor } from '../../db/database';
 import { describeParticipation, requireMember, type RoomAccess } from '../rooms/room-access';
 import { changeRoom, takeNextRev, type Change } from '../rooms/room-change';
+import { updateSignature } from '../search/search-index';
 import { findMessages, getMessageAudience, isVisibleTo } from './message-queries';
 import { messages, type MessageRow } from './tables';
 
@@ -61,6 +62,7 @@ export async function saveMessage(
       .where(eq(messages.id, id))
       .returning()
   );
+  if (values.searchText !== undefined) await updateSignature(tx, row);
   const message = await getMessage(change, id);
   change.afterCommit(() => context.io.to(getMessageAudience(row)).emit('message:updated', message));
   return message;

@@ -9,6 +9,7 @@ import { deleteAttachments } from '../attachments/attachment-lifecycle';
 import { attachments } from '../attachments/tables';
 import { messages } from '../messages/tables';
 import { deleteRoomMoodleData } from '../moodle/moodle-deletion';
+import { deleteRoomIndex } from '../search/search-index';
 import { assertOwner } from './room-access';
 import { changeRoom } from './room-change';
 import { rooms } from './tables';
@@ -19,6 +20,7 @@ export const purgeRoomJob: Job<{ roomId: string }> = {
   run: (context, { roomId }) =>
     context.db.transaction(async tx => {
       await tx.delete(messages).where(eq(messages.roomId, roomId));
+      await deleteRoomIndex(tx, roomId);
       await deleteRoomMoodleData(tx, roomId);
       await tx.delete(assignments).where(eq(assignments.roomId, roomId));
       await deleteAttachments(tx, eq(attachments.roomId, roomId));
