@@ -268,6 +268,14 @@ CREATE TABLE "rooms" (
 	CONSTRAINT "rooms_join_code_unique" UNIQUE("join_code")
 );
 --> statement-breakpoint
+CREATE TABLE "search_slices" (
+	"room_id" uuid NOT NULL,
+	"block" integer NOT NULL,
+	"signature_bit" smallint NOT NULL,
+	"bitmap" bit(4096) NOT NULL,
+	CONSTRAINT "search_slices_room_id_block_signature_bit_pk" PRIMARY KEY("room_id","block","signature_bit")
+);
+--> statement-breakpoint
 CREATE TABLE "submissions" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"assignment_id" uuid NOT NULL,
@@ -336,7 +344,6 @@ CREATE UNIQUE INDEX "messages_room_id_client_id_sender_id_index" ON "messages" U
 CREATE INDEX "messages_pinned_index" ON "messages" USING btree ("room_id") WHERE pinned;--> statement-breakpoint
 CREATE INDEX "messages_questions_index" ON "messages" USING btree ("room_id") WHERE vote_count is not null;--> statement-breakpoint
 CREATE INDEX "messages_files_index" ON "messages" USING btree ("room_id","seq") WHERE attachment_id is not null;--> statement-breakpoint
-CREATE INDEX "messages_search_index" ON "messages" USING gin ((array[room_id]),"search_text" gin_trgm_ops) WITH (gin_pending_list_limit=256);--> statement-breakpoint
 CREATE UNIQUE INDEX "messages_attachment_id_index" ON "messages" USING btree ("attachment_id") WHERE attachment_id is not null;--> statement-breakpoint
 CREATE INDEX "moodle_hand_ins_waiting_index" ON "moodle_hand_ins" USING btree ("student_id") WHERE state = 'waiting';--> statement-breakpoint
 CREATE UNIQUE INDEX "moodle_imports_room_id_moodle_assignment_id_index" ON "moodle_imports" USING btree ("room_id","moodle_assignment_id");--> statement-breakpoint
