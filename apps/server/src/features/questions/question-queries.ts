@@ -1,5 +1,5 @@
 /** Reads questions and votes. */
-import { and, count, eq, inArray, isNotNull, isNull } from 'drizzle-orm';
+import { and, count, eq, inArray, isNotNull, isNull, sql } from 'drizzle-orm';
 import { compareQuestions, type OpenQuestionCount, type QuestionList } from '@halaqa/contract';
 import type { Executor } from '../../db/database';
 import { findMessages } from '../messages/message-queries';
@@ -12,10 +12,13 @@ export async function listQuestions(
   executor: Executor,
   { room }: RoomAccess
 ): Promise<QuestionList> {
-  const questions = await findMessages(
-    executor,
-    and(eq(messages.roomId, room.id), isNotNull(messages.voteCount))
-  );
+  const questionIds = executor
+    .select({ id: messages.id })
+    .from(messages)
+    .where(and(eq(messages.roomId, room.id), isNotNull(messages.voteCount)));
+  // The planner estimates a room's questions from its share of all messages. The array hides that
+  // estimate, for which it would start a parallel worker in a large room.
+  const questions = await findMessages(executor, sql`${messages.id} = any(array${questionIds})`);
   const answerIds = questions.flatMap(({ question }) => question?.answerId ?? []);
   return {
     items: questions.sort(compareQuestions),
