@@ -6,11 +6,13 @@ const MAX_FILE_NAME_BYTES = 150;
 const MAX_EXTENSION_BYTES = 20;
 /** Reserves room for ` (9999)`, `_YYYY-MM-DD_HH-mm_n`, the dot and the extension. */
 const MAX_STEM_BYTES = MAX_FILE_NAME_BYTES - 7 - 19 - 1 - MAX_EXTENSION_BYTES;
+const MAX_BYTES_PER_CODE_UNIT = 3;
 const FORBIDDEN_CHARACTERS = /[/\\:*?"<>|\p{Noncharacter_Code_Point}]/gu;
 /** Windows treats these as devices when they are all that precedes the first dot. */
 const WINDOWS_DEVICE_NAME = /^(con|conin\$|conout\$|prn|aux|nul|(?:com|lpt)[\d¹²³]) *(?=\.|$)/i;
 
 function truncateToBytes(text: string, maxBytes: number): string {
+  if (text.length * MAX_BYTES_PER_CODE_UNIT <= maxBytes) return text.trim();
   const encoder = new TextEncoder();
   const codePoints = Array.from(text).slice(0, maxBytes);
   while (encoder.encode(codePoints.join('')).length > maxBytes) codePoints.pop();
@@ -51,9 +53,10 @@ export function assignStudentLabels<Student extends { fullName: string }>(
   const usedStems = new Set<string>();
   return students.map(student => {
     const stem = buildFileStem(student.fullName, 'Student');
+    const foldedStem = foldCase(stem);
     let suffix = '';
-    for (let number = 2; usedStems.has(foldCase(stem + suffix)); number++) suffix = ` (${number})`;
-    usedStems.add(foldCase(stem + suffix));
+    for (let number = 2; usedStems.has(foldedStem + suffix); number++) suffix = ` (${number})`;
+    usedStems.add(foldedStem + suffix);
     return { ...student, displayName: student.fullName + suffix, fileStem: stem + suffix };
   });
 }
