@@ -1,5 +1,5 @@
 /** The students of a room, former ones included, as its owner sees them. */
-import { and, eq, inArray } from 'drizzle-orm';
+import { and, eq, inArray, lte, sql, type SQL } from 'drizzle-orm';
 import { ApiError, assignStudentLabels, type StudentLabel } from '@halaqa/contract';
 import type { Executor } from '../../db/database';
 import { users } from '../accounts/tables';
@@ -19,6 +19,10 @@ export interface StudentReference {
   studentId: string;
 }
 
+function matchRoomStudents(roomId: string): SQL | undefined {
+  return and(eq(memberships.roomId, roomId), eq(memberships.role, 'student'));
+}
+
 /** Lists them in the order in which they first joined. */
 export async function listRoomStudents(executor: Executor, roomId: string): Promise<RoomStudent[]> {
   const students = await executor
@@ -30,9 +34,32 @@ export async function listRoomStudents(executor: Executor, roomId: string): Prom
     })
     .from(memberships)
     .innerJoin(users, eq(users.id, memberships.userId))
-    .where(and(eq(memberships.roomId, roomId), eq(memberships.role, 'student')))
+    .where(matchRoomStudents(roomId))
     .orderBy(memberships.joinedRev);
   return assignStudentLabels(students);
+}
+
+/** One student's label. It reads only the names, which is much cheaper than `listRoomStudents`. */
+export async function findStudentLabel(
+  executor: Executor,
+  roomId: string,
+  studentId: string
+): Promise<StudentLabel | undefined> {
+  const joinedRev = executor
+    .select({ joinedRev: memberships.joinedRev })
+    .from(memberships)
+    .where(and(matchRoomStudents(roomId), eq(memberships.userId, studentId)));
+  // With a join instead of a subquery, the planner scans all users for a large class.
+  const fullName = executor
+    .select({ fullName: users.fullName })
+    .from(users)
+    .where(eq(users.id, memberships.userId));
+  const students = await executor
+    .select({ fullName: sql<string>`${fullName}` })
+    .from(memberships)
+    .where(and(matchRoomStudents(roomId), lte(memberships.joinedRev, joinedRev)))
+    .orderBy(memberships.joinedRev);
+  return assignStudentLabels(students).at(-1);
 }
 
 export function isCurrentStudent({ memberStatus }: Pick<RoomStudent, 'memberStatus'>): boolean {
@@ -47,13 +74,7 @@ export async function filterCurrentStudents(
   const rows = await executor
     .select({ userId: memberships.userId, memberStatus: memberships.status })
     .from(memberships)
-    .where(
-      and(
-        eq(memberships.roomId, roomId),
-        eq(memberships.role, 'student'),
-        inArray(memberships.userId, userIds)
-      )
-    );
+    .where(and(matchRoomStudents(roomId), inArray(memberships.userId, userIds)));
   return new Set(rows.filter(isCurrentStudent).map(row => row.userId));
 }
 
@@ -64,11 +85,7 @@ export async function assertRoomStudent(
 ): Promise<void> {
   const matchCount = await executor.$count(
     memberships,
-    and(
-      eq(memberships.roomId, roomId),
-      eq(memberships.userId, studentId),
-      eq(memberships.role, 'student')
-    )
+    and(matchRoomStudents(roomId), eq(memberships.userId, studentId))
   );
   if (matchCount === 0) throw new ApiError('not_found');
 }

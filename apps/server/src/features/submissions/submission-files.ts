@@ -9,7 +9,7 @@ import {
 import type { Executor } from '../../db/database';
 import type { AssignmentRow } from '../assignments/tables';
 import type { AttachmentRow } from '../attachments/tables';
-import { listRoomStudents } from '../roster/room-students';
+import { findStudentLabel, listRoomStudents } from '../roster/room-students';
 import {
   findLatestSubmissions,
   findSubmissions,
@@ -22,12 +22,12 @@ export interface NamedSubmissionRecord extends SubmissionRecord, StudentLabel {
   fullName: string;
 }
 
-/** Adds each student's name to their record, in the order in which they first joined. */
-async function attachStudentNames(
+/** Lists each student's latest version with their name, in the order in which they first joined. */
+export async function listNamedSubmissions(
   executor: Executor,
-  roomId: string,
-  records: SubmissionRecord[]
+  { id, roomId }: AssignmentRow
 ): Promise<NamedSubmissionRecord[]> {
+  const records = await findLatestSubmissions(executor, eq(submissions.assignmentId, id));
   const students = await listRoomStudents(executor, roomId);
   const recordsByStudent = new Map(records.map(record => [record.studentId, record]));
   return students.flatMap(({ studentId, fullName, displayName, fileStem }) => {
@@ -36,24 +36,16 @@ async function attachStudentNames(
   });
 }
 
-export async function listNamedSubmissions(
-  executor: Executor,
-  assignment: AssignmentRow
-): Promise<NamedSubmissionRecord[]> {
-  const records = await findLatestSubmissions(
-    executor,
-    eq(submissions.assignmentId, assignment.id)
-  );
-  return attachStudentNames(executor, assignment.roomId, records);
-}
-
 export function presentNamedSubmission(record: NamedSubmissionRecord): NamedSubmission {
   const { fullName, displayName, fileStem } = record;
   return { ...presentSubmissionVersion(record), fullName, displayName, fileStem };
 }
 
 /** Returns the record's files, each under its download name. */
-export function renameFiles(record: NamedSubmissionRecord, timeZone: string): AttachmentRow[] {
+export function renameFiles(
+  record: SubmissionRecord & StudentLabel,
+  timeZone: string
+): AttachmentRow[] {
   const { fileStem, submittedAt } = record;
   return record.files.map((file, fileIndex) => {
     const parts = { fileStem, submittedAt, timeZone, fileIndex, originalFileName: file.fileName };
@@ -69,7 +61,7 @@ export async function findDownloadName(
   timeZone: string
 ): Promise<string> {
   if (!assignmentId) throw new Error(`Submitted attachment ${id} has no assignmentId`);
-  const versions = await findSubmissions(
+  const [record] = await findSubmissions(
     executor,
     and(
       eq(submissions.assignmentId, assignmentId),
@@ -77,8 +69,9 @@ export async function findDownloadName(
       arrayContains(submissions.attachmentIds, [id])
     )
   );
-  const [record] = await attachStudentNames(executor, roomId, versions.slice(0, 1));
-  const file = record && renameFiles(record, timeZone).find(candidate => candidate.id === id);
+  const label = await findStudentLabel(executor, roomId, ownerId);
+  const files = record && label ? renameFiles({ ...record, ...label }, timeZone) : [];
+  const file = files.find(candidate => candidate.id === id);
   if (!file) throw new ApiError('not_found');
   return file.fileName;
 }

@@ -83,4 +83,13 @@ describe("a single download of a submission's file", () => {
       'Omar Ali (2)_2027-03-10_23-58_2.png'
     );
   });
+
+  it('has no number for the namesake who joined first', async () => {
+    const { id, teacher, student } = await createAssignmentFor(['Omar Ali', 'Omar Ali']);
+    const { attachments } = await student.submit(id);
+    const { headers } = await teacher.fetchResponse(`/attachments/${attachments[0].id}`);
+    expect(parseContentDisposition(headers.get('Content-Disposition')).parameters.filename).toBe(
+      'Omar Ali_2027-03-10_23-58_1.txt'
+    );
+  });
 });
