@@ -6,9 +6,10 @@ import {
   getCurrentMark,
   getMarkingStatus,
   type Language,
+  type MarkingStatus,
   type RosterEntry,
 } from '@halaqa/contract';
-import { getTranslator } from '@halaqa/locales';
+import { getTranslator, type Translator } from '@halaqa/locales';
 import type { Executor } from '../../db/database';
 import type { AssignmentRow } from '../assignments/tables';
 import { listRoomStudents } from '../roster/room-students';
@@ -34,12 +35,28 @@ export interface GradebookFormat {
   timeZone: string;
 }
 
+type CellTexts = Record<'submitted' | 'missing' | 'yes' | 'no' | MarkingStatus, string>;
+
+/** Called once per file, because a translation costs more than the rest of a row. */
+function translateCellTexts(t: Translator): CellTexts {
+  return {
+    submitted: t('submissions.submitted'),
+    missing: t('roster.statuses.missing'),
+    yes: t('gradebook.yes'),
+    no: t('gradebook.no'),
+    unmarked: t('marks.statuses.unmarked'),
+    resubmitted: t('marks.statuses.resubmitted'),
+    draft: t('marks.statuses.draft'),
+    returned: t('marks.statuses.returned'),
+  };
+}
+
 function buildRow(
   assignment: AssignmentRow,
   entry: RosterEntry,
-  { language, timeZone }: GradebookFormat
+  texts: CellTexts,
+  timeZone: string
 ): Omit<GradebookRow, 'email'> {
-  const t = getTranslator(language);
   const [latest] = entry.versions;
   const mark = getCurrentMark(entry);
   const markingStatus = getMarkingStatus(entry);
@@ -47,12 +64,12 @@ function buildRow(
   return {
     name: entry.displayName,
     assignment: assignment.title,
-    status: latest ? t('submissions.submitted') : t('roster.statuses.missing'),
+    status: latest ? texts.submitted : texts.missing,
     time: submittedAt?.toFormat('yyyy-MM-dd HH:mm:ss', { locale: 'en-US' }),
-    late: latest && (latest.late ? t('gradebook.yes') : t('gradebook.no')),
+    late: latest && (latest.late ? texts.yes : texts.no),
     mark: mark?.points,
     maxPoints: assignment.maxPoints,
-    markStatus: markingStatus && t(`marks.statuses.${markingStatus}`),
+    markStatus: markingStatus && texts[markingStatus],
     comment: mark?.comment,
   };
 }
@@ -68,10 +85,12 @@ export async function buildGradebookCsv(
   const emailsById = new Map(students.map(student => [student.studentId, student.email]));
   const assignmentIds = assignments.map(assignment => assignment.id);
   const getRoster = await loadRosters(executor, assignmentIds, students);
+  const texts = translateCellTexts(t);
   const rows: GradebookRow[] = [];
   for (const assignment of assignments) {
     for (const entry of getRoster(assignment.id)) {
-      rows.push({ ...buildRow(assignment, entry, format), email: emailsById.get(entry.studentId) });
+      const email = emailsById.get(entry.studentId);
+      rows.push({ email, ...buildRow(assignment, entry, texts, format.timeZone) });
     }
     // A large class has thousands of rows, which must not hold up the chat.
     await yieldToEventLoop();
