@@ -72,10 +72,11 @@ export async function lockRoomsAndTakeRevs(
     .returning();
 }
 
-export async function takeNextRev(tx: Executor, roomId: string): Promise<number> {
+/** Advances the room's counter by `revCount`, and returns its new value. */
+export async function takeNextRev(tx: Executor, roomId: string, revCount = 1): Promise<number> {
   const rows = await tx
     .update(rooms)
-    .set({ rev: sql`${rooms.rev} + 1` })
+    .set({ rev: sql`${rooms.rev} + ${revCount}` })
     .where(eq(rooms.id, roomId))
     .returning({ rev: rooms.rev });
   return takeSingleRow(rows).rev;
