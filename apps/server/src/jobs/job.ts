@@ -22,20 +22,33 @@ export interface EnqueueOptions {
   priority?: number;
 }
 
-export async function enqueueJob<Payload>(
+/** Enqueues one run of `job` per entry, in one statement. */
+export async function enqueueJobs<Payload>(
+  executor: Executor,
+  job: Job<Payload>,
+  entries: (EnqueueOptions & { payload: Payload })[]
+): Promise<void> {
+  if (entries.length === 0) return;
+  const rows = entries.map(entry => ({ ...entry, payload: JSON.stringify(entry.payload) }));
+  await executor.execute(sql`
+    select from json_to_recordset(${JSON.stringify(rows)})
+      entry(payload text, "delayMs" float, "queueName" text, priority int, key text),
+    graphile_worker.add_job(
+      identifier := ${job.name},
+      payload := entry.payload::json,
+      run_at := now() + entry."delayMs" * interval '1 millisecond',
+      max_attempts := ${job.maxAttempts ?? null},
+      queue_name := entry."queueName",
+      priority := entry.priority,
+      job_key := entry.key
+    )`);
+}
+
+export function enqueueJob<Payload>(
   executor: Executor,
   job: Job<Payload>,
   payload: Payload,
-  { delayMs = 0, key, queueName, priority = 0 }: EnqueueOptions = {}
+  options?: EnqueueOptions
 ): Promise<void> {
-  await executor.execute(sql`
-    select from graphile_worker.add_job(
-      identifier := ${job.name},
-      payload := ${JSON.stringify(payload)}::json,
-      run_at := now() + ${delayMs} * interval '1 millisecond',
-      max_attempts := ${job.maxAttempts ?? null},
-      queue_name := ${queueName ?? null},
-      priority := ${priority},
-      job_key := ${key ?? null}
-    )`);
+  return enqueueJobs(executor, job, [{ ...options, payload }]);
 }

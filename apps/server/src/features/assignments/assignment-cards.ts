@@ -1,7 +1,7 @@
 /** The chat messages that point to an assignment. Devices draw them from its current state. */
 import type { SystemKey } from '@halaqa/contract';
-import type { MessageDraft } from '../messages/message-insertion';
-import { postMessage } from '../messages/message-posting';
+import { insertMessages, type MessageDraft } from '../messages/message-insertion';
+import { announceMessage } from '../messages/message-posting';
 import type { Change } from '../rooms/room-change';
 import type { RoomRow } from '../rooms/tables';
 import type { AssignmentRow } from './tables';
@@ -15,17 +15,14 @@ export function buildCardDraft(
   return { senderId: room.ownerId, type: 'system', systemKey, systemParams };
 }
 
-/** Posts a card if `assignment` has become published, or if its published deadline has moved. */
-export async function postAssignmentCard(
+/** Posts `drafts` to the locked room, in one statement. */
+export async function postCards(
   change: Change,
   room: RoomRow,
-  assignment: AssignmentRow,
-  previous?: AssignmentRow
+  drafts: MessageDraft[]
 ): Promise<void> {
-  if (assignment.status !== 'published') return;
-  if (previous?.status !== 'published') {
-    await postMessage(change, room, buildCardDraft(room, assignment, 'assignment_posted'));
-  } else if (previous.deadline.getTime() !== assignment.deadline.getTime()) {
-    await postMessage(change, room, buildCardDraft(room, assignment, 'deadline_moved'));
-  }
+  if (drafts.length === 0) return;
+  const { context, tx } = change;
+  const cards = await insertMessages(tx, room, drafts, context.clock.now());
+  change.afterCommit(() => cards.forEach(inserted => announceMessage(context, inserted)));
 }

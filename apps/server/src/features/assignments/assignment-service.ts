@@ -1,16 +1,16 @@
 /** Creates and edits assignments. */
-import { and, eq } from 'drizzle-orm';
+import { and, eq, inArray, sql } from 'drizzle-orm';
 import type { Assignment, AssignmentCreate, AssignmentUpdate } from '@halaqa/contract';
 import type { ServerContext } from '../../context';
 import { takeSingleRow } from '../../db/database';
 import { audiences } from '../../realtime/audiences';
-import { notifyIfPublished } from '../notifications/class-notifications';
+import { notifyOfPublication } from '../notifications/class-notifications';
 import { assertMarksWithinMaximum } from '../marks/mark-queries';
 import { assertCanPublish } from '../rooms/room-access';
 import { changeRoom, takeNextRev, type Change } from '../rooms/room-change';
 import type { RoomRow } from '../rooms/tables';
 import { changeAssignment } from './assignment-access';
-import { postAssignmentCard } from './assignment-cards';
+import { buildCardDraft, postCards } from './assignment-cards';
 import { getAssignment, presentAssignmentDetails } from './assignment-queries';
 import { replaceHandouts } from './handouts';
 import { assignments, type AssignmentRow } from './tables';
@@ -31,6 +31,17 @@ function announceAssignment({ io }: ServerContext, assignment: AssignmentRow): v
   }
 }
 
+/** Tells the class of the assignments that have just become published. */
+async function announcePublication(
+  change: Change,
+  room: RoomRow,
+  published: AssignmentRow[]
+): Promise<void> {
+  await notifyOfPublication(change, room, published);
+  const drafts = published.map(assignment => buildCardDraft(room, assignment, 'assignment_posted'));
+  await postCards(change, room, drafts);
+}
+
 /** Adds an assignment to the locked room. */
 export async function insertAssignment(
   change: Change,
@@ -46,8 +57,7 @@ export async function insertAssignment(
       .returning()
   );
   change.afterCommit(() => announceAssignment(context, assignment));
-  await notifyIfPublished(change, room, assignment);
-  await postAssignmentCard(change, room, assignment);
+  if (assignment.status === 'published') await announcePublication(change, room, [assignment]);
   return assignment;
 }
 
@@ -68,9 +78,36 @@ export async function saveAssignment(
       .returning()
   );
   change.afterCommit(() => announceAssignment(context, assignment));
-  await notifyIfPublished(change, room, assignment, previous);
-  await postAssignmentCard(change, room, assignment, previous);
+  if (assignment.status !== 'published') return assignment;
+  if (previous.status !== 'published') {
+    await announcePublication(change, room, [assignment]);
+  } else if (previous.deadline.getTime() !== assignment.deadline.getTime()) {
+    await postCards(change, room, [buildCardDraft(room, assignment, 'deadline_moved')]);
+  }
   return assignment;
+}
+
+/** Publishes unpublished assignments of the locked room. They take their revs in the order of `ids`. */
+export async function publishAssignments(
+  change: Change,
+  room: RoomRow,
+  ids: string[]
+): Promise<void> {
+  const { context, tx } = change;
+  const previousRev = (await takeNextRev(tx, room.id, ids.length)) - ids.length;
+  const published = await tx
+    .update(assignments)
+    .set({
+      status: 'published',
+      rev: sql`${previousRev} + array_position(${sql.param(ids)}, ${assignments.id})`,
+    })
+    .where(inArray(assignments.id, ids))
+    .returning();
+  published.sort((first, second) => first.rev - second.rev);
+  change.afterCommit(() =>
+    published.forEach(assignment => announceAssignment(context, assignment))
+  );
+  await announcePublication(change, room, published);
 }
 
 export function createAssignment(

@@ -11,7 +11,7 @@ import { applyAssignments } from './assignment-import';
 import { readAssignments } from './assignment-reading';
 import { findLink, listImports } from './import-queries';
 import { announceMoodleChange, runAsMoodleUser, type UserSession } from './moodle-access';
-import { enqueueMoodleJob } from './moodle-queues';
+import { enqueueMoodleJobs } from './moodle-queues';
 import { moodleLinks, type MoodleLinkRow } from './tables';
 
 const PROBLEM_BY_FAULT: Record<moodle.MoodleFault, MoodleSyncProblem> = {
@@ -92,6 +92,6 @@ export async function requestSync(change: Change, room: RoomRow): Promise<void> 
     .set({ isSyncing: true })
     .where(eq(moodleLinks.roomId, room.id));
   if (rowCount === 0) throw new ApiError('not_found', { message: 'The room has no course' });
-  await enqueueMoodleJob(change.tx, syncCourseJob, { roomId: room.id });
+  await enqueueMoodleJobs(change.tx, syncCourseJob, [{ roomId: room.id }]);
   change.afterCommit(() => announceMoodleChange(change.context, room.ownerId));
 }

@@ -13,7 +13,7 @@ import { submissions } from '../submissions/tables';
 import { deliverSubmission, type Delivery } from './hand-in-delivery';
 import { findLinkedImport } from './import-queries';
 import { announceMoodleChange, runAsMoodleUser } from './moodle-access';
-import { enqueueMoodleJob } from './moodle-queues';
+import { enqueueMoodleJobs } from './moodle-queues';
 import { moodleHandIns, type HandInRow } from './tables';
 
 export function matchHandIn({ assignmentId, studentId }: StudentReference): SQL | undefined {
@@ -88,7 +88,7 @@ export async function queueHandIn(
       target: [moodleHandIns.assignmentId, moodleHandIns.studentId],
       set: { ...values, requestCount: sql`${moodleHandIns.requestCount} + 1` },
     });
-  await enqueueMoodleJob(tx, handInJob, reference);
+  await enqueueMoodleJobs(tx, handInJob, [reference]);
   change.afterCommit(() => announceMoodleChange(context, reference.studentId, target.ownerId));
 }
 

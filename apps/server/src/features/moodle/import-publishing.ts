@@ -2,7 +2,7 @@
 import { eq } from 'drizzle-orm';
 import { ApiError } from '@halaqa/contract';
 import type { ServerContext } from '../../context';
-import { saveAssignment } from '../assignments/assignment-service';
+import { publishAssignments } from '../assignments/assignment-service';
 import { assertCanPublish } from '../rooms/room-access';
 import { changeRoom } from '../rooms/room-change';
 import { insertImportedAssignment } from './assignment-import';
@@ -20,14 +20,16 @@ export function publishImports(
   return changeRoom(context, userId, roomId, async (change, access) => {
     assertCanPublish(access);
     const link = context.settings.MOODLE_URL ? await findLink(change.tx, roomId) : undefined;
+    const publishableIds: string[] = [];
     for (const { assignment, courseId, isAvailable } of await listImports(change.tx, roomId)) {
       if (assignment?.status !== 'unpublished' || !assignmentIds.includes(assignment.id)) continue;
       // Once its course is unlinked, an assignment is the teacher's own.
       if (!isAvailable && courseId === link?.courseId) {
         throw new ApiError('not_found', { message: `${assignment.id} is not available in Moodle` });
       }
-      await saveAssignment(change, access.room, assignment, { status: 'published' });
+      publishableIds.push(assignment.id);
     }
+    await publishAssignments(change, access.room, publishableIds);
     change.afterCommit(() => announceMoodleChange(context, userId));
   });
 }

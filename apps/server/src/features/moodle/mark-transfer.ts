@@ -21,7 +21,7 @@ import {
   type MarkComparison,
 } from './mark-comparison';
 import { announceMoodleChange, requestAsMoodleUser, runAsMoodleUser } from './moodle-access';
-import { enqueueMoodleJob } from './moodle-queues';
+import { enqueueMoodleJobs } from './moodle-queues';
 import { moodleMarkTransfers as transfers, type MarkTransferRow } from './tables';
 
 function presentComparison(row: MarkComparison, maxPoints: number): MarkPreviewItem {
@@ -133,7 +133,7 @@ export function queueMarks(
     await tx
       .insert(transfers)
       .values(approved.map(item => ({ ...item, assignmentId, state: 'waiting' as const })));
-    await enqueueMoodleJob(tx, sendMarksJob, { assignmentId });
+    await enqueueMoodleJobs(tx, sendMarksJob, [{ assignmentId }]);
     change.afterCommit(() => announceMoodleChange(context, userId));
   });
 }

@@ -2,7 +2,7 @@
 import { crc32 } from 'node:zlib';
 import { sql } from 'drizzle-orm';
 import type { Executor } from '../../db/database';
-import { enqueueJob, type Job } from '../../jobs/job';
+import { enqueueJobs, type Job } from '../../jobs/job';
 
 const QUEUE_PREFIX = 'moodle:';
 const QUEUE_COUNT = 4;
@@ -11,15 +11,19 @@ const QUEUE_COUNT = 4;
 export const SCHEDULED_PRIORITY = 10;
 
 /** Jobs with the same payload replace each other while waiting, and never run at the same time. */
-export function enqueueMoodleJob<Payload extends Record<keyof Payload, string>>(
+export function enqueueMoodleJobs<Payload extends Record<keyof Payload, string>>(
   executor: Executor,
   job: Job<Payload>,
-  payload: Payload,
+  payloads: Payload[],
   priority?: number
 ): Promise<void> {
-  const key = [job.name, ...Object.values<string>(payload).sort()].join(':');
-  const queueName = QUEUE_PREFIX + (crc32(key) % QUEUE_COUNT);
-  return enqueueJob(executor, job, payload, { key, queueName, priority });
+  const entries = payloads.map(payload => {
+    const key = [job.name, ...Object.values<string>(payload).sort()].join(':');
+    return { payload, key, queueName: QUEUE_PREFIX + (crc32(key) % QUEUE_COUNT), priority };
+  });
+  // Replacing jobs in one order prevents a deadlock between concurrent calls.
+  entries.sort((first, second) => first.key.localeCompare(second.key));
+  return enqueueJobs(executor, job, entries);
 }
 
 /** A queue that a crashed server held would otherwise stay locked for four hours. */

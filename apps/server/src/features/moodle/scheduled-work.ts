@@ -7,7 +7,7 @@ import { rooms } from '../rooms/tables';
 import { syncCourseJob } from './course-sync';
 import { handInJob } from './hand-in-job';
 import { sendMarksJob } from './mark-transfer';
-import { enqueueMoodleJob, releaseAbandonedQueues, SCHEDULED_PRIORITY } from './moodle-queues';
+import { enqueueMoodleJobs, releaseAbandonedQueues, SCHEDULED_PRIORITY } from './moodle-queues';
 import { moodleAccounts, moodleHandIns, moodleLinks, moodleMarkTransfers } from './tables';
 
 /** Enqueues the work that needs the token of `userId`, or everyone's. */
@@ -25,7 +25,7 @@ export async function resumeWaitingWork(executor: Executor, userId?: string): Pr
         matchUser(moodleHandIns.studentId)
       )
     );
-  for (const handIn of handIns) await enqueueMoodleJob(executor, handInJob, handIn);
+  await enqueueMoodleJobs(executor, handInJob, handIns);
 
   const transfers = await executor
     .selectDistinct({ assignmentId: assignments.id })
@@ -33,15 +33,14 @@ export async function resumeWaitingWork(executor: Executor, userId?: string): Pr
     .innerJoin(assignments, eq(assignments.id, moodleMarkTransfers.assignmentId))
     .innerJoin(rooms, eq(rooms.id, assignments.roomId))
     .where(and(eq(moodleMarkTransfers.state, 'waiting'), matchUser(rooms.ownerId)));
-  for (const transfer of transfers) await enqueueMoodleJob(executor, sendMarksJob, transfer);
+  await enqueueMoodleJobs(executor, sendMarksJob, transfers);
 
   const links = await executor
     .select({ roomId: rooms.id })
     .from(moodleLinks)
     .innerJoin(rooms, eq(rooms.id, moodleLinks.roomId))
     .where(and(eq(rooms.archived, false), matchUser(rooms.ownerId)));
-  for (const link of links)
-    await enqueueMoodleJob(executor, syncCourseJob, link, SCHEDULED_PRIORITY);
+  await enqueueMoodleJobs(executor, syncCourseJob, links, SCHEDULED_PRIORITY);
 }
 
 export const scheduledWorkJob: Job = {

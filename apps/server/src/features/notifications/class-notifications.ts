@@ -1,24 +1,13 @@
 /** Notifies a class of what its teacher posts: alerts and assignments. A mute silences neither. */
 import { and, eq, ne, type SQL } from 'drizzle-orm';
-import { v7 as createUuidV7 } from 'uuid';
-import type { AppNotification, Message } from '@halaqa/contract';
+import type { Message } from '@halaqa/contract';
 import type { Executor } from '../../db/database';
 import type { AssignmentRow } from '../assignments/tables';
 import { memberships } from '../members/tables';
 import type { Change } from '../rooms/room-change';
 import type { RoomRow } from '../rooms/tables';
-import { scheduleMails } from './mail-jobs';
-import { emitAfterCommit, notifyUsers } from './notify-users';
+import { notifyUsers } from './notify-users';
 import { publications } from './tables';
-
-/** The assignments that one change publishes, which share one notification. */
-interface PublicationBatch {
-  notificationId: string;
-  notification: Extract<AppNotification, { kind: 'assignment' }>;
-  studentIds: string[];
-}
-
-const batchesByChange = new WeakMap<Change, PublicationBatch>();
 
 async function listMemberIds(tx: Executor, roomId: string, condition: SQL): Promise<string[]> {
   const rows = await tx
@@ -45,45 +34,27 @@ export async function notifyIfAlert(
   });
 }
 
-async function startBatch(
+/** Records that `assignments` have become published. They share one notification. */
+export async function notifyOfPublication(
   change: Change,
   room: RoomRow,
-  assignment: AssignmentRow
-): Promise<PublicationBatch> {
-  const batch: PublicationBatch = {
-    notificationId: createUuidV7(),
-    notification: {
-      kind: 'assignment',
-      roomId: room.id,
-      roomTitle: room.title,
-      assignmentId: assignment.id,
-      assignmentTitle: assignment.title,
-      deadline: assignment.deadline.toISOString(),
-      otherTitles: [],
-    },
-    studentIds: await listMemberIds(change.tx, room.id, eq(memberships.role, 'student')),
-  };
-  batchesByChange.set(change, batch);
-  await emitAfterCommit(change, batch.studentIds, () => batch.notification);
-  return batch;
-}
-
-/** `previous` is the row before this save, and undefined for a new assignment. */
-export async function notifyIfPublished(
-  change: Change,
-  room: RoomRow,
-  assignment: AssignmentRow,
-  previous?: AssignmentRow
+  assignments: AssignmentRow[]
 ): Promise<void> {
-  if (assignment.status !== 'published' || previous?.status === 'published') return;
+  const [first, ...others] = assignments;
+  if (!first) return;
   const publishedAt = change.context.clock.now();
   await change.tx
     .insert(publications)
-    .values({ assignmentId: assignment.id, publishedAt })
+    .values(assignments.map(({ id }) => ({ assignmentId: id, publishedAt })))
     .onConflictDoUpdate({ target: publications.assignmentId, set: { publishedAt } });
-
-  let batch = batchesByChange.get(change);
-  if (batch?.notification.roomId === room.id) batch.notification.otherTitles.push(assignment.title);
-  else batch = await startBatch(change, room, assignment);
-  await scheduleMails(change.tx, batch.studentIds, batch.notificationId, batch.notification);
+  const studentIds = await listMemberIds(change.tx, room.id, eq(memberships.role, 'student'));
+  await notifyUsers(change, studentIds, {
+    kind: 'assignment',
+    roomId: room.id,
+    roomTitle: room.title,
+    assignmentId: first.id,
+    assignmentTitle: first.title,
+    deadline: first.deadline.toISOString(),
+    otherTitles: others.map(assignment => assignment.title),
+  });
 }

@@ -1,13 +1,20 @@
 /** Mails a notification to those who have not seen it in the app a minute later. */
-import { and, eq, isNull } from 'drizzle-orm';
+import { and, eq, isNull, sql } from 'drizzle-orm';
+import { v7 as createUuidV7 } from 'uuid';
 import type { AppNotification } from '@halaqa/contract';
 import type { Executor } from '../../db/database';
-import { enqueueJob, type Job } from '../../jobs/job';
+import { enqueueJobs, type Job } from '../../jobs/job';
 import { composeMail, isMailed, type MailedNotification } from './mail-content';
 import { findMailRecipient } from './mail-recipient';
 import { pendingMails } from './tables';
 
 const MAIL_DELAY_MS = 60_000;
+
+/** The users who receive the same notification. */
+export interface RecipientGroup {
+  userIds: string[];
+  notification: AppNotification;
+}
 
 interface MailPayload {
   notificationId: string;
@@ -40,29 +47,37 @@ export const fanOutMailsJob: Job<MailPayload> = {
       .select({ userId: pendingMails.userId })
       .from(pendingMails)
       .where(eq(pendingMails.notificationId, notificationId));
-    for (const { userId } of rows) {
-      const key = `${notificationId}:${userId}`;
-      await enqueueJob(db, mailNotificationJob, { ...payload, userId }, { key });
-    }
+    const entries = rows.map(({ userId }) => ({
+      payload: { ...payload, userId },
+      key: `${notificationId}:${userId}`,
+    }));
+    await enqueueJobs(db, mailNotificationJob, entries);
   },
 };
 
-/** A second call with the same `notificationId` replaces the content of the pending mails. */
-export async function scheduleMails(
-  tx: Executor,
-  userIds: string[],
-  notificationId: string,
-  notification: AppNotification
-): Promise<void> {
-  if (userIds.length === 0 || !isMailed(notification)) return;
-  const { roomId } = notification;
-  const assignmentId = notification.kind === 'alert' ? null : notification.assignmentId;
-  await tx
-    .insert(pendingMails)
-    .values(userIds.map(userId => ({ notificationId, userId, roomId, assignmentId })))
-    .onConflictDoNothing();
-  const options = { delayMs: MAIL_DELAY_MS, key: notificationId };
-  await enqueueJob(tx, fanOutMailsJob, { notificationId, notification }, options);
+export async function scheduleMails(tx: Executor, groups: RecipientGroup[]): Promise<void> {
+  const mails = groups.flatMap(({ userIds, notification }) =>
+    userIds.length > 0 && isMailed(notification)
+      ? [{ userIds, notification, notificationId: createUuidV7() }]
+      : []
+  );
+  if (mails.length === 0) return;
+  const rows = mails.map(({ userIds, notification, notificationId }) => ({
+    notificationId,
+    userIds,
+    roomId: notification.roomId,
+    assignmentId: notification.kind === 'alert' ? null : notification.assignmentId,
+  }));
+  // A deadline that many classes share has more recipients than a statement can have parameters.
+  await tx.insert(pendingMails).select(sql`
+    select "notificationId", unnest("userIds"), "roomId", "assignmentId"
+    from json_to_recordset(${JSON.stringify(rows)})
+      mail("notificationId" uuid, "userIds" uuid[], "roomId" uuid, "assignmentId" uuid)`);
+  const entries = mails.map(({ notificationId, notification }) => ({
+    payload: { notificationId, notification },
+    delayMs: MAIL_DELAY_MS,
+  }));
+  await enqueueJobs(tx, fanOutMailsJob, entries);
 }
 
 /** Without `assignmentId`, cancels the user's mails about the room's alerts. */

@@ -20,7 +20,8 @@ import { memberships } from '../members/tables';
 import { runChange } from '../rooms/room-change';
 import { rooms } from '../rooms/tables';
 import { submissions } from '../submissions/tables';
-import { notifyUsers } from './notify-users';
+import type { RecipientGroup } from './mail-jobs';
+import { notifyGroups } from './notify-users';
 import { publications, sentReminders } from './tables';
 
 interface DueReminder {
@@ -104,13 +105,15 @@ export const sendRemindersJob: Job = {
   run: context =>
     runChange(context, async change => {
       const reminders = await claimDueReminders(change.tx, context.clock.now());
-      for (const { studentIds, deadline, ...subject } of reminders) {
-        await notifyUsers(change, studentIds, {
+      const groups = reminders.map(({ studentIds, deadline, ...subject }): RecipientGroup => ({
+        userIds: studentIds,
+        notification: {
           kind: 'reminder',
           ...subject,
           deadline: deadline.toISOString(),
           isFromTeacher: false,
-        });
-      }
+        },
+      }));
+      await notifyGroups(change, groups);
     }),
 };

@@ -2,38 +2,26 @@
 import { ApiError, needsReminder, type RosterEntry } from '@halaqa/contract';
 import type { ServerContext } from '../../context';
 import { changeAssignment, type AssignmentAccess } from '../assignments/assignment-access';
-import { buildCardDraft } from '../assignments/assignment-cards';
-import { insertMessages } from '../messages/message-insertion';
-import { announceMessage } from '../messages/message-posting';
-import { notifyUsers } from '../notifications/notify-users';
+import { buildCardDraft, postCards } from '../assignments/assignment-cards';
+import type { RecipientGroup } from '../notifications/mail-jobs';
+import { notifyGroups } from '../notifications/notify-users';
 import { assertCanPublish } from '../rooms/room-access';
 import type { Change } from '../rooms/room-change';
 import { listRoomStudents } from './room-students';
 import { listRoster } from './roster-queries';
 
-async function postReminderCards(
-  change: Change,
-  { room, assignment }: AssignmentAccess,
-  recipients: RosterEntry[]
-): Promise<void> {
-  const { context, tx } = change;
-  const card = buildCardDraft(room, assignment, 'submission_reminder');
-  const drafts = recipients.map(({ studentId }) => ({ ...card, visibleTo: studentId }));
-  const cards = await insertMessages(tx, room, drafts, context.clock.now());
-  change.afterCommit(() => cards.forEach(inserted => announceMessage(context, inserted)));
-}
-
 /** Each notification names its recipient's own deadline. */
-async function notifyRecipients(
+function notifyRecipients(
   change: Change,
   { room, assignment }: AssignmentAccess,
   recipients: RosterEntry[]
 ): Promise<void> {
-  for (const extendedDeadline of new Set(recipients.map(entry => entry.extendedDeadline))) {
-    const studentIds = recipients
+  const extendedDeadlines = new Set(recipients.map(entry => entry.extendedDeadline));
+  const groups = [...extendedDeadlines].map((extendedDeadline): RecipientGroup => ({
+    userIds: recipients
       .filter(entry => entry.extendedDeadline === extendedDeadline)
-      .map(entry => entry.studentId);
-    await notifyUsers(change, studentIds, {
+      .map(entry => entry.studentId),
+    notification: {
       kind: 'reminder',
       isFromTeacher: true,
       roomId: room.id,
@@ -41,8 +29,9 @@ async function notifyRecipients(
       assignmentId: assignment.id,
       assignmentTitle: assignment.title,
       deadline: extendedDeadline ?? assignment.deadline.toISOString(),
-    });
-  }
+    },
+  }));
+  return notifyGroups(change, groups);
 }
 
 /** Resolves with the number of students who were reminded. */
@@ -59,7 +48,9 @@ export function remindMissingStudents(
     const recipients = (await listRoster(change.tx, assignment, students)).filter(needsReminder);
     if (recipients.length === 0) return 0;
     await context.rateLimits.consume('remindersPerAssignment', assignmentId);
-    await postReminderCards(change, access, recipients);
+    const card = buildCardDraft(room, assignment, 'submission_reminder');
+    const privateCards = recipients.map(({ studentId }) => ({ ...card, visibleTo: studentId }));
+    await postCards(change, room, privateCards);
     await notifyRecipients(change, access, recipients);
     return recipients.length;
   });

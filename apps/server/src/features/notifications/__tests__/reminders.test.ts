@@ -70,6 +70,12 @@ describe('the automatic reminder', () => {
     expect(await runJobAfter(3000)).toEqual([extendedDeadline]);
   });
 
+  it("names each student's own deadline when one run sends several", async () => {
+    const classes = [await createAssignedClass(), await createAssignedClass(buildDeadline(4))];
+    const deadlines = [await classes[0].runJobAfter(4), await classes[1].runJobAfter(0)];
+    expect(deadlines).toEqual(classes.map(({ assignment }) => [assignment.deadline]));
+  });
+
   it('is sent once by two nodes, after an outage that spans its time', async () => {
     const { student, room, assignment } = await createAssignedClass();
     await student.post(`/rooms/${room.id}/notifications/seen`, { assignmentId: assignment.id });
