@@ -3,12 +3,12 @@ export const welcome = {
   chatTitle: 'اسأل بحرية',
   chatText: 'لا يرى زملاؤك إلا اسمك المستعار.',
   workTitle: 'سلّم واجباتك',
-  workText: 'ولو كان الاتصال ضعيفًا، مع إيصال لكل تسليم.',
+  workText: 'حتى مع ضعف الاتصال، ولكل تسليم إيصال.',
   chooseServer: 'اختر خادم جامعتك',
   serverAddress: 'عنوان الخادم',
   serverHint: 'تحصل على هذا العنوان من جامعتك أو أستاذك.',
   serverInvalid: 'أدخل عنوانًا آمنًا مثل https://halaqa.university.edu',
-  serverUnreachable: 'لم يستجب خادم حلقة. تحقّق من العنوان ومن اتصالك.',
+  serverUnreachable: 'لم نجد خادمًا لتطبيق حلقة. تحقّق من العنوان ومن اتصالك.',
 };
 
 export const accounts = {
@@ -41,5 +41,5 @@ export const accounts = {
     'إن كان للبريد {{email, isolate}} حساب فقد أرسلنا إليه رمزًا من ستة أرقام، صالحًا لعشر دقائق.',
   newPassword: 'كلمة المرور الجديدة',
   newPasswordHint: '8 أحرف على الأقل. سيُسجَّل خروجك من أجهزتك الأخرى.',
-  savePassword: 'حفظ وتسجيل الدخول',
+  savePassword: 'الحفظ وتسجيل الدخول',
 };

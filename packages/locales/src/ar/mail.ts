@@ -15,7 +15,7 @@ export const mail = {
     body: 'جرت محاولة لإنشاء حساب في تطبيق حلقة بهذا البريد، وهو مسجّل من قبل. إن كانت المحاولة منك فسجّل الدخول إلى حسابك، وإلا فتجاهل هذه الرسالة.',
   },
   ticket: {
-    subject: 'دعم حلقة: {{category}}',
+    subject: 'دعم تطبيق حلقة: {{category}}',
     sender: 'من {{name, isolate}} ({{role}})، {{email, isolate}}',
     reference: 'رقم الطلب {{id}}',
     largeScreenshot: 'لقطة الشاشة أكبر من أن تُرفق. مفتاح تخزينها {{storageKey}}',

@@ -6,7 +6,7 @@ export const members = {
   count_many: '{{count}} عضوًا',
   count_other: '{{count}} عضو',
   former: 'عضو سابق',
-  suspended: 'قيد الإيقاف',
+  suspended: 'المشاركة موقوفة',
   title: 'الأعضاء',
   you: 'أنت',
   removed: 'تمت الإزالة',

@@ -11,7 +11,7 @@ export const profile = {
   unsentWarning_many: '{{count}} عنصرًا لم يُرسل بعد وسيُفقد.',
   unsentWarning_other: '{{count}} عنصر لم يُرسل بعد وسيُفقد.',
   changeAlias: 'تغيير الاسم المستعار',
-  changeAliasHint: 'يرى الجميع الاسم الجديد، حتى على رسائلك السابقة.',
+  changeAliasHint: 'يرى الجميع الاسم الجديد، حتى في رسائلك السابقة.',
   deleteAccount: 'حذف حسابي',
   deletion: {
     erasedTitle: 'ما يُمحى نهائيًا',

@@ -16,7 +16,7 @@ export const rooms = {
   unreadCount_few: '{{count}} رسائل غير مقروءة',
   unreadCount_many: '{{count}} رسالة غير مقروءة',
   unreadCount_other: '{{count}} رسالة غير مقروءة',
-  search: 'ابحث في الغرف المفتوحة',
+  search: 'ابحث عن غرفة',
   noOpenRooms: 'لا توجد غرف مفتوحة بعد',
   noMatches: 'لا توجد غرفة تطابق بحثك',
   closedRoomsHint: 'الغرف المغلقة لا تظهر هنا. اطلب الرمز من أستاذك.',
@@ -80,7 +80,7 @@ export const rooms = {
   deletion: {
     label: 'حذف الغرفة',
     title: 'هل تريد حذف «{{title, isolate}}»؟',
-    message: 'تُحذف كل رسائلها وملفاتها وواجباتها عند الجميع. لا يمكن التراجع عن الحذف.',
+    message: 'تُحذف كل رسائلها وملفاتها وواجباتها لدى الجميع، ولا يمكن التراجع عن ذلك.',
     submissions_zero: 'لن يُحذف أي تسليم.',
     submissions_one: 'سيُحذف تسليم واحد. نزّله أولًا:',
     submissions_two: 'سيُحذف تسليمان. نزّلهما أولًا:',
