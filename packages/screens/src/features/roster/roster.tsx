@@ -14,6 +14,7 @@ import {
   SearchField,
   useIsWideLayout,
 } from '../../ui';
+import { ReturnMarksSheet } from './return-marks-sheet';
 import { RosterActions } from './roster-actions';
 import { RosterFilterBar } from './roster-filter-bar';
 import { filterRoster, type RosterFilter } from './roster-filters';
@@ -64,8 +65,10 @@ export function Roster({
   const query = useRoster(assignment);
   const [filter, setFilter] = useState<RosterFilter>('all');
   const [searchText, setSearchText] = useState('');
+  const [isReturningMarks, setIsReturningMarks] = useState(false);
   const { id: assignmentId, roomId, maxPoints } = assignment;
   const entries = query.data?.items ?? NO_ENTRIES;
+  const draftCount = entries.filter(entry => entry.draftMark).length;
   const matches = useMemo(() => searchRoster(entries, searchText), [entries, searchText]);
   const onOpen = useCallback(
     (studentId: string) =>
@@ -76,7 +79,12 @@ export function Roster({
   const summary = (
     <>
       {overview}
-      <RosterActions assignment={assignment} entries={entries} />
+      <RosterActions
+        assignment={assignment}
+        entries={entries}
+        draftCount={draftCount}
+        onReturnMarks={() => setIsReturningMarks(true)}
+      />
     </>
   );
   const controls = entries.length > 0 && (
@@ -87,29 +95,37 @@ export function Roster({
   );
   const placeholder = <RosterPlaceholder query={query} />;
   const view = { entries: filterRoster(matches, filter), placeholder, maxPoints, onOpen };
+  const header = (
+    <>
+      {summary}
+      {controls}
+    </>
+  );
 
-  if (!isWide)
-    return (
-      <RosterList
-        {...view}
-        header={
-          <>
-            {summary}
-            {controls}
-          </>
-        }
-      />
-    );
+  // A change of width remounts the summary, so the sheet stays outside it.
   return (
-    <View style={styles.panes}>
-      <View style={styles.sidePane}>
-        <ScrollView contentContainerStyle={styles.paneContent}>{summary}</ScrollView>
-      </View>
-      <Column fill style={[styles.paneContent, styles.mainPane]}>
-        {controls}
-        <RosterTable {...view} />
-      </Column>
-    </View>
+    <>
+      {isWide ? (
+        <View style={styles.panes}>
+          <View style={styles.sidePane}>
+            <ScrollView contentContainerStyle={styles.paneContent}>{summary}</ScrollView>
+          </View>
+          <Column fill style={[styles.paneContent, styles.mainPane]}>
+            {controls}
+            <RosterTable {...view} />
+          </Column>
+        </View>
+      ) : (
+        <RosterList {...view} header={header} />
+      )}
+      {isReturningMarks && (
+        <ReturnMarksSheet
+          assignment={assignment}
+          draftCount={draftCount}
+          onClose={() => setIsReturningMarks(false)}
+        />
+      )}
+    </>
   );
 }
 
