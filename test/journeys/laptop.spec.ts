@@ -1,4 +1,4 @@
-import { createClass } from '../support/builders';
+import { createClass, createUser } from '../support/builders';
 import { openChat } from '../support/chat-driver';
 import { expect, LAPTOP, test } from '../support/journey';
 
@@ -102,6 +102,34 @@ test('the submissions table takes the width of the room list', async ({ server, 
 
   await expect(app.getField(app.t('roster.search'))).toBeVisible();
   await expect(page.getByRole('navigation', { name: 'Rooms' })).toBeHidden();
+});
+
+test('the confirmation to return marks stays open while the window narrows', async ({
+  server,
+  openApp,
+}) => {
+  const { teacher, student, room, createAssignment } = await createClass(server, {
+    students: [{}],
+  });
+  const { id } = await createAssignment();
+  await student.submit(id);
+  await teacher.put(`/assignments/${id}/marks/${student.id}`, { points: 7 });
+  const path = `/app/rooms/${room.id}/assignments/${id}`;
+  const app = await openApp({ ...LAPTOP, user: teacher, path });
+  const returnLabel = app.t('marks.returnAll', { draftCount: 1 });
+  await app.pressButton(returnLabel);
+
+  await app.page.setViewportSize(NARROW_WINDOW);
+  await expect(app.page.getByRole('table')).toBeHidden();
+  await app.pressSheetButton(returnLabel);
+
+  await expect(app.getText(app.t('marks.returned', { count: 1 }))).toBeVisible();
+});
+
+test("the rail keeps Profile selected on Profile's own screens", async ({ server, openApp }) => {
+  const user = await createUser(server);
+  const { page } = await openApp({ ...LAPTOP, user, path: '/app/profile/delete' });
+  await expect(page.getByRole('tab', { name: 'Profile', selected: true })).toBeVisible();
 });
 
 test('a message queued offline asks for persistent storage', async ({ server, openApp }) => {

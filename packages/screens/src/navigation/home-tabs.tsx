@@ -3,17 +3,21 @@ import {
   createBottomTabNavigator,
   type BottomTabNavigationOptions,
 } from '@react-navigation/bottom-tabs';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { NoOpenRoom } from '../features/rooms/no-open-room';
 import { RoomsScreen } from '../features/rooms/rooms-screen';
-import { createLazyScreen, Icon, useIsWideLayout, useTheme, type IconSource } from '../ui';
+import { AppText, createLazyScreen, Icon, useIsWideLayout, useTheme, type IconSource } from '../ui';
 import type { TabRoutes } from './routes';
 import { TABS } from './tabs';
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
+
+/** The bar's height without its labels. The navigator does not size the bar to its content. */
+const ICON_AREA_HEIGHT = 42;
+const MAX_LABEL_SCALE = 2;
 
 export const TAB_PATHS: Record<keyof TabRoutes, string> = {
   Rooms: '',
@@ -39,7 +43,6 @@ const TAB_SCREENS = {
 function describeTab(title: string, icon: IconSource): BottomTabNavigationOptions {
   return {
     title,
-    tabBarLabel: title,
     tabBarAccessibilityLabel: title,
     tabBarIcon: ({ focused }) => (
       <Icon source={icon} size="large" color={focused ? 'primary' : 'secondaryText'} />
@@ -49,10 +52,10 @@ function describeTab(title: string, icon: IconSource): BottomTabNavigationOption
 
 export function HomeTabs(): ReactNode {
   const { t } = useTranslation();
-  const { colors, typography, sizes, spacing } = useTheme();
+  const { typography } = useTheme();
   const { bottom } = useSafeAreaInsets();
-  const { fontScale } = useWindowDimensions();
-  const extraLabelHeight = typography.captionStrong.lineHeight * (fontScale - 1);
+  const [labelHeight, setLabelHeight] = useState(0);
+  const height = ICON_AREA_HEIGHT + Math.max(labelHeight, typography.captionStrong.lineHeight);
   const isWide = useIsWideLayout();
   return (
     <Tabs.Navigator
@@ -61,9 +64,20 @@ export function HomeTabs(): ReactNode {
       screenOptions={{
         headerShown: false,
         tabBarHideOnKeyboard: true,
-        tabBarInactiveTintColor: colors.secondaryText,
-        tabBarLabelStyle: typography.captionStrong,
-        tabBarStyle: { height: sizes.header + spacing.xs + extraLabelHeight + bottom },
+        tabBarStyle: { height: height + bottom },
+        tabBarLabelPosition: 'below-icon',
+        tabBarLabel: ({ focused, children }) => (
+          <AppText
+            variant="captionStrong"
+            color={focused ? 'primary' : 'secondaryText'}
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_LABEL_SCALE}
+            onLayout={({ nativeEvent }) => setLabelHeight(nativeEvent.layout.height)}
+            style={styles.label}
+          >
+            {children}
+          </AppText>
+        ),
       }}
     >
       {TABS.map(({ name, titleKey, icon }) => (
@@ -77,3 +91,5 @@ export function HomeTabs(): ReactNode {
     </Tabs.Navigator>
   );
 }
+
+const styles = StyleSheet.create({ label: { flexShrink: 0 } });

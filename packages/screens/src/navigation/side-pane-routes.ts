@@ -33,6 +33,13 @@ export function getCurrentDestination({ routes, index }: NavigationState): Desti
   return { name: 'Home', params: { screen: getFocusedRouteNameFromRoute(route) ?? 'Rooms' } };
 }
 
+const PROFILE_ROUTE_NAMES = ['ConnectMoodle', 'DeleteAccount'];
+
+/** The tab that a destination belongs to. */
+export function getTabName({ name, params }: Destination): string {
+  return params?.screen ?? (PROFILE_ROUTE_NAMES.includes(name) ? 'Profile' : 'Rooms');
+}
+
 export function isCurrentDestination(
   state: NavigationState,
   { name, params }: Destination

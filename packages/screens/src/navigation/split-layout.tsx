@@ -17,6 +17,7 @@ import { NavigationRail } from './navigation-rail';
 import {
   buildOpenAction,
   getCurrentDestination,
+  getTabName,
   isCurrentDestination,
   OpenRoomIdContext,
   type Destination,
@@ -56,7 +57,7 @@ function SidePane({ current }: { current: Destination }): ReactNode {
   const needsFullWidth = useNeedsFullWidth(current);
   return (
     <NavigationContext value={useSidePaneNavigation()}>
-      <NavigationRail selectedTab={current.params?.screen ?? 'Rooms'} />
+      <NavigationRail selectedTab={getTabName(current)} />
       <View
         role="navigation"
         aria-label={t('rooms.title')}
