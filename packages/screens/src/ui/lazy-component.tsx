@@ -2,7 +2,13 @@
  * Components whose code the browser downloads on first use; a phone has it in its bundle.
  * `React.lazy` cannot retry a failed download, and Suspense shows a fallback for at least 300 ms.
  */
-import { useEffect, useState, type ComponentType, type ReactNode } from 'react';
+import {
+  useEffect,
+  useState,
+  type ComponentType,
+  type FunctionComponent,
+  type ReactNode,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { Screen, type ScreenProps } from './screen';
 import { Sheet, type SheetProps } from './sheet';
@@ -20,7 +26,7 @@ type ComponentLoader<Props> = () => Promise<ComponentType<Props>>;
 export function createLazyComponent<Props extends object>(
   loadComponent: ComponentLoader<Props>,
   renderPlaceholder: (status: ReactNode, props: NoInfer<Props>) => ReactNode = status => status
-): ComponentType<Props> {
+): FunctionComponent<Props> {
   let loadedComponent: ComponentType<Props> | undefined;
 
   return function LazyComponent(props: Props): ReactNode {
@@ -58,7 +64,7 @@ export function createLazyComponent<Props extends object>(
 export function createLazyScreen<Props extends object>(
   loadComponent: ComponentLoader<Props>,
   { isTab }: Pick<ScreenProps, 'isTab'> = {}
-): ComponentType<Props> {
+): FunctionComponent<Props> {
   return createLazyComponent(loadComponent, status => (
     <Screen title="…" isTab={isTab}>
       {status}

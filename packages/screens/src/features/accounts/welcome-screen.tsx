@@ -15,15 +15,16 @@ import {
   Column,
   createStyles,
   IconAvatar,
-  Logo,
   Row,
   ScreenScroll,
+  useIsWideLayout,
   type IconSource,
 } from '../../ui';
 import { parseInvitationUrl } from '../invitations/invitation-url';
 import { PendingInvitationCard } from '../invitations/pending-invitation-card';
+import { Brand } from './brand';
 import { LanguageSwitch } from './language-switch';
-import { ServerAddressSheet } from './server-address-sheet';
+import { ServerAddressSheet } from './lazy-server-address-sheet';
 
 const LOGO_HEIGHT_PERCENT = 12;
 
@@ -73,6 +74,7 @@ export function WelcomeScreen(): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useAppNavigation();
+  const isWide = useIsWideLayout();
   const { server } = useDevice();
   const { serverUrl } = usePreferences();
   const invitation = parseInvitationUrl(usePendingUrl());
@@ -84,39 +86,33 @@ export function WelcomeScreen(): ReactNode {
           <Column style={styles.language}>
             <LanguageSwitch />
           </Column>
-          <Column gap="xs" style={styles.hero}>
-            <Logo size={responsiveHeight(LOGO_HEIGHT_PERCENT)} />
-            <AppText role="heading" variant="display" align="center">
-              {t('common.appName')}
-            </AppText>
-            <AppText color="secondaryText" align="center">
-              {t('welcome.tagline')}
-            </AppText>
-          </Column>
-          {invitation ? <PendingInvitationCard invitation={invitation} /> : <Benefits />}
-          <Column gap="xs">
-            {serverUrl !== '' && (
-              <>
+          {!isWide && <Brand logoSize={responsiveHeight(LOGO_HEIGHT_PERCENT)} />}
+          <Column gap="xl" style={isWide && styles.centered}>
+            {invitation ? <PendingInvitationCard invitation={invitation} /> : <Benefits />}
+            <Column gap="xs">
+              {serverUrl !== '' && (
+                <>
+                  <Button
+                    label={t('accounts.createAccount')}
+                    onPress={() => navigation.navigate('SignUp')}
+                  />
+                  <Button
+                    variant="plain"
+                    label={t('accounts.signIn')}
+                    onPress={() => navigation.navigate('SignIn')}
+                  />
+                </>
+              )}
+              {server.isEditable && (
                 <Button
-                  label={t('accounts.createAccount')}
-                  onPress={() => navigation.navigate('SignUp')}
+                  icon={Server}
+                  variant={serverUrl ? 'plain' : 'primary'}
+                  label={serverUrl ? new URL(serverUrl).host : t('welcome.chooseServer')}
+                  onPress={() => setIsEditingServer(true)}
                 />
-                <Button
-                  variant="plain"
-                  label={t('accounts.signIn')}
-                  onPress={() => navigation.navigate('SignIn')}
-                />
-              </>
-            )}
-            {server.isEditable && (
-              <Button
-                icon={Server}
-                variant={serverUrl ? 'plain' : 'primary'}
-                label={serverUrl ? new URL(serverUrl).host : t('welcome.chooseServer')}
-                onPress={() => setIsEditingServer(true)}
-              />
-            )}
-          </Column>
+              )}
+            </Column>
+          </Column>{' '}
         </Column>
       </ScreenScroll>
       {isEditingServer && <ServerAddressSheet onClose={() => setIsEditingServer(false)} />}
@@ -127,6 +123,6 @@ export function WelcomeScreen(): ReactNode {
 const useStyles = createStyles(({ sizes }) => ({
   screen: { flex: 1 },
   page: { flexGrow: 1, width: '100%', maxWidth: sizes.dialogWidth, alignSelf: 'center' },
-  language: { alignSelf: 'flex-end', minWidth: 180 },
-  hero: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
+  language: { alignSelf: 'flex-end', width: 240 },
+  centered: { flexGrow: 1, justifyContent: 'center' },
 }));

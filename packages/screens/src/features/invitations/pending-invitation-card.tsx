@@ -3,7 +3,7 @@ import MailOpen from 'lucide-react-native/icons/mail-open';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText, Button, Card, Column, IconAvatar, Row } from '../../ui';
-import { ServerAddressSheet } from '../accounts/server-address-sheet';
+import { ServerAddressSheet } from '../accounts/lazy-server-address-sheet';
 import type { Invitation } from './invitation-url';
 import { PhoneAppButton } from './phone-app-button';
 import { useOtherServer } from './use-other-server';
