@@ -14,7 +14,7 @@ const offlineOptions: Partial<VitePWAOptions> = {
   manifest: {
     name: 'Halaqa · حلقة',
     short_name: 'Halaqa',
-    description: 'Class chat and assignment hand-in',
+    description: 'Class chat and assignments',
     display: 'standalone',
     theme_color: '#006B7A',
     background_color: '#FAFAFA',

@@ -46,3 +46,21 @@ test('the form shows the time that a skipped hour really becomes', async ({ serv
   await app.fillField('Deadline', '2027-04-30T00:30');
   await expect(app.getText(/Apr 30.*1:30\sAM \(GMT\+3\)/)).toBeVisible();
 });
+
+test('the deadline field shows its date in Arabic, and a press focuses the picker', async ({
+  server,
+  openApp,
+}) => {
+  const { teacher, room } = await createClass(server, {
+    teacher: { language: 'ar' },
+    students: [],
+  });
+  const app = await openApp({ user: teacher, path: `/app/rooms/${room.id}/new-assignment` });
+  const field = app.getField(app.t('assignments.deadlineField'));
+  await field.fill('2099-04-30T09:30');
+  await field.blur();
+
+  await app.getText(/30 أبريل.*9:30\sص$/).click();
+
+  await expect(field).toBeFocused();
+});

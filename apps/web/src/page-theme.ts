@@ -5,7 +5,7 @@ import { useSystemTheme } from '@halaqa/screens';
 export function PageTheme(): null {
   const { colors } = useSystemTheme();
   useEffect(() => {
-    for (const role of ['primary', 'background', 'text'] as const) {
+    for (const role of ['primary', 'danger', 'background', 'text'] as const) {
       document.documentElement.style.setProperty(`--color-${role}`, colors[role]);
     }
   }, [colors]);

@@ -32,6 +32,10 @@ body :focus-visible {
   outline-offset: -2px;
 }
 
+body [aria-invalid='true']:focus-visible {
+  outline-color: var(--color-danger);
+}
+
 /* A second ring separates the first from a control that is filled with the same colour. */
 body :focus-visible:not(input, textarea) {
   box-shadow: inset 0 0 0 4px var(--color-background);
