@@ -8,6 +8,7 @@ const MEGABYTE = 2 ** 20;
 const GIGABYTE = 2 ** 30;
 const MINUTE_MS = 60_000;
 const DAY_MS = 86_400_000;
+const NO_BREAK_SPACE = '\u00A0';
 
 export interface Formatters {
   formatTime: (instant: string) => string;
@@ -59,7 +60,8 @@ function createDateFormat(
 
 function createFormatters(language: Language): Formatters {
   const t = getTranslator(language);
-  const formatTime = createDateFormat(language, { hour: 'numeric', minute: 'numeric' });
+  const formatClock = createDateFormat(language, { hour: 'numeric', minute: 'numeric' });
+  const formatTime = (instant: string): string => formatClock(instant).replace(' ', NO_BREAK_SPACE);
   const dayAndMonth = { day: 'numeric', month: 'short' } as const;
   const formatWithWeekday = createDateFormat(language, { ...dayAndMonth, weekday: 'short' });
   const formatWithYear = createDateFormat(language, { ...dayAndMonth, year: 'numeric' });

@@ -1,12 +1,14 @@
 /** Asks before an action, runs it, and shows its failure in place. */
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useAction } from '../hooks/use-action';
 import { AppText } from './app-text';
 import { Button } from './button';
 import { Column } from './card';
 import { Notice } from './notice';
 import { Sheet, type SheetProps } from './sheet';
+import { useIsWideLayout } from './theme';
 
 interface ConfirmSheetProps extends SheetProps {
   message: string;
@@ -25,6 +27,7 @@ export function ConfirmSheet({
   ...sheet
 }: ConfirmSheetProps): ReactNode {
   const { t } = useTranslation();
+  const isDialog = useIsWideLayout();
   const [errorText, setErrorText] = useState<string>();
   const confirm = useAction(async () => {
     await onConfirm();
@@ -35,7 +38,7 @@ export function ConfirmSheet({
       <AppText color="secondaryText">{message}</AppText>
       {children}
       {errorText !== undefined && <Notice tone="danger" text={errorText} />}
-      <Column gap="sm">
+      <Column gap="sm" style={isDialog && styles.dialogButtons}>
         <Button
           label={confirmLabel}
           variant={isDestructive ? 'danger' : 'primary'}
@@ -47,3 +50,7 @@ export function ConfirmSheet({
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  dialogButtons: { flexDirection: 'row-reverse', flexWrap: 'wrap' },
+});

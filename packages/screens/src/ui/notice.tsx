@@ -45,5 +45,6 @@ export function Notice({
 
 const useStyles = createStyles(({ spacing, radii }) => ({
   notice: { padding: spacing.md, borderRadius: radii.control },
-  text: { flex: 1 },
+  // Without a minimum width, a browser lets a long address overflow instead of breaking it.
+  text: { flex: 1, minWidth: 0 },
 }));

@@ -44,13 +44,13 @@ export function SegmentedControl<Value extends string>({
   );
 }
 
-const useStyles = createStyles(({ colors, spacing, radii, sizes }) => ({
+const useStyles = createStyles(({ isDark, colors, spacing, radii, sizes }) => ({
   track: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     padding: spacing.xxs,
     borderRadius: radii.control + spacing.xxs,
-    backgroundColor: colors.mutedSurface,
+    backgroundColor: isDark ? colors.surface : colors.mutedSurface,
   },
   segment: {
     // Sized from its label, so that large text wraps the segments instead of breaking a word.
@@ -60,5 +60,6 @@ const useStyles = createStyles(({ colors, spacing, radii, sizes }) => ({
     paddingHorizontal: spacing.sm,
     borderRadius: radii.control,
   },
-  selected: { backgroundColor: colors.surface },
+  // The selected segment is lighter than the track in both themes.
+  selected: { backgroundColor: isDark ? colors.mutedSurface : colors.surface },
 }));

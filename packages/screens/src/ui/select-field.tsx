@@ -115,12 +115,13 @@ const useStyles = createStyles(({ colors, spacing, radii, sizes }) => ({
   anchor: { opacity: 0, visibility: 'hidden' },
   list: {
     // The library adds Android's status bar, which an edge-to-edge window has already counted.
-    top: -(StatusBar.currentHeight ?? 0),
+    top: spacing.xs - (StatusBar.currentHeight ?? 0),
     overflow: 'hidden',
     borderRadius: radii.control,
     borderWidth: 1,
     borderColor: colors.outline,
     backgroundColor: colors.surface,
+    boxShadow: `0 10px 24px -8px ${colors.scrim}`,
   },
   row: {
     minHeight: sizes.control,

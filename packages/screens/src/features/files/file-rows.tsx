@@ -9,7 +9,15 @@ import type { DownloadState } from '@halaqa/client';
 import { attachmentEndpoints, type Attachment } from '@halaqa/contract';
 import { useAccount, useDevice } from '../../app/contexts';
 import { useFormatters } from '../../i18n/formatters';
-import { AppText, Column, IconAvatar, IconButton, ListRow, ProgressBar } from '../../ui';
+import {
+  AppText,
+  Column,
+  createStyles,
+  IconAvatar,
+  IconButton,
+  ListRow,
+  ProgressBar,
+} from '../../ui';
 import { FileName } from './file-name';
 import { useDownload } from './use-download';
 
@@ -21,6 +29,7 @@ interface FileRowProps {
 }
 
 export function FileRow({ file, trailing, children }: FileRowProps): ReactNode {
+  const styles = useStyles();
   const { formatBytes } = useFormatters();
   return (
     <ListRow
@@ -34,7 +43,7 @@ export function FileRow({ file, trailing, children }: FileRowProps): ReactNode {
           {children}
         </Column>
       }
-      trailing={trailing}
+      trailing={trailing && <Column style={styles.trailing}>{trailing}</Column>}
     />
   );
 }
@@ -97,3 +106,8 @@ export function AttachmentRow({ attachment, downloadName }: AttachmentRowProps):
   });
   return <DownloadRow file={attachment} url={url} downloadName={downloadName} />;
 }
+
+const useStyles = createStyles(({ spacing }) => ({
+  // Cancels an icon button's own padding, so that its icon lines up with those of other rows.
+  trailing: { marginStart: -spacing.sm, marginEnd: -spacing.md },
+}));

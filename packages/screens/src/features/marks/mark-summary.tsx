@@ -2,8 +2,9 @@
 import Award from 'lucide-react-native/icons/award';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import type { Mark, Submission } from '@halaqa/contract';
-import { AppText, IconAvatar, ListRow, Notice, Section, UserText } from '../../ui';
+import { AppText, IconAvatar, ListRow, Notice, Row, Section, UserText } from '../../ui';
 import { AttachmentRow } from '../files/file-rows';
 import { formatPoints } from './format-points';
 
@@ -33,11 +34,13 @@ export function MarkSummary({ title, mark, maxPoints }: MarkSummaryProps): React
       {points !== null && (
         <ListRow
           leading={<IconAvatar icon={Award} />}
-          title={t('marks.mark')}
-          trailing={
-            <AppText variant="title" color="primary">
-              {points}
-            </AppText>
+          title={
+            <Row wrap style={styles.points}>
+              <AppText>{t('marks.mark')}</AppText>
+              <AppText variant="title" color="primary">
+                {points}
+              </AppText>
+            </Row>
           }
         />
       )}
@@ -48,3 +51,5 @@ export function MarkSummary({ title, mark, maxPoints }: MarkSummaryProps): React
     </Section>
   );
 }
+
+const styles = StyleSheet.create({ points: { justifyContent: 'space-between', rowGap: 0 } });

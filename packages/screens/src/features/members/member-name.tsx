@@ -28,6 +28,7 @@ export function useMemberAlias(userId: string): string {
 }
 
 const SHRINK = { flexShrink: 1 };
+const TIGHT_LINES = { rowGap: 0 };
 
 /** The alias, its tag, and the teacher badge, which follows ownership and never the alias. */
 export function MemberName({ userId, ...textProps }: { userId: string } & AppTextProps): ReactNode {
@@ -35,7 +36,7 @@ export function MemberName({ userId, ...textProps }: { userId: string } & AppTex
   const { alias, tag } = useAliasAndTag(userId);
   const isOwner = useRoomContent(content => content.membersById[userId]?.isOwner);
   return (
-    <Row>
+    <Row wrap style={TIGHT_LINES}>
       <UserText text={alias} numberOfLines={1} style={SHRINK} {...textProps} />
       {tag !== undefined && (
         <AppText variant="caption" color="secondaryText" direction="ltr">

@@ -1,10 +1,11 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { selectUser } from '@halaqa/client';
 import type { Member } from '@halaqa/contract';
 import { useAccountSelector } from '../../app/contexts';
-import { Avatar, Icon, ListRow, Row, Tag } from '../../ui';
+import { Avatar, Icon, ListRow, Row, Tag, UserText } from '../../ui';
 import { useParticipation } from '../rooms/room-gate';
 import { MemberName } from './member-name';
 
@@ -25,11 +26,22 @@ export const MemberRow = memo(function MemberRow({
     <ListRow
       leading={<Avatar id={member.userId} name={member.alias} />}
       title={<MemberName userId={member.userId} />}
-      description={member.fullName}
-      trailing={
-        <Row>
+      description={
+        <Row wrap gap="xs">
+          {member.fullName ? (
+            <UserText
+              text={member.fullName}
+              variant="detail"
+              color="secondaryText"
+              style={styles.name}
+            />
+          ) : null}
           {member.status === 'suspended' && <Tag label={t('members.suspended')} tone="danger" />}
           {member.status === 'removed' && <Tag label={t('members.removed')} tone="secondaryText" />}
+        </Row>
+      }
+      trailing={
+        <Row>
           {isSelf && <Tag label={t('members.you')} tone="secondaryText" />}
           {canModerate && <Icon source={Ellipsis} color="secondaryText" />}
         </Row>
@@ -38,3 +50,5 @@ export const MemberRow = memo(function MemberRow({
     />
   );
 });
+
+const styles = StyleSheet.create({ name: { maxWidth: '100%' } });

@@ -2,6 +2,7 @@
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { selectUser } from '@halaqa/client';
 import { ProfileUpdateSchema } from '@halaqa/contract';
 import { useAccount, useAccountSelector } from '../../app/contexts';
@@ -53,7 +54,7 @@ export function IdentitySection(): ReactNode {
           leading={<Avatar id={user.id} name={user.alias} size="large" />}
           title={
             <Row wrap>
-              <UserText text={user.fullName} variant="bodyStrong" />
+              <UserText text={user.fullName} variant="bodyStrong" style={styles.name} />
               <Tag label={t(`roles.${user.role}`)} />
             </Row>
           }
@@ -70,3 +71,5 @@ export function IdentitySection(): ReactNode {
     </>
   );
 }
+
+const styles = StyleSheet.create({ name: { maxWidth: '100%' } });

@@ -2,6 +2,7 @@
 import Compass from 'lucide-react-native/icons/compass';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { selectRoom } from '@halaqa/client';
 import { roomEndpoints, type RoomListing } from '@halaqa/contract';
 import { useAccount, useAccountSelector } from '../../app/contexts';
@@ -37,12 +38,14 @@ function OpenRoomCard({ room }: { room: RoomListing }): ReactNode {
   const label = isMember ? t('rooms.open') : t('rooms.join');
   return (
     <Card>
-      <Row gap="md">
-        <Avatar id={room.id} name={room.title} />
-        <Column fill>
-          <UserText text={room.title} variant="bodyStrong" />
-          <UserText text={room.ownerAlias} variant="detail" color="secondaryText" />
-        </Column>
+      <Row wrap gap="md" style={styles.header}>
+        <Row gap="md" style={styles.identity}>
+          <Avatar id={room.id} name={room.title} />
+          <Column style={styles.names}>
+            <UserText text={room.title} variant="bodyStrong" />
+            <UserText text={room.ownerAlias} variant="detail" color="secondaryText" />
+          </Column>
+        </Row>
         <Button
           label={label}
           aria-label={`${label}: ${room.title}`}
@@ -82,6 +85,11 @@ function OpenRoomPage({ q, cursor }: { q: string; cursor?: string }): ReactNode 
   }
   return (
     <>
+      {!cursor && (
+        <AppText variant="caption" color="secondaryText">
+          {t('rooms.realNameNotice')}
+        </AppText>
+      )}
       {items.map(room => (
         <OpenRoomCard key={room.id} room={room} />
       ))}
@@ -103,13 +111,15 @@ export function OpenRoomList(): ReactNode {
   const q = useDebouncedValue(searchText.trim());
   return (
     <ScreenScroll>
-      <Column gap="sm">
-        <SearchField label={t('rooms.search')} value={searchText} onChangeText={setSearchText} />
-        <AppText variant="caption" color="secondaryText">
-          {t('rooms.realNameNotice')}
-        </AppText>
-      </Column>
+      <SearchField label={t('rooms.search')} value={searchText} onChangeText={setSearchText} />
       <OpenRoomPage key={q} q={q} />
     </ScreenScroll>
   );
 }
+
+const styles = StyleSheet.create({
+  header: { justifyContent: 'flex-end' },
+  // Sized from the title, so that a long one moves the button to the next line.
+  identity: { flexGrow: 1, maxWidth: '100%' },
+  names: { flexShrink: 1 },
+});

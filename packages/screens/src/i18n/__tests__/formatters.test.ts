@@ -21,7 +21,7 @@ describe.each(['ar', 'en'])('formatDeadline in %s', language => {
         numberingSystem: 'latn',
       });
       const text = getFormatters(language).formatDeadline(date.toISOString());
-      expect(text).toContain(expected.toLocaleString(DateTime.TIME_SIMPLE));
+      expect(text).toContain(expected.toLocaleString(DateTime.TIME_SIMPLE).replace(' ', '\u00A0'));
       expect(text).toContain(`GMT${expected.toFormat('Z')}`);
     });
     fc.assert(property, { seed: 1, numRuns: 30 });
@@ -31,7 +31,7 @@ describe.each(['ar', 'en'])('formatDeadline in %s', language => {
 describe('formatTime', () => {
   it('gives ASCII digits on an engine that ignores the numbering system', () => {
     vi.spyOn(Intl.DateTimeFormat.prototype, 'format', 'get').mockReturnValue(() => '١١:٥٩ م');
-    expect(getFormatters('ar').formatTime('2030-01-15T23:59:00Z')).toBe('11:59 م');
+    expect(getFormatters('ar').formatTime('2030-01-15T23:59:00Z')).toBe('11:59\u00A0م');
   });
 });
 
