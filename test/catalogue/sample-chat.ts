@@ -9,6 +9,11 @@ export function buildPdf(name: string) {
   return { name, content: '%PDF-1.4\n'.padEnd(184_000) };
 }
 
+/** A file for the browser's file chooser. */
+export function buildPickedFile(name: string, sizeBytes = 52_000) {
+  return { name, mimeType: '', buffer: Buffer.alloc(sizeBytes) };
+}
+
 async function sendFile(sender, roomId: string, file, fields) {
   const { id } = await sender.upload(file);
   return sender.sendMessage(roomId, { text: undefined, attachmentId: id, ...fields });

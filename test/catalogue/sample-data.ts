@@ -106,19 +106,20 @@ async function createOtherRooms(sample) {
     const { id } = await teacher.sendMessage(largeRoom.id, { text });
     await teacher.put(`/messages/${id}/pin`);
   }
+  await student.sendMessage(largeRoom.id, { text: texts.thanks });
   await teacher.patch(largeRoom.path, { teacherOnly: true });
   return { emptyRoom, archivedRoom, largeRoom, largeAssignment };
 }
 
 async function createMoodleRoom(sample) {
-  const { server, teacher, student, classmate, longNamed, texts } = sample;
+  const { server, teacher, student, classmate, longNamed, enrolledStudent, texts } = sample;
   const { site } = server;
   async function connectUser(user) {
     const account = moodle.addUser(site, { fullname: user.fullName, email: user.email });
     await user.put('/me/moodle', { username: account.username, password: account.password });
     return [account, user === teacher ? 'editingteacher' : 'student'];
   }
-  const roles = await Promise.all([teacher, student].map(connectUser));
+  const roles = await Promise.all([teacher, student, enrolledStudent].map(connectUser));
   const course = moodle.addCourse(site, texts.courseTitle, roles);
   moodle.addCourse(site, texts.emptyRoomTitle, roles);
   const section = moodle.addSection(site, course, { name: texts.sectionName });

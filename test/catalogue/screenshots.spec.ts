@@ -1,11 +1,15 @@
 /** Saves every scene as `screenshots/<language>-<scheme>-<size>/<tour>-<scene>.png`. */
 import { fileURLToPath } from 'node:url';
 import sharp from 'sharp';
-import { LAPTOP, PHONE } from '../support/journey';
-import { applyColorScheme, COLOR_SCHEMES, LANGUAGES, test, waitForStableLayout } from './tour';
+import { LANGUAGES } from '@halaqa/contract';
+import { expect, LAPTOP, PHONE } from '../support/journey';
+import { test, waitForStableLayout } from './tour';
 import { TOURS } from './tours';
 
 const ROOT_DIRECTORY = fileURLToPath(new URL('../..', import.meta.url));
+const COLOR_SCHEMES = ['light', 'dark'] as const;
+const SCHEME_CHANGE_TIMEOUT_MS = 10_000;
+const BACKGROUNDS = { light: '#FAFAFA', dark: '#1A1A2E' };
 const SIZES = [
   { name: '390', viewport: PHONE.viewport, textScale: 1 },
   { name: '320', viewport: { width: 320, height: 640 }, textScale: 1 },
@@ -34,6 +38,23 @@ function scaleText(factor: number) {
   }
 }
 
+/** Chromium drops the change event if the page reads the media query first, so a retry toggles it. */
+async function applyColorScheme(page: Page, colorScheme: 'light' | 'dark') {
+  const otherScheme = COLOR_SCHEMES.find(scheme => scheme !== colorScheme);
+  let attemptCount = 0;
+  await expect(async () => {
+    if (attemptCount++ > 0) {
+      await page.emulateMedia({ colorScheme: otherScheme });
+      await waitForStableLayout(page);
+    }
+    await page.emulateMedia({ colorScheme });
+    await expect(page.locator('html')).toHaveCSS('--color-background', BACKGROUNDS[colorScheme], {
+      timeout: SCHEME_CHANGE_TIMEOUT_MS,
+    });
+  }).toPass({ timeout: 6 * SCHEME_CHANGE_TIMEOUT_MS });
+  await waitForStableLayout(page);
+}
+
 async function savePicture(page, pictureName: string, colorScheme, { viewport, textScale }) {
   await page.setViewportSize(viewport);
   await page.evaluate(scaleText, textScale);
@@ -50,7 +71,7 @@ async function savePicture(page, pictureName: string, colorScheme, { viewport, t
 for (const language of LANGUAGES) {
   for (const tour of TOURS) {
     test(`${tour.name} @${language}`, ({ runTour }) =>
-      runTour(tour, language, async (page, sceneName) => {
+      runTour(tour, { language }, async (page, sceneName) => {
         // Removes the hover state that the last click left.
         await page.mouse.move(0, 0);
         for (const size of SIZES) {

@@ -1,16 +1,10 @@
 /** Runs a tour: one person's walk through scenes, each of which is handed to an inspector. */
 import type { Page } from '@playwright/test';
-import type { Language } from '@halaqa/contract';
-import { expect, type App } from '../support/journey';
+import { expect, type App, type AppOptions } from '../support/journey';
 import { test as base } from '../support/moodle-journey';
 import { createSampleData } from './sample-data';
 
-export const LANGUAGES: Language[] = ['ar', 'en'];
-export const COLOR_SCHEMES = ['light', 'dark'] as const;
-
 const STABLE_FRAME_COUNT = 3;
-const SCHEME_CHANGE_TIMEOUT_MS = 10_000;
-const BACKGROUNDS = { light: '#FAFAFA', dark: '#1A1A2E' };
 
 interface TourDriver extends App {
   /** Goes to an address under `/app` without a reload. */
@@ -43,23 +37,6 @@ export function waitForStableLayout(page: Page) {
     }
     observer.disconnect();
   }, STABLE_FRAME_COUNT);
-}
-
-/** Chromium drops the change event if the page reads the media query first, so a retry toggles it. */
-export async function applyColorScheme(page: Page, colorScheme: 'light' | 'dark') {
-  const otherScheme = COLOR_SCHEMES.find(scheme => scheme !== colorScheme);
-  let attemptCount = 0;
-  await expect(async () => {
-    if (attemptCount++ > 0) {
-      await page.emulateMedia({ colorScheme: otherScheme });
-      await waitForStableLayout(page);
-    }
-    await page.emulateMedia({ colorScheme });
-    await expect(page.locator('html')).toHaveCSS('--color-background', BACKGROUNDS[colorScheme], {
-      timeout: SCHEME_CHANGE_TIMEOUT_MS,
-    });
-  }).toPass({ timeout: 6 * SCHEME_CHANGE_TIMEOUT_MS });
-  await waitForStableLayout(page);
 }
 
 function createTourDriver(app: App, inspectScene): TourDriver {
@@ -113,10 +90,10 @@ export const test = base.extend({
   ],
 
   async runTour({ openApp, getSampleData }, provide) {
-    await provide(async (tour: Tour, language: Language, inspectScene) => {
-      const sample = await getSampleData(language);
+    await provide(async (tour: Tour, options: AppOptions, inspectScene) => {
+      const sample = await getSampleData(options.language);
       const user = sample[tour.person];
-      const app = await openApp({ user, language, permissions: ['microphone'] });
+      const app = await openApp({ ...options, user, permissions: ['microphone'] });
       await tour.run(createTourDriver(app, inspectScene), sample);
     });
   },

@@ -8,8 +8,14 @@ export const ACCOUNT_TOURS: Tour[] = [
       await showScene('welcome', t('welcome.tagline'));
       await pressButton(t('accounts.signIn'));
       await showScene('sign-in', t('accounts.forgotPassword'));
+      await fillField(t('accounts.email'), `unknown.${sample.newStudent.email}`);
+      await fillField(t('accounts.password'), PASSWORD);
+      await pressButton(t('accounts.signIn'));
+      await showScene('sign-in-refused', t('errors.wrong_credentials'));
       await pressButton(t('accounts.forgotPassword'));
       await showScene('reset-password', t('accounts.resetIntro'));
+      await pressButton(t('accounts.sendCode'));
+      await showScene('new-password', t('accounts.newPasswordHint'));
 
       await page.goto(`${network.url}/app/invite/${sample.room.joinCode}`);
       await showScene('welcome-invited', t('invitations.pendingTitle'));
@@ -25,6 +31,8 @@ export const ACCOUNT_TOURS: Tour[] = [
       await showSheet('discard-changes', t('common.back'));
       await pressButton(t('common.continue'));
       await showScene('verify-code', t('accounts.resendCode'));
+      await page.reload();
+      await showScene('verify-code-resumed', t('accounts.startAgain'));
     },
   },
   {
@@ -53,7 +61,8 @@ export const ACCOUNT_TOURS: Tour[] = [
   {
     name: 'profile',
     person: 'longNamed',
-    async run({ t, openPath, showScene, showSheet, getField }, { longNamed, room, emptyRoom }) {
+    async run({ t, openPath, showScene, showSheet, getField, fillField, pressButton }, sample) {
+      const { longNamed, room, emptyRoom, moodleRoom, moodleAssignment, assignments } = sample;
       await openPath('/profile');
       await showScene('profile', t('moodle.connectTitle'));
       await showSheet('change-alias', longNamed.alias);
@@ -64,6 +73,15 @@ export const ACCOUNT_TOURS: Tour[] = [
       await showScene('support', t('support.messageHint'));
       await getField(t('support.category')).click();
       await showSheet('support-categories');
+      await fillField(t('support.message'), sample.texts.thanks);
+      await pressButton(t('support.send'));
+      await showScene('support-sent', t('rooms.backToRooms'));
+      await openPath(`${moodleRoom.path}/materials`);
+      await showScene('moodle-needs-account', t('moodle.materialsNeedAccount'));
+      await openPath(moodleAssignment.path);
+      await showScene('not-in-moodle', t('moodle.connectTitle'));
+      await openPath(assignments.open.path);
+      await showScene('suspended-assignment', t('restrictions.suspended'));
       await openPath(room.path);
       await showScene('suspended', t('restrictions.suspended'));
       await openPath(emptyRoom.path);

@@ -2,6 +2,15 @@
 import { ACCOUNT_TOURS } from './account-tours';
 import { ASSIGNMENT_TOURS } from './assignment-tours';
 import { CHAT_TOURS } from './chat-tours';
+import { FAILURE_TOURS } from './failure-tours';
+import { PHONE_TOURS } from './phone-tours';
 import { ROOM_TOURS } from './room-tours';
 
-export const TOURS = [...CHAT_TOURS, ...ASSIGNMENT_TOURS, ...ROOM_TOURS, ...ACCOUNT_TOURS];
+export const TOURS = [
+  ...CHAT_TOURS,
+  ...ASSIGNMENT_TOURS,
+  ...FAILURE_TOURS,
+  ...ROOM_TOURS,
+  ...ACCOUNT_TOURS,
+  ...PHONE_TOURS,
+];
