@@ -56,7 +56,7 @@ export const ASSIGNMENT_TOURS: Tour[] = [
       await fillField(t('roster.search'), 'Zoology');
       await showScene('submissions-no-match', t('roster.noMatchesHint'));
       await openPath(`${assignments.overdue.path}/students/${student.id}`);
-      await showScene('marking-missing', t('submissions.notSubmitted'));
+      await showScene('marking-missing', t('marks.commentField'));
       await openPath(`${assignments.marked.path}/students/${longNamed.id}`);
       await showScene('marking', t('marks.commentField'));
       await showSheet('extension', t('roster.extend'));

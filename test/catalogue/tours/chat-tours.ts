@@ -30,14 +30,17 @@ export const CHAT_TOURS: Tour[] = [
       await showScene('files-and-audio', texts.audioName);
       await openPath(`${room.path}?seq=${messages.videoMessage.seq}`);
       await showScene('video-and-gif', texts.videoName);
-      // The sample's video has a header and no frames.
-      await pressButton(t('media.play', { name: texts.videoName }));
-      await showScene('video-failed', t('media.videoFailed'));
+      // The sample's video has a header and no frames, so a recording replaces it.
       const video = { body: await recordVideo(app), contentType: 'video/webm' };
       await page.route(new RegExp(messages.videoMessage.attachment.id), route =>
         route.fulfill(video)
       );
-      await showSheet('video-viewer', t('common.retry'));
+      await pressButton(t('media.play', { name: texts.videoName }));
+      await page.waitForFunction(() => document.querySelector('video')?.currentTime > 0);
+      await showScene('video-viewer');
+      await page.locator('video').evaluate(element => (element.src = ''));
+      await app.getText(t('media.videoFailed')).waitFor();
+      await showSheet('video-failed');
       await openPath(largeRoom.path);
       await showScene('teacher-only', t('restrictions.teacher_only'));
       await openPath(archivedRoom.path);

@@ -44,7 +44,11 @@ export const FAILURE_TOURS: Tour[] = [
       await app.getButton(t('composer.record')).press('Enter');
       await showSheet('microphone-permission');
 
-      const photo = { name: 'a.jpg', mimeType: 'image/jpeg', buffer: await drawWhiteboardPhoto() };
+      const photo = {
+        name: 'IMG_2041.jpg',
+        mimeType: 'image/jpeg',
+        buffer: await drawWhiteboardPhoto(),
+      };
       await sendFiles(app, 'library', photo);
       await sendFiles(app, 'documents', buildPickedFile(texts.solutionName));
       await app.getButton(t('files.uploadAgain')).nth(1).waitFor();

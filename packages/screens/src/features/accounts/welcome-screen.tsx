@@ -123,6 +123,6 @@ export function WelcomeScreen(): ReactNode {
 const useStyles = createStyles(({ sizes }) => ({
   screen: { flex: 1 },
   page: { flexGrow: 1, width: '100%', maxWidth: sizes.dialogWidth, alignSelf: 'center' },
-  language: { alignSelf: 'flex-end', width: 240 },
+  language: { alignSelf: 'center', width: 240 },
   centered: { flexGrow: 1, justifyContent: 'center' },
 }));

@@ -1,6 +1,7 @@
 /** Lists what could not be sent to rooms that the user is no longer in. */
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { selectOrphanedEntries, type OutboxEntry } from '@halaqa/client';
 import { useAccount, useAccountSelector, useDevice } from '../../app/contexts';
 import { useAction } from '../../hooks/use-action';
@@ -20,32 +21,30 @@ function OrphanedEntryCard({ entry }: { entry: OutboxEntry }): ReactNode {
   }, setErrorText);
   return (
     <Card>
-      <Column gap="xs">
-        <AppText variant="caption" color="secondaryText">
-          {entry.kind === 'message'
-            ? t(`chat.messageTypes.${entry.type}`)
-            : t('connection.submission')}
-        </AppText>
-        {text ? <UserText isParagraph selectable text={text} /> : null}
-        {entry.files.map(file => (
-          <UserText key={file.uri} text={file.fileName} />
-        ))}
-      </Column>
-      {errorText !== undefined && <Notice tone="danger" text={errorText} />}
-      <Row wrap>
-        {text ? (
-          <Button
-            variant="secondary"
-            label={isCopied ? t('common.copied') : t('chat.copyText')}
-            onPress={() => copy.run(text)}
-          />
-        ) : null}
-        <Button
-          variant={text ? 'plain' : 'secondary'}
-          label={t('common.discard')}
-          onPress={discard.run}
-        />
+      <Row wrap gap="md" style={styles.entry}>
+        <Column gap="xs" style={styles.content}>
+          <AppText variant="caption" color="secondaryText">
+            {entry.kind === 'message'
+              ? t(`chat.messageTypes.${entry.type}`)
+              : t('connection.submission')}
+          </AppText>
+          {text ? <UserText isParagraph selectable text={text} /> : null}
+          {entry.files.map(file => (
+            <UserText key={file.uri} text={file.fileName} />
+          ))}
+        </Column>
+        <Row wrap style={styles.actions}>
+          {text ? (
+            <Button
+              variant="secondary"
+              label={isCopied ? t('common.copied') : t('chat.copyText')}
+              onPress={() => copy.run(text)}
+            />
+          ) : null}
+          <Button variant="plain" label={t('common.discard')} onPress={discard.run} />
+        </Row>
       </Row>
+      {errorText !== undefined && <Notice tone="danger" text={errorText} />}
     </Card>
   );
 }
@@ -62,3 +61,9 @@ export function OrphanedEntriesSheet({ onClose }: { onClose: () => void }): Reac
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  entry: { justifyContent: 'flex-end' },
+  content: { flexGrow: 1, maxWidth: '100%' },
+  actions: { maxWidth: '100%' },
+});

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import type { RosterEntry, SubmissionVersion } from '@halaqa/contract';
 import { useDevice } from '../../app/contexts';
 import { useFormatters } from '../../i18n/formatters';
-import { Button, ListRow, Notice, Section, Tag } from '../../ui';
+import { Button, ListRow, Section, Tag } from '../../ui';
 import { AttachmentRow } from '../files/file-rows';
 import { getDownloadName } from './download-name';
 
@@ -42,7 +42,6 @@ export function SubmissionVersions({ entry }: { entry: RosterEntry }): ReactNode
   const { t } = useTranslation();
   const [isExpanded, setIsExpanded] = useState(false);
   const { versions, fileStem } = entry;
-  if (versions.length === 0) return <Notice tone="warning" text={t('submissions.notSubmitted')} />;
   return (
     <>
       {(isExpanded ? versions : versions.slice(0, 1)).map(submission => (
