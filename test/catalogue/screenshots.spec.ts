@@ -3,6 +3,7 @@ import { fileURLToPath } from 'node:url';
 import sharp from 'sharp';
 import { LANGUAGES } from '@halaqa/contract';
 import { expect, LAPTOP, PHONE } from '../support/journey';
+import { expectAccessibleScene } from './accessibility-checks';
 import { test, waitForStableLayout } from './tour';
 import { TOURS } from './tours';
 
@@ -11,10 +12,10 @@ const COLOR_SCHEMES = ['light', 'dark'] as const;
 const SCHEME_CHANGE_TIMEOUT_MS = 10_000;
 const BACKGROUNDS = { light: '#FAFAFA', dark: '#1A1A2E' };
 const SIZES = [
-  { name: '390', viewport: PHONE.viewport, textScale: 1 },
+  { name: '390', viewport: PHONE.viewport, textScale: 1, isAudited: true },
   { name: '320', viewport: { width: 320, height: 640 }, textScale: 1 },
   { name: 'large-text', viewport: PHONE.viewport, textScale: 2 },
-  { name: 'laptop', viewport: LAPTOP.viewport, textScale: 1 },
+  { name: 'laptop', viewport: LAPTOP.viewport, textScale: 1, isAudited: true },
 ];
 /** The pictures that are also saved in `docs/screenshots/`, with their names there. */
 const README_PICTURES = {
@@ -48,6 +49,8 @@ async function applyColorScheme(page: Page, colorScheme: 'light' | 'dark') {
       await waitForStableLayout(page);
     }
     await page.emulateMedia({ colorScheme });
+    // A page that the server renders follows the scheme without a script.
+    if (!page.url().includes('/app/')) return;
     await expect(page.locator('html')).toHaveCSS('--color-background', BACKGROUNDS[colorScheme], {
       timeout: SCHEME_CHANGE_TIMEOUT_MS,
     });
@@ -55,12 +58,14 @@ async function applyColorScheme(page: Page, colorScheme: 'light' | 'dark') {
   await waitForStableLayout(page);
 }
 
-async function savePicture(page, pictureName: string, colorScheme, { viewport, textScale }) {
+async function savePicture(page, pictureName: string, colorScheme, size) {
+  const { viewport, textScale } = size;
   await page.setViewportSize(viewport);
   await page.evaluate(scaleText, textScale);
   await applyColorScheme(page, colorScheme);
   const png = await page.screenshot({ path: `${ROOT_DIRECTORY}screenshots/${pictureName}.png` });
   await page.evaluate(scaleText, 1 / textScale);
+  if (size.isAudited) await expectAccessibleScene(page, pictureName);
   if (pictureName in README_PICTURES) {
     await sharp(png)
       .png({ palette: true })

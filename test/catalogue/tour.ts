@@ -21,7 +21,7 @@ export interface Tour {
   name: string;
   /** A key of the sample's people. Without it, the tour starts signed out. */
   person?: string;
-  run: (app: TourDriver, sample) => Promise<void>;
+  run: (app: TourDriver, sample, server) => Promise<void>;
 }
 
 /** Waits until fonts and images have loaded and the document has stopped changing. */
@@ -89,12 +89,12 @@ export const test = base.extend({
     { scope: 'worker' },
   ],
 
-  async runTour({ openApp, getSampleData }, provide) {
+  async runTour({ openApp, getSampleData, server }, provide) {
     await provide(async (tour: Tour, options: AppOptions, inspectScene) => {
       const sample = await getSampleData(options.language);
       const user = sample[tour.person];
       const app = await openApp({ ...options, user, permissions: ['microphone'] });
-      await tour.run(createTourDriver(app, inspectScene), sample);
+      await tour.run(createTourDriver(app, inspectScene), sample, server);
     });
   },
 });

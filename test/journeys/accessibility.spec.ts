@@ -1,52 +1,12 @@
-import axe from 'axe-core';
+import { expectAccessibleScene } from '../catalogue/accessibility-checks';
 import { test } from '../catalogue/tour';
 import { TOURS } from '../catalogue/tours';
-import { expect } from '../support/journey';
 
 /** A theme changes only colours and a language changes none, so two pairs cover all four. */
 const APPEARANCES = [
   { language: 'ar', colorScheme: 'light' },
   { language: 'en', colorScheme: 'dark' },
 ] as const;
-const WCAG_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
-const MIN_TARGET_SIZE = 44;
-const CONTROL_ROLES = 'button checkbox combobox link radio slider switch tab'.split(' ');
-const CONTROL_SELECTOR = ['input', 'textarea', ...CONTROL_ROLES.map(role => `[role=${role}]`)];
-
-/** With a sheet open, only the sheet is checked: the screen under it is a scene of its own. */
-async function findViolations(page) {
-  if (!(await page.evaluate(() => 'axe' in window))) await page.evaluate(axe.source);
-  return page.evaluate(async tags => {
-    const context = document.querySelector('[role=dialog]') ?? document;
-    const options = {
-      runOnly: tags,
-      resultTypes: ['violations'],
-      preload: false,
-      selectors: false,
-    };
-    const { violations } = await window.axe.run(context, options);
-    return violations.flatMap(({ id, nodes }) =>
-      nodes.map(node => `${id}: ${node.failureSummary} ${node.html}`)
-    );
-  }, WCAG_TAGS);
-}
-
-/** A link inside a sentence is exempt, as in WCAG. */
-function findSmallTargets(page) {
-  const controls = page.locator(CONTROL_SELECTOR.join());
-  return controls.evaluateAll(
-    (elements, minSize) =>
-      elements
-        .filter(element => element.checkVisibility({ visibilityProperty: true }))
-        .filter(element => getComputedStyle(element).display !== 'inline')
-        .filter(({ offsetWidth, offsetHeight }) => Math.min(offsetWidth, offsetHeight) < minSize)
-        .map(
-          ({ ariaLabel, textContent, offsetWidth, offsetHeight }) =>
-            `${ariaLabel ?? textContent}: ${offsetWidth} × ${offsetHeight}`
-        ),
-    MIN_TARGET_SIZE
-  );
-}
 
 test.slow();
 
@@ -57,10 +17,7 @@ for (const appearance of APPEARANCES) {
 
     for (const tour of TOURS) {
       test(`${tour.name} meets WCAG 2.2 AA with 44-point targets`, ({ runTour }) =>
-        runTour(tour, appearance, async (page, sceneName) => {
-          expect.soft(await findSmallTargets(page), `targets of ${sceneName}`).toEqual([]);
-          expect.soft(await findViolations(page), `violations in ${sceneName}`).toEqual([]);
-        }));
+        runTour(tour, appearance, expectAccessibleScene));
     }
   });
 }

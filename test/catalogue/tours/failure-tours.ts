@@ -31,6 +31,8 @@ export const FAILURE_TOURS: Tour[] = [
       refuseUploads(app, 1);
       await pressButton(t('submissions.submit'));
       await showScene('submission-failed', t('errors.too_large'));
+      await showSheet('omit-file', t('files.remove', { name: texts.appendixName }));
+      await showSheet('discard-submission', t('submissions.discard'));
 
       const { id, joinCode } = await teacher.post('/rooms', {
         title: texts.emptyRoomTitle,
