@@ -1,9 +1,9 @@
 /** The device interface, implemented with native libraries. */
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import Clipboard from '@react-native-clipboard/clipboard';
 import { Linking } from 'react-native';
 import { getTimeZone } from 'react-native-localize';
 import type { Device } from '@halaqa/screens';
+import { copyText } from './clipboard';
 import { DateTimeInput } from './date-time-input';
 import { pickDocuments } from './document-picker';
 import { EdgeFade } from './edge-fade';
@@ -42,7 +42,7 @@ export const phoneDevice: Device = {
   pickPhotos,
   openSettings: () => Linking.openSettings(),
   pickDocuments,
-  copyText: text => Promise.resolve(Clipboard.setString(text)),
+  copyText,
   shareText,
   DateTimeInput,
   EdgeFade,

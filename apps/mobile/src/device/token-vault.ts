@@ -1,4 +1,5 @@
 /** Keeps the tokens in the iOS keychain or the Android keystore. */
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import {
   ACCESSIBLE,
   getGenericPassword,
@@ -9,8 +10,16 @@ import type { TokenVault } from '@halaqa/client';
 
 const service = 'org.halaqa.app.session';
 
+/** The iOS keychain outlives an uninstall. This key, in the app's own storage, does not. */
+const INSTALLATION_KEY = 'token-vault-written';
+
 export const tokenVault: TokenVault = {
   async read() {
+    const isNewInstallation = (await AsyncStorage.getItem(INSTALLATION_KEY)) === null;
+    if (isNewInstallation) {
+      await resetGenericPassword({ service });
+      return null;
+    }
     const credentials = await getGenericPassword({ service });
     return credentials ? credentials.password : null;
   },
@@ -18,6 +27,7 @@ export const tokenVault: TokenVault = {
     const accessible = ACCESSIBLE.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY;
     const result = await setGenericPassword('session', secret, { service, accessible });
     if (!result) throw new Error(`setGenericPassword returned false for service ${service}`);
+    await AsyncStorage.setItem(INSTALLATION_KEY, 'true');
   },
   async clear() {
     await resetGenericPassword({ service });

@@ -94,6 +94,11 @@ describe('a download', () => {
     expect(await listCacheFiles()).toEqual([]);
   });
 
+  it('rejects when iOS reports an interruption only as resumable', async () => {
+    const download = startDownload(({ resumable }) => new Promise(() => resumable({ jobId: 1 })));
+    await expect(download).rejects.toThrow('interrupted');
+  });
+
   it('does not start once cancelled', async () => {
     await expect(completeDownload({ signal: AbortSignal.abort() })).rejects.toThrow('cancelled');
     expect(downloadFile).not.toHaveBeenCalled();

@@ -9,9 +9,21 @@ const keychain = vi.hoisted(() => ({
 }));
 vi.mock('react-native-keychain', () => keychain);
 
+const storedValues = vi.hoisted(() => new Map());
+vi.mock('@react-native-async-storage/async-storage', () => ({
+  default: {
+    getItem: async key => storedValues.get(key) ?? null,
+    setItem: async (key, value) => void storedValues.set(key, value),
+  },
+}));
+
 const service = 'org.halaqa.app.session';
 
-beforeEach(() => void vi.resetAllMocks());
+beforeEach(async () => {
+  keychain.setGenericPassword.mockResolvedValue({ service, storage: 'keychain' });
+  await tokenVault.write('earlier secret');
+  vi.resetAllMocks();
+});
 
 describe('token vault', () => {
   it('stores the secret so that no backup carries it to another device', async () => {
@@ -35,6 +47,12 @@ describe('token vault', () => {
       password: 'secret',
     });
     expect(await tokenVault.read()).toBe('secret');
+  });
+
+  it('does not read the secret that an earlier installation left in the keychain', async () => {
+    storedValues.clear();
+    keychain.getGenericPassword.mockResolvedValue({ service, password: 'earlier secret' });
+    expect(await tokenVault.read()).toBeNull();
   });
 
   it('reads null when nothing is stored', async () => {

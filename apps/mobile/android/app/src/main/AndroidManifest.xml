@@ -46,5 +46,17 @@
         <data android:scheme="halaqa" />
       </intent-filter>
     </activity>
+
+    <!-- Installs the system's photo picker on Android versions that predate it. -->
+    <service
+      android:name="com.google.android.gms.metadata.ModuleDependencies"
+      android:enabled="false"
+      android:exported="false"
+      tools:ignore="MissingClass">
+      <intent-filter>
+        <action android:name="com.google.android.gms.metadata.MODULE_DEPENDENCIES" />
+      </intent-filter>
+      <meta-data android:name="photopicker_activity:0:required" android:value="" />
+    </service>
   </application>
 </manifest>
