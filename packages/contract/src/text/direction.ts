@@ -7,13 +7,15 @@ export function getLanguageDirection(language: Language): TextDirection {
   return language === 'ar' ? 'rtl' : 'ltr';
 }
 
-const URL_PATTERN = /https?:\/\/\S+/gi;
+/** Links, and isolated runs such as a title inside a translated label. */
+const NEUTRAL_RUN_PATTERN = /https?:\/\/\S+|\u2068[^\u2069]*/gi;
 const WORD_PATTERN = /\p{L}[\p{L}\p{M}]*/gu;
 const RTL_LETTER = /[\p{Script=Arabic}\p{Script=Hebrew}]/u;
 
 /** The script with more words wins and the first word breaks a tie. Null without letters. */
 export function detectTextDirection(text: string): TextDirection | null {
-  const words = text.replace(URL_PATTERN, ' ').match(WORD_PATTERN) ?? text.match(WORD_PATTERN);
+  const words =
+    text.replace(NEUTRAL_RUN_PATTERN, ' ').match(WORD_PATTERN) ?? text.match(WORD_PATTERN);
   if (!words) return null;
   const rtlWordCount = words.filter(word => RTL_LETTER.test(word)).length;
   const ltrWordCount = words.length - rtlWordCount;

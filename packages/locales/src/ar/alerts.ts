@@ -4,6 +4,7 @@ export const alerts = {
   note: 'ملاحظة (اختياري)',
   noteHint: '140 حرفًا على الأكثر.',
   byline: 'من الأستاذ · {{time}}',
+  summary: '{{preset}}: {{note, isolate}}',
   presets: {
     quiet_please: 'الهدوء من فضلكم',
     stay_on_topic: 'التزموا بالموضوع',

@@ -4,6 +4,7 @@ export const alerts = {
   note: 'Note (optional)',
   noteHint: 'Up to 140 characters.',
   byline: 'From the teacher · {{time}}',
+  summary: '{{preset}}: {{note, isolate}}',
   presets: {
     quiet_please: 'Quiet please',
     stay_on_topic: 'Stay on topic',

@@ -9,6 +9,7 @@ describe('detectTextDirection', () => {
     ['PDF الواجب لا يفتح عندي', 'rtl'],
     ['Is it due today?', 'ltr'],
     ['الرابط https://moodle.example.edu/course/view.php', 'rtl'],
+    ['New assignment: \u2068تمارين على الفصل الثاني\u2069', 'ltr'],
     ['12:30 👍', null],
   ])('reads %s as %s', (text, expected) => {
     expect(detectTextDirection(text)).toBe(expected);

@@ -12,7 +12,8 @@ export function getSharedFileName({ type, attachment }: Message): string | undef
 export function describeMessage(t: Translator, message: Message): string {
   if (message.state === 'deleted') return t('chat.removed');
   if (message.alertPreset) {
-    return [t(`alerts.presets.${message.alertPreset}`), message.text].filter(Boolean).join(': ');
+    const preset = t(`alerts.presets.${message.alertPreset}`);
+    return message.text ? t('alerts.summary', { preset, note: message.text }) : preset;
   }
   const systemKey = SYSTEM_KEYS.find(key => key === message.systemKey);
   if (systemKey) return t(`systemMessages.${systemKey}`, { replace: message.systemParams });
