@@ -1,3 +1,4 @@
+import { getTranslator } from '@halaqa/locales';
 import { buildSignUp, createClass, createUser } from '../support/builders';
 import { expect, LAPTOP, test } from '../support/journey';
 
@@ -14,6 +15,39 @@ test('the screens before sign-in have addresses', async ({ openApp }) => {
   await page.goForward();
   await page.reload();
   await expect(app.getButton(t('accounts.sendCode'))).toBeVisible();
+});
+
+test("the room list's address stays inside the installed app's scope", async ({
+  server,
+  openApp,
+}) => {
+  const { page, t, getText } = await openApp({ user: await createUser(server), path: '/app/' });
+  await page.reload();
+  await expect(getText(t('rooms.empty'))).toBeVisible();
+  await expect(page).toHaveURL(/\/app\/$/);
+});
+
+test('a reload asks before it discards the input of a form', async ({ server, openApp }) => {
+  const { page, t, getField } = await openApp({
+    user: await createUser(server),
+    path: '/app/support',
+  });
+  await getField(t('support.message')).pressSequentially('Unsent');
+  const dialogTypes = [];
+  page.on('dialog', dialog => {
+    dialogTypes.push(dialog.type());
+    return dialog.accept();
+  });
+  await page.reload();
+  expect(dialogTypes).toEqual(['beforeunload']);
+});
+
+test("a field's error follows a language switch", async ({ openApp }) => {
+  const { t, pressButton, getText } = await openApp({ path: '/app/sign-up' });
+  await pressButton(t('common.continue'));
+  await expect(getText(t('accounts.roleRequired'))).toBeVisible();
+  await pressButton('العربية');
+  await expect(getText(getTranslator('ar')('fieldErrors.required')).first()).toBeVisible();
 });
 
 test('an invitation survives a reload and a language switch during sign-up', async ({

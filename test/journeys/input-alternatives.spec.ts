@@ -1,5 +1,5 @@
 import { createClass, createUser } from '../support/builders';
-import { expect, test } from '../support/journey';
+import { expect, LAPTOP, test } from '../support/journey';
 import { createThreeFrameGif, sendPhoto } from '../support/media-samples';
 
 test('the space bar and the arrow keys choose a radio', async ({ openApp }) => {
@@ -29,10 +29,23 @@ test('a dropdown works by keyboard', async ({ server, openApp }) => {
   const { page, t } = await openApp({ user: await createUser(server), path: '/app/support' });
   const dropdown = page.getByRole('combobox', { name: t('support.category') });
   await dropdown.press('Enter');
-  await page.getByRole('radio', { checked: true }).press('ArrowDown');
+  await expect(page.getByRole('radio', { checked: true })).toBeFocused();
+  await page.keyboard.press('ArrowDown');
   await page.keyboard.press('Space');
   await expect(dropdown).toHaveText(t('support.categories.feedback'));
   await expect(dropdown).toHaveAttribute('aria-expanded', 'false');
+});
+
+test('Tab continues in the screen that the keyboard opened', async ({ server, openApp }) => {
+  const { teacher, room } = await createClass(server, { students: [] });
+  const path = `/app/rooms/${room.id}`;
+  const { page, t, getButton } = await openApp({ ...LAPTOP, user: teacher, path });
+  await getButton(t('assignments.title')).press('Enter');
+  await expect(
+    page.getByRole('heading', { name: t('assignments.title'), exact: true })
+  ).toBeVisible();
+  await page.keyboard.press('Tab');
+  await expect(getButton(t('common.back'))).toBeFocused();
 });
 
 test('a button zooms a photo', async ({ server, openApp }) => {

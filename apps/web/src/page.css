@@ -41,6 +41,12 @@ body :focus-visible:not(input, textarea) {
   box-shadow: inset 0 0 0 4px var(--color-background);
 }
 
+/* It only marks where Tab continues, and is not a control. */
+body [data-focus-anchor]:focus-visible {
+  outline: none;
+  box-shadow: none;
+}
+
 .insecure-origin {
   display: grid;
   flex: 1;

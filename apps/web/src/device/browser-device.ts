@@ -18,6 +18,11 @@ import { voiceRecorder } from './voice-recorder';
 export const browserDevice: Device = {
   server: { defaultUrl: location.origin, isEditable: false, allowsCleartext: false },
   keyboard: browserKeyboard,
+  guardPageUnload() {
+    const requestConfirmation = (event: BeforeUnloadEvent): void => event.preventDefault();
+    addEventListener('beforeunload', requestConfirmation);
+    return () => removeEventListener('beforeunload', requestConfirmation);
+  },
   tabs: browserTabs,
   requestPersistentStorage,
   tokenVault,

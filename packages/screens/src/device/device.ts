@@ -1,6 +1,6 @@
 /** The platform features that the screens use. Each app's entry point hands in its own. */
 import type { ComponentType, ReactNode } from 'react';
-import type { StyleProp, ViewStyle } from 'react-native';
+import type { StyleProp, View, ViewStyle } from 'react-native';
 import type { ClientDevice, LocalFile } from '@halaqa/client';
 import type { Language, WallClockTime } from '@halaqa/contract';
 import type { MediaDevice } from './media-device';
@@ -14,6 +14,8 @@ export interface ServerAddressPolicy {
 
 export interface DeviceKeyboard {
   isPhysical(): boolean;
+  /** Moves the focus to `view` if the focused control has been hidden or removed. */
+  recoverFocus(view: View): void;
   /** Skips the Escape that closes a modal. Returns the function that unsubscribes. */
   subscribeToEscape(listener: () => void): () => void;
 }
@@ -57,6 +59,8 @@ export interface Device extends ClientDevice, MediaDevice {
   locale: PlatformLocale;
   /** Unset on a phone. */
   keyboard?: DeviceKeyboard;
+  /** Makes a browser ask before it reloads or closes the page, until the result is called. */
+  guardPageUnload?: () => () => void;
   /** Asks the platform not to evict `storage`. Unset where it never does. */
   requestPersistentStorage?: () => void;
   /**

@@ -1,5 +1,5 @@
 /** A form that validates with a schema of the contract and shows the server's field errors. */
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import {
   useForm,
   type DefaultValues,
@@ -12,6 +12,7 @@ import { useTranslation } from 'react-i18next';
 import type * as z from 'zod';
 import { ApiError, parseInput, type ApiErrorCode } from '@halaqa/contract';
 import { translateError, translateFieldError } from '../i18n/error-texts';
+import { useLanguage } from '../i18n/language';
 
 interface SchemaFormOptions<Values extends FieldValues> {
   schema: z.ZodType<unknown, Values>;
@@ -33,7 +34,7 @@ export function useSchemaForm<Values extends FieldValues>(
   options: SchemaFormOptions<Values>
 ): SchemaForm<Values> {
   const { t } = useTranslation();
-  const [errorText, setErrorText] = useState<string>();
+  const [formError, setFormError] = useState<unknown>();
 
   function describeFieldErrors(error: unknown): [string, { type: string; message: string }][] {
     if (!(error instanceof ApiError)) return [];
@@ -59,7 +60,7 @@ export function useSchemaForm<Values extends FieldValues>(
   });
 
   const submit = form.handleSubmit(async values => {
-    setErrorText(undefined);
+    setFormError(undefined);
     try {
       await options.onSubmit(values);
     } catch (error) {
@@ -67,10 +68,17 @@ export function useSchemaForm<Values extends FieldValues>(
       for (const [name, fieldError] of fieldErrors) {
         form.setError(name as Path<Values>, fieldError, { shouldFocus: true });
       }
-      if (fieldErrors.length === 0) setErrorText(translateError(t, error));
+      if (fieldErrors.length === 0) setFormError(error);
     }
   });
 
-  const { isSubmitting } = form.formState;
+  const { trigger, formState } = form;
+  const { isSubmitting, isSubmitted } = formState;
+  // A field's error is stored as translated text, so a new language validates the form again.
+  const revalidateForm = useEffectEvent(() => isSubmitted && void trigger());
+  const language = useLanguage();
+  useEffect(() => void revalidateForm(), [language]);
+
+  const errorText = formError === undefined ? undefined : translateError(t, formError);
   return { ...form, submit: () => void submit(), isSubmitting, errorText };
 }

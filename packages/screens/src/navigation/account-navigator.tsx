@@ -1,5 +1,10 @@
 /** The screens behind sign-in, and the links that open them. */
-import { getPathFromState, getStateFromPath, type LinkingOptions } from '@react-navigation/native';
+import {
+  findFocusedRoute,
+  getPathFromState,
+  getStateFromPath,
+  type LinkingOptions,
+} from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ComponentType, ReactNode } from 'react';
 import { selectRoomList, type AccountState } from '@halaqa/client';
@@ -24,7 +29,13 @@ const BANNER = <ConnectionBanner />;
 const LINKING: LinkingOptions<AccountRoutes> = {
   prefixes: ['halaqa://'],
   getInitialURL: getPendingUrl,
-  getStateFromPath: (path, config) => getStateFromPath(getPathAfterSignIn(path), config),
+  getStateFromPath(path, config) {
+    const state = getStateFromPath(getPathAfterSignIn(path), config);
+    const route = state && findFocusedRoute(state);
+    // The address bar shows `route.path`, from which React Navigation strips a trailing slash.
+    if (route?.path === '/app') Object.assign(route, { path: HOME_PATH });
+    return state;
+  },
   getPathFromState: (state, config) =>
     getPathFromState(state, config).replace(/^\/app$/, HOME_PATH),
   config: {

@@ -1,7 +1,8 @@
 /** Asks before the user leaves a screen whose input would be lost. */
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useDevice } from '../app/contexts';
 import { ConfirmSheet } from '../ui';
 
 /** A screen leaves with one of these after saving. Going back never uses them. */
@@ -15,6 +16,8 @@ export function UnsavedChangesGuard({ hasChanges }: { hasChanges: boolean }): Re
     if (ACTIONS_AFTER_SAVING.includes(action.type)) navigation.dispatch(action);
     else setBlockedAction(action);
   });
+  const { guardPageUnload } = useDevice();
+  useEffect(() => (hasChanges ? guardPageUnload?.() : undefined), [guardPageUnload, hasChanges]);
   if (!blockedAction) return null;
   return (
     <ConfirmSheet

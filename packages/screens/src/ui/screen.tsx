@@ -1,7 +1,14 @@
 /** The frame of a screen: header, safe areas and room for the keyboard. */
-import { NavigationRouteContext, useNavigation } from '@react-navigation/native';
+import { NavigationRouteContext, useIsFocused, useNavigation } from '@react-navigation/native';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
-import { createContext, useContext, useEffect, type ReactNode } from 'react';
+import {
+  createContext,
+  useContext,
+  useEffect,
+  useRef,
+  type ReactNode,
+  type RefObject,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View, type ViewStyle } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
@@ -37,6 +44,18 @@ function useRouteTitle(title: string): void {
   }, [hasRoute, navigation, title]);
 }
 
+/** Returns the ref of the view that takes the keyboard focus when its screen is shown. */
+function useFocusAnchor(): RefObject<View | null> {
+  const { keyboard } = useDevice();
+  const anchorRef = useRef<View>(null);
+  const hasRoute = useContext(NavigationRouteContext) !== undefined;
+  const isShown = useIsFocused() && hasRoute;
+  useEffect(() => {
+    if (isShown && anchorRef.current) keyboard?.recoverFocus(anchorRef.current);
+  }, [isShown, keyboard]);
+  return anchorRef;
+}
+
 function Header({
   title,
   subtitle,
@@ -49,6 +68,7 @@ function Header({
   const navigation = useNavigation();
   const hasBackButton = useContext(HasBackButtonContext) && !isTab;
   useRouteTitle(title);
+  const anchorRef = useFocusAnchor();
   const titles = (
     <>
       <UserText
@@ -64,7 +84,7 @@ function Header({
   );
   return (
     <SafeAreaView edges={['top', 'left', 'right']} style={styles.headerSurface}>
-      <View style={[styles.header, !hasBackButton && styles.insetHeader]}>
+      <View ref={anchorRef} style={[styles.header, !hasBackButton && styles.insetHeader]}>
         {hasBackButton && (
           <IconButton
             icon={ArrowLeft}

@@ -4,7 +4,7 @@
  */
 import Check from 'lucide-react-native/icons/check';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import { useId, useRef, useState, type ReactNode } from 'react';
+import { useId, useImperativeHandle, useRef, useState, type ReactNode } from 'react';
 import { StatusBar, StyleSheet, View, type CellRendererProps } from 'react-native';
 import { Dropdown, type IDropdownRef } from 'react-native-element-dropdown';
 import { AppText } from './app-text';
@@ -24,10 +24,16 @@ interface Option {
 
 function OptionCell({ item, onLayout }: CellRendererProps<Option>): ReactNode {
   const styles = useStyles();
+  const optionRef = useRef<View>(null);
+  useImperativeHandle(item.controlProps.ref, () => optionRef.current as View);
+  const isTabStop = item.controlProps.tabIndex === 0;
   return (
     <DirectionView onLayout={onLayout}>
       <Touchable
         {...item.controlProps}
+        ref={optionRef}
+        // The modal focuses its backdrop when it opens, which precedes the first layout event.
+        onLayout={() => isTabStop && optionRef.current?.focus()}
         role="radio"
         aria-checked={item.isSelected}
         style={[styles.row, item.isSelected && styles.selected]}

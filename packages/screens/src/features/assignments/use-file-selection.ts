@@ -85,7 +85,7 @@ export function useFileSelection(savedFiles: Attachment[], limit: number): FileS
   return {
     files,
     refusals,
-    canAdd: files.length < limit && !currentUpload && !pick.isPending,
+    canAdd: files.length < limit && !currentUpload,
     hasChanges: files.map(getFileKey).join() !== savedFiles.map(getFileKey).join(),
     currentUpload,
     isPicking: pick.isPending,
