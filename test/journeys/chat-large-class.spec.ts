@@ -18,6 +18,26 @@ test('a swipe replies, and the quote follows its original', async ({ server, ope
   await expect(quote).toContainText('حُذفت الرسالة');
 });
 
+test('a recycled row acts on the message that it shows', async ({ server, openApp }) => {
+  const { student, room } = await createClass(server, { students: [{}] });
+  await insertMessages(server, room.id, student.id, 40);
+  const permissions = ['clipboard-read', 'clipboard-write'];
+  const { page, ...chat } = await openChat(await openApp({ user: student, permissions }));
+  const readClipboard = () => page.evaluate(() => navigator.clipboard.readText());
+  await chat.getRow('Message 40').hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, -3000);
+    await expect(chat.getRow('Message 1')).toBeInViewport({ timeout: 2000 });
+  }).toPass();
+
+  await chat.chooseMessageAction('Message 2', 'Copy text');
+  await expect.poll(readClipboard).toBe('Message 2');
+
+  await chat.longPressRow('Message 3');
+  await chat.pressSheetButton('Copy text');
+  await expect.poll(readClipboard).toBe('Message 3');
+});
+
 test('a quote leads to an original that is far back', async ({ server, openApp }) => {
   const { teacher, room } = await createClass(server, { students: [] });
   const original = await teacher.sendMessage(room.id, { text: 'Bring a calculator' });

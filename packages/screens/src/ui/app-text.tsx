@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { Platform, StyleSheet, Text, type TextProps, type TextStyle } from 'react-native';
 import { detectTextDirection, type TextDirection } from '@halaqa/contract';
 import { useDirection } from '../i18n/language';
-import { createStyles, useTheme, type ColorRole, type TextVariant } from './theme';
+import { createStyles, type ColorRole, type TextVariant } from './theme';
 
 type Alignment = 'start' | 'center' | 'end';
 
@@ -35,12 +35,17 @@ export function AppText({
 }: AppTextProps): ReactNode {
   const layoutDirection = useDirection();
   const writingDirection = direction ?? layoutDirection;
-  const textStyle = { color: useTheme().colors[color], writingDirection };
   return (
     <Text
       {...props}
       dir={writingDirection}
-      style={[useVariants()[variant], getAlignmentStyle(align, layoutDirection), textStyle, style]}
+      style={[
+        useVariants()[variant],
+        useColors()[color],
+        getAlignmentStyle(align, layoutDirection),
+        directions[writingDirection],
+        style,
+      ]}
     >
       {/* Android ignores writingDirection and follows the first strong character. */}
       {Platform.OS === 'android' && direction && DIRECTION_MARKS[direction]}
@@ -67,7 +72,17 @@ export function UserText({ text, isParagraph, children, ...props }: UserTextProp
   );
 }
 
+// react-native-web compiles a style sheet once, but an inline style on every render.
 const useVariants = createStyles(theme => theme.typography);
+const useColors = createStyles(({ colors }) =>
+  Object.fromEntries(
+    Object.entries<string>({ ...colors }).map(([role, color]) => [role, { color }])
+  )
+);
+const directions = StyleSheet.create({
+  ltr: { writingDirection: 'ltr' },
+  rtl: { writingDirection: 'rtl' },
+});
 const alignments = StyleSheet.create({
   left: { textAlign: 'left' },
   center: { textAlign: 'center' },

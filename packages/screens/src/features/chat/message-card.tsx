@@ -7,7 +7,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useFormatters } from '../../i18n/formatters';
-import { AppText, createStyles, Icon, Row, type ColorRole } from '../../ui';
+import { AppText, createStyles, Icon } from '../../ui';
 import { MessageAttachment } from '../media/message-attachment';
 import type { ChatItem } from './chat-items';
 import { LinkedText } from './lazy-linked-text';
@@ -29,48 +29,55 @@ function getStatusPlacement({ message, entry }: ChatItem): 'afterText' | 'onPict
   return isPicture ? 'onPicture' : 'inCorner';
 }
 
-function MessageStatus({ item, color }: { item: ChatItem; color: ColorRole }): ReactNode {
+function UnsentLabel({ sendState }: { sendState: 'pending' | 'failed' }): ReactNode {
   const { t } = useTranslation();
+  return t(`chat.sendStates.${sendState}`);
+}
+
+function MessageStatus({ item }: { item: ChatItem }): ReactNode {
+  const styles = useStyles();
   const { formatTime } = useFormatters();
   const sendState = getSendState(item);
+  const placement = getStatusPlacement(item);
+  const colorOnCard = item.isOwn ? 'onPrimary' : 'secondaryText';
+  const color = placement === 'onPicture' ? 'onMedia' : colorOnCard;
   return (
-    <Row gap="xs">
+    <View style={[styles.status, styles[placement]]}>
       {item.message?.pinned && <Icon source={Pin} size="small" color={color} />}
       <AppText variant="caption" color={color}>
-        {sendState === 'sent' ? formatTime(item.createdAt) : t(`chat.sendStates.${sendState}`)}
+        {sendState === 'sent' ? formatTime(item.createdAt) : <UnsentLabel sendState={sendState} />}
       </AppText>
       {item.isOwn && <Icon source={SEND_STATE_ICONS[sendState]} size="small" color={color} />}
-    </Row>
+    </View>
+  );
+}
+
+function RemovedCard(): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <View style={[styles.card, styles.removed]}>
+      <AppText variant="detail" color="secondaryText">
+        {t('chat.removed')}
+      </AppText>
+    </View>
   );
 }
 
 export function MessageCard({ item }: { item: ChatItem }): ReactNode {
-  const { t } = useTranslation();
   const styles = useStyles();
-  if (item.message?.state === 'deleted') {
-    return (
-      <View style={[styles.card, styles.removed]}>
-        <AppText variant="detail" color="secondaryText">
-          {t('chat.removed')}
-        </AppText>
-      </View>
-    );
-  }
+  if (item.message?.state === 'deleted') return <RemovedCard />;
   const { type, text, replyToId } = item.message ?? item.entry;
-  const placement = getStatusPlacement(item);
-  const statusColor = item.isOwn ? 'onPrimary' : 'secondaryText';
   return (
     <View style={[styles.card, item.isOwn ? styles.own : styles.other]}>
       {replyToId ? <ReplyQuote originalId={replyToId} reply={item} /> : null}
       {type !== 'text' && <MessageAttachment item={item} />}
       {/* The status shares a short text's line, and wraps below a long one. */}
-      <View style={placement === 'afterText' && styles.textAndStatus}>
+      <View style={getStatusPlacement(item) === 'afterText' && styles.textAndStatus}>
         {text ? (
           <LinkedText text={text} color={item.isOwn ? 'onPrimary' : 'text'} style={styles.text} />
         ) : null}
-        <View style={styles[placement]}>
-          <MessageStatus item={item} color={placement === 'onPicture' ? 'onMedia' : statusColor} />
-        </View>
+        <MessageStatus item={item} />
       </View>
     </View>
   );
@@ -96,6 +103,7 @@ const useStyles = createStyles(({ colors, spacing, radii }) => ({
     paddingVertical: spacing.xs + spacing.xxs,
   },
   text: { maxWidth: '100%', marginEnd: 'auto' },
+  status: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   afterText: { marginBottom: -spacing.xs },
   inCorner: {
     alignSelf: 'flex-end',

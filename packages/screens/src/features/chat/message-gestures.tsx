@@ -1,13 +1,15 @@
 /** A long press or a right click opens a message's menu, and a swipe replies to it. */
 import Reply from 'lucide-react-native/icons/reply';
-import { useMemo, useRef, useState, type ReactNode } from 'react';
-import { AccessibilityInfo, Animated, Platform, View } from 'react-native';
+import { memo, useMemo, useRef, useState, type ReactNode } from 'react';
+import { AccessibilityInfo, Animated, Platform, View, type ViewProps } from 'react-native';
 import { Gesture, GestureDetector, MouseButton, PointerType } from 'react-native-gesture-handler';
+import useLatestCallback from 'use-latest-callback';
 import { findPostingRestriction, type Message } from '@halaqa/contract';
 import { useDirection } from '../../i18n/language';
 import { createStyles, Icon, useIsWideLayout } from '../../ui';
 import { useParticipation } from '../rooms/room-gate';
 import { useChatCommands } from './chat-commands';
+import { RowHoverArea } from './message-menu-button';
 
 const SWIPE_ACTIVATION_DISTANCE = 16;
 const SWIPE_REPLY_DISTANCE = 48;
@@ -16,10 +18,17 @@ const MAX_VERTICAL_DISTANCE = 12;
 /** A horizontal drag on these belongs to the player's seek bar. */
 const PLAYABLE_MIME_TYPE = /^(audio|video)\//;
 
-interface MessageGesturesProps {
+interface MessageGesturesProps extends Pick<ViewProps, 'style' | 'children'> {
   /** Undefined while the message is in the outbox. */
   message: Message | undefined;
-  children: ReactNode;
+}
+
+interface GestureAreaProps extends Pick<ViewProps, 'style' | 'children'> {
+  isSent: boolean;
+  isSystem: boolean;
+  isPlayable: boolean;
+  onOpenMenu: () => void;
+  onReply: () => void;
 }
 
 async function resetOffset(offset: Animated.Value): Promise<void> {
@@ -28,9 +37,9 @@ async function resetOffset(offset: Animated.Value): Promise<void> {
   else Animated.spring(offset, { toValue: 0, bounciness: 0, useNativeDriver }).start();
 }
 
-export function MessageGestures({ message, children }: MessageGesturesProps): ReactNode {
+const GestureArea = memo(function GestureArea(props: GestureAreaProps): ReactNode {
+  const { isSent, isSystem, isPlayable, onOpenMenu, onReply, style, children } = props;
   const styles = useStyles();
-  const { openMenu, startReply } = useChatCommands();
   // Towards the start side, so that it never competes with the swipe that goes back.
   const swipeSign = useDirection() === 'rtl' ? 1 : -1;
   // On a wide window, a drag selects text.
@@ -39,23 +48,18 @@ export function MessageGestures({ message, children }: MessageGesturesProps): Re
   const [translateX] = useState(() => new Animated.Value(0));
   const [isReplyArmed, setIsReplyArmed] = useState(false);
   const isLongPress = useRef(false);
-  const hasActions =
-    message?.state === 'sent' && (message.type !== 'system' || participation.isOwner);
-  const messageId = hasActions ? message.id : undefined;
+  const hasMenu = isSent && (!isSystem || participation.isOwner);
   const canSwipe =
-    !findPostingRestriction(participation) &&
-    !isWide &&
-    message?.type !== 'system' &&
-    !PLAYABLE_MIME_TYPE.test(message?.attachment?.mimeType ?? '');
+    isSent && !isSystem && !isPlayable && !isWide && !findPostingRestriction(participation);
 
   const gesture = useMemo(() => {
     // In a browser, a key press on a button inside the message also starts these gestures.
     function showMenu({ pointerType }: { pointerType: PointerType }): void {
-      if (messageId && pointerType !== PointerType.KEY) openMenu(messageId);
+      if (hasMenu && pointerType !== PointerType.KEY) onOpenMenu();
     }
     const swipe = Gesture.Pan()
       .runOnJS(true)
-      .enabled(canSwipe && messageId !== undefined)
+      .enabled(canSwipe)
       .activeOffsetX(swipeSign * SWIPE_ACTIVATION_DISTANCE)
       .failOffsetY([-MAX_VERTICAL_DISTANCE, MAX_VERTICAL_DISTANCE])
       .onUpdate(({ translationX }) => {
@@ -65,7 +69,7 @@ export function MessageGestures({ message, children }: MessageGesturesProps): Re
       })
       .onEnd(({ translationX }, isCompleted) => {
         const isFarEnough = swipeSign * translationX >= SWIPE_REPLY_DISTANCE;
-        if (messageId && isCompleted && isFarEnough) startReply(messageId);
+        if (isCompleted && isFarEnough) onReply();
         setIsReplyArmed(false);
         void resetOffset(translateX);
       });
@@ -82,16 +86,16 @@ export function MessageGestures({ message, children }: MessageGesturesProps): Re
       .mouseButton(MouseButton.RIGHT)
       .onStart(showMenu);
     return Gesture.Race(swipe, longPress, rightClick);
-  }, [canSwipe, messageId, openMenu, startReply, swipeSign, translateX]);
+  }, [canSwipe, hasMenu, onOpenMenu, onReply, swipeSign, translateX]);
 
   return (
     <GestureDetector gesture={gesture} touchAction="pan-y" userSelect={isWide ? 'text' : 'none'}>
-      <View
+      <RowHoverArea
         collapsable={false}
         onTouchStart={() => (isLongPress.current = false)}
         // A browser would turn the release into a click on the menu that opened under the finger.
         onTouchEnd={event => isLongPress.current && event.preventDefault()}
-        style={styles.frame}
+        style={[styles.frame, style]}
       >
         {isReplyArmed && (
           <View style={styles.replyHint}>
@@ -99,8 +103,23 @@ export function MessageGestures({ message, children }: MessageGesturesProps): Re
           </View>
         )}
         <Animated.View style={{ transform: [{ translateX }] }}>{children}</Animated.View>
-      </View>
+      </RowHoverArea>
     </GestureDetector>
+  );
+});
+
+/** With the same `style` and `children`, a recycled row keeps its gesture handlers as they are. */
+export function MessageGestures({ message, ...props }: MessageGesturesProps): ReactNode {
+  const { openMenu, startReply } = useChatCommands();
+  return (
+    <GestureArea
+      {...props}
+      isSent={message?.state === 'sent'}
+      isSystem={message?.type === 'system'}
+      isPlayable={PLAYABLE_MIME_TYPE.test(message?.attachment?.mimeType ?? '')}
+      onOpenMenu={useLatestCallback(() => message && openMenu(message.id))}
+      onReply={useLatestCallback(() => message && startReply(message.id))}
+    />
   );
 }
 

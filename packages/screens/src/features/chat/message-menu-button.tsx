@@ -1,8 +1,9 @@
 /** The way to a message's menu for a mouse, a keyboard and a screen reader. */
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import { createContext, useContext, useState, type ReactNode } from 'react';
+import { createContext, memo, useContext, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type ViewProps } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import type { Message } from '@halaqa/contract';
 import { createStyles, Icon, Touchable } from '../../ui';
 import { useChatCommands } from './chat-commands';
@@ -24,24 +25,34 @@ export function RowHoverArea(props: ViewProps): ReactNode {
 }
 
 /** At rest the button is empty rather than transparent, because VoiceOver skips an opacity of 0. */
-export function MessageMenuButton({ message }: { message: Message | undefined }): ReactNode {
+function MenuIcon({ isFocused }: { isFocused: boolean }): ReactNode {
+  const isHovered = useContext(RowHoverContext);
+  return (isHovered || isFocused) && <Icon source={Ellipsis} color="secondaryText" />;
+}
+
+const MenuButton = memo(function MenuButton({ onPress }: { onPress: () => void }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { openMenu } = useChatCommands();
-  const isHovered = useContext(RowHoverContext);
   const [isFocused, setIsFocused] = useState(false);
-  if (message?.state !== 'sent') return <View style={styles.button} />;
   return (
     <Touchable
       aria-label={t('chat.messageMenu')}
-      onPress={() => openMenu(message.id)}
+      onPress={onPress}
       onFocus={() => setIsFocused(true)}
       onBlur={() => setIsFocused(false)}
       style={styles.button}
     >
-      {(isHovered || isFocused) && <Icon source={Ellipsis} color="secondaryText" />}
+      <MenuIcon isFocused={isFocused} />
     </Touchable>
   );
+});
+
+export function MessageMenuButton({ message }: { message: Message | undefined }): ReactNode {
+  const styles = useStyles();
+  const { openMenu } = useChatCommands();
+  const handlePress = useLatestCallback(() => message && openMenu(message.id));
+  if (message?.state !== 'sent') return <View style={styles.button} />;
+  return <MenuButton onPress={handlePress} />;
 }
 
 const useStyles = createStyles(({ radii, sizes }) => ({

@@ -1,9 +1,10 @@
 /** One row of the chat: its separators if any, then a banner or a sender's message. */
-import { memo, type ReactNode } from 'react';
+import { createContext, memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { shallowEqual } from 'react-redux';
 import type { Message } from '@halaqa/contract';
+import { useRequiredContext } from '../../app/contexts';
 import { useFormatters } from '../../i18n/formatters';
 import {
   AppText,
@@ -24,7 +25,7 @@ import { isBanner, type ChatItem } from './chat-items';
 import { FailedEntryActions } from './failed-entry-actions';
 import { MessageCard } from './message-card';
 import { MessageGestures } from './message-gestures';
-import { MessageMenuButton, RowHoverArea } from './message-menu-button';
+import { MessageMenuButton } from './message-menu-button';
 import { SystemMessage } from './system-message';
 
 function SenderAvatar({ userId }: { userId: string }): ReactNode {
@@ -40,10 +41,7 @@ function SenderMessage({ item }: { item: ChatItem }): ReactNode {
       {!isOwn && (
         <View style={styles.avatar}>{startsRun && <SenderAvatar userId={senderId} />}</View>
       )}
-      <Column
-        gap="xxs"
-        style={[styles.message, isWide && styles.wideMessage, isOwn && styles.ownMessage]}
-      >
+      <View style={[styles.message, isWide && styles.wideMessage, isOwn && styles.ownMessage]}>
         {!isOwn && startsRun && (
           <View style={styles.name}>
             <MemberName userId={senderId} variant="label" color={getIdentityTone(senderId)} />
@@ -54,7 +52,7 @@ function SenderMessage({ item }: { item: ChatItem }): ReactNode {
         {entry?.error && (
           <FailedEntryActions key={item.key} clientId={entry.clientId} error={entry.error} />
         )}
-      </Column>
+      </View>
       <MessageMenuButton message={message} />
     </View>
   );
@@ -94,59 +92,67 @@ function UnreadLine(): ReactNode {
   );
 }
 
+const RowItemContext = createContext<ChatItem | null>(null);
+
+function RowContent(): ReactNode {
+  const item = useRequiredContext(RowItemContext, 'RowItemContext');
+  if (item.message && isBanner(item)) return <BannerMessage message={item.message} />;
+  return <SenderMessage item={item} />;
+}
+
+/** Constant, so that a recycled row renders its content and not the gestures around it. */
+const ROW_CONTENT = <RowContent />;
+
 export const MessageRow = memo(
   function MessageRow({ item }: { item: ChatItem }): ReactNode {
     const styles = useStyles();
     const { formatDay } = useFormatters();
     return (
-      <View testID="message-row">
+      <View testID="message-row" style={(item.startsRun || isBanner(item)) && styles.runStart}>
         {item.startsDay && (
           <View style={styles.separator}>
             <Tag label={formatDay(item.createdAt)} tone="secondaryText" />
           </View>
         )}
         {item.startsUnread && <UnreadLine />}
-        <RowHoverArea
-          style={[
-            styles.body,
-            (item.startsRun || isBanner(item)) && styles.runStart,
-            item.isHighlighted && styles.highlighted,
-          ]}
-        >
-          <MessageGestures message={item.message}>
-            {item.message && isBanner(item) ? (
-              <BannerMessage message={item.message} />
-            ) : (
-              <SenderMessage item={item} />
-            )}
+        <RowItemContext value={item}>
+          <MessageGestures
+            message={item.message}
+            style={item.isHighlighted ? [styles.body, styles.highlighted] : styles.body}
+          >
+            {ROW_CONTENT}
           </MessageGestures>
-        </RowHoverArea>
+        </RowItemContext>
       </View>
     );
   },
   (previous, next) => shallowEqual(previous.item, next.item)
 );
 
-const useStyles = createStyles(({ colors, radii, spacing, sizes }) => ({
-  separator: { alignItems: 'center', paddingHorizontal: spacing.md, paddingTop: spacing.md },
+const useStyles = createStyles(({ colors, spacing, sizes }) => ({
+  separator: {
+    alignItems: 'center',
+    paddingHorizontal: spacing.md,
+    paddingTop: spacing.xs,
+    paddingBottom: spacing.sm,
+  },
   rule: { flex: 1, height: 1, opacity: 0.3, backgroundColor: colors.primary },
   body: { paddingVertical: spacing.xxs },
-  runStart: { marginTop: spacing.sm },
-  // A tinted background would lower the contrast of the tags in the row.
-  highlighted: {
-    borderRadius: radii.card,
-    outlineWidth: 2,
-    outlineOffset: -2,
-    outlineStyle: 'solid',
-    outlineColor: colors.primary,
-  },
+  runStart: { paddingTop: spacing.sm },
+  // A stronger tint would take the tags in the row below a contrast of 4.5.
+  highlighted: { backgroundColor: `${colors.primary}10` },
   banner: { paddingStart: spacing.md, paddingEnd: spacing.md },
   bannerWithMenu: { paddingEnd: 0 },
   line: { flexDirection: 'row' },
   ownLine: { flexDirection: 'row-reverse' },
   avatar: { width: AVATAR_SIZES.small, marginStart: spacing.md, marginEnd: spacing.sm },
   name: { maxWidth: '100%' },
-  message: { flexShrink: 1, maxWidth: sizes.messageWidth, alignItems: 'flex-start' },
+  message: {
+    flexShrink: 1,
+    maxWidth: sizes.messageWidth,
+    alignItems: 'flex-start',
+    gap: spacing.xxs,
+  },
   wideMessage: { maxWidth: sizes.dialogWidth },
   ownMessage: { alignItems: 'flex-end', marginEnd: spacing.md },
 }));

@@ -23,10 +23,20 @@ const LOADING_EDGE = (
   </EdgeArea>
 );
 
+function FailedEdge({ errorText, onRetry }: { errorText: string; onRetry: () => void }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Column style={useStyles().failure}>
+      <AppText variant="detail" color="secondaryText" align="center">
+        {errorText}
+      </AppText>
+      <Button variant="plain" label={t('common.retry')} onPress={onRetry} />
+    </Column>
+  );
+}
+
 /** `loadPage` is undefined if nothing lies beyond this end. */
 export function useHistoryEdge(loadPage: (() => Promise<void>) | undefined): HistoryEdge {
-  const { t } = useTranslation();
-  const styles = useStyles();
   const [errorText, setErrorText] = useState<string>();
   const action = useAction(async () => {
     setErrorText(undefined);
@@ -37,15 +47,7 @@ export function useHistoryEdge(loadPage: (() => Promise<void>) | undefined): His
   if (!loadPage) return { load, indicator: null };
   if (errorText === undefined)
     return { load, indicator: action.isPending ? LOADING_EDGE : IDLE_EDGE };
-  const indicator = (
-    <Column style={styles.failure}>
-      <AppText variant="detail" color="secondaryText" align="center">
-        {errorText}
-      </AppText>
-      <Button variant="plain" label={t('common.retry')} onPress={load} />
-    </Column>
-  );
-  return { load, indicator };
+  return { load, indicator: <FailedEdge errorText={errorText} onRetry={load} /> };
 }
 
 const useStyles = createStyles(({ spacing }) => ({
