@@ -1,17 +1,26 @@
 /** The floating button that leads to the newest message, with the number still unread. */
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { Column, CountBadge, createStyles, IconButton } from '../../ui';
 import { useRoomSelector } from '../rooms/room-gate';
 
-export function JumpToLatest({ onPress }: { onPress: () => void }): ReactNode {
+interface JumpToLatestProps {
+  onPress: () => void;
+}
+
+export const JumpToLatest = memo(function JumpToLatest({ onPress }: JumpToLatestProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const count = useRoomSelector(room => room.unreadCount);
   return (
-    <Column gap="xs" style={styles.frame}>
-      {count > 0 && <CountBadge count={count} label={t('rooms.unreadCount', { count })} />}
+    <Column gap="xxs" style={styles.frame}>
+      {count > 0 && (
+        <View style={styles.badgeOutline}>
+          <CountBadge count={count} label={t('rooms.unreadCount', { count })} />
+        </View>
+      )}
       <IconButton
         icon={ChevronDown}
         label={t('chat.jumpToLatest')}
@@ -20,10 +29,16 @@ export function JumpToLatest({ onPress }: { onPress: () => void }): ReactNode {
       />
     </Column>
   );
-}
+});
 
-const useStyles = createStyles(({ colors, spacing }) => ({
+const useStyles = createStyles(({ colors, radii, spacing }) => ({
   frame: { position: 'absolute', end: spacing.md, bottom: spacing.md, alignItems: 'center' },
+  // The badge has the colour of the user's own messages, which pass under it.
+  badgeOutline: {
+    padding: spacing.xxs,
+    borderRadius: radii.full,
+    backgroundColor: colors.background,
+  },
   button: {
     borderWidth: 1,
     borderColor: colors.divider,
