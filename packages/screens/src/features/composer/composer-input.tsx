@@ -1,14 +1,22 @@
 /** The composer's text field. It grows with its text, up to four lines. */
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useImperativeHandle, useRef, useState, type ReactNode } from 'react';
+import {
+  useEffect,
+  useImperativeHandle,
+  useRef,
+  useState,
+  useSyncExternalStore,
+  type ReactNode,
+} from 'react';
 import { View, type TextInput, type TextInputKeyPressEvent } from 'react-native';
 import { useDevice } from '../../app/contexts';
 import { AppText, BareTextInput, createStyles, type BareTextInputProps } from '../../ui';
+import type { TextStore } from './text-store';
 
 const MAX_VISIBLE_LINES = 4;
 
-interface ComposerInputProps extends BareTextInputProps {
-  value: string;
+interface ComposerInputProps extends Omit<BareTextInputProps, 'value'> {
+  textStore: TextStore;
   onEnter: () => void;
 }
 
@@ -18,16 +26,22 @@ function isSendShortcut({ nativeEvent }: TextInputKeyPressEvent): boolean {
   return key === 'Enter' && shiftKey === false && !isComposing;
 }
 
-export function ComposerInput({ ref, onEnter, ...props }: ComposerInputProps): ReactNode {
+export function ComposerInput({
+  ref,
+  textStore,
+  onEnter,
+  ...props
+}: ComposerInputProps): ReactNode {
   const styles = useStyles();
+  const text = useSyncExternalStore(textStore.subscribe, textStore.getText);
   const { keyboard } = useDevice();
   const inputRef = useRef<TextInput>(null);
   useImperativeHandle(ref, () => inputRef.current as TextInput, []);
   // A browser would put the caret before a restored draft. It applies this selection only once.
-  const [initialSelection] = useState(keyboard && { start: props.value.length });
+  const [initialSelection] = useState(keyboard && { start: text.length });
 
   // The field empties on sending, when the Send button may have taken the focus.
-  const isEmpty = props.value === '';
+  const isEmpty = text === '';
   const isScreenFocused = useIsFocused();
   useEffect(() => {
     if (isScreenFocused && keyboard?.isPhysical()) inputRef.current?.focus();
@@ -43,11 +57,12 @@ export function ComposerInput({ ref, onEnter, ...props }: ComposerInputProps): R
     <View style={styles.box}>
       {/* An invisible copy of the text gives the field the same height on every platform. */}
       <AppText aria-hidden numberOfLines={MAX_VISIBLE_LINES} style={styles.sizer}>
-        {`${props.value}\u200B`}
+        {`${text}\u200B`}
       </AppText>
       <BareTextInput
         {...props}
         ref={inputRef}
+        value={text}
         selection={initialSelection}
         multiline
         onKeyPress={handleKeyPress}

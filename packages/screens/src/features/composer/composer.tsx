@@ -1,7 +1,7 @@
 /** Where a member writes, or the reason why they cannot. */
 import Lock from 'lucide-react-native/icons/lock';
 import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
-import { memo, useEffect, useState, type ReactNode, type Ref } from 'react';
+import { memo, useEffect, useState, useSyncExternalStore, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
 import { findPostingRestriction, isBlank, MessageTextSchema, parseInput } from '@halaqa/contract';
@@ -16,6 +16,7 @@ import { ComposerInput } from './composer-input';
 import type { QueueFile } from './outgoing-files';
 import { RecordButton } from './record-button';
 import { RecordingBar } from './recording-bar';
+import { createTextStore } from './text-store';
 import { useVoiceNote } from './use-voice-note';
 
 /** Send stays this long after a press, so that a double tap cannot start the microphone. */
@@ -34,7 +35,9 @@ function ComposerForm({ inputRef, replyToId, onQueued }: ComposerProps): ReactNo
   const showToast = useToast();
   const roomId = useRoomId();
   const { outbox, drafts } = useAccount();
-  const [text, setText] = useState(() => drafts.get(roomId));
+  const [textStore] = useState(() => createTextStore(drafts.get(roomId)));
+  const { getText, setText } = textStore;
+  const hasText = useSyncExternalStore(textStore.subscribe, () => !isBlank(getText()));
   const [hasJustSent, setHasJustSent] = useState(false);
   useEffect(() => {
     if (!hasJustSent) return undefined;
@@ -55,6 +58,7 @@ function ComposerForm({ inputRef, replyToId, onQueued }: ComposerProps): ReactNo
   }
 
   async function sendText(): Promise<void> {
+    const text = getText();
     if (isBlank(text)) return;
     // The field empties at once for the next message; the stored draft covers the text until the
     // outbox holds it.
@@ -70,7 +74,7 @@ function ComposerForm({ inputRef, replyToId, onQueued }: ComposerProps): ReactNo
       if (drafts.get(roomId) === text) drafts.save(roomId, '');
       onQueued?.();
     } catch (error) {
-      setText(typedSince => text + typedSince);
+      setText(text + getText());
       showToast({ text: translateError(t, error), tone: 'danger' });
     }
   }
@@ -83,21 +87,21 @@ function ComposerForm({ inputRef, replyToId, onQueued }: ComposerProps): ReactNo
           <AttachButton
             disabled={hasRecording}
             queueFile={queueFile}
-            onUnsentCaption={caption => changeText(`${text} ${caption}`.trim())}
+            onUnsentCaption={caption => changeText(`${getText()} ${caption}`.trim())}
           />
           <ComposerInput
             ref={inputRef}
             tabIndex={hasRecording ? -1 : 0}
             aria-label={t('composer.placeholder')}
             placeholder={t('composer.placeholder')}
-            value={text}
+            textStore={textStore}
             onChangeText={changeText}
             onEnter={() => void sendText()}
           />
         </Row>
         {hasRecording && <RecordingBar voice={voice} />}
       </Column>
-      {hasRecording || (isBlank(text) && !hasJustSent) ? (
+      {hasRecording || (!hasText && !hasJustSent) ? (
         <RecordButton voice={voice} />
       ) : (
         <IconButton
