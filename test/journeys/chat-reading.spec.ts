@@ -38,6 +38,21 @@ test('a catch-up stops at the first missed message', async ({ server, openApp })
   await expect(chat.getRow('Message 1')).toBeInViewport();
 });
 
+test('the list follows a burst of messages to its end', async ({ server, openApp }) => {
+  const { teacher, student, room } = await createClass(server, { students: [{}] });
+  await insertMessages(server, room.id, student.id, 30);
+  const chat = await openChat(await openApp({ user: student }));
+  await teacher.sendMessage(room.id, { text: 'Line 0' });
+  await expect(chat.getRow('Line 0')).toBeInViewport();
+
+  for (let lineNumber = 1; lineNumber <= 30; lineNumber += 1) {
+    await teacher.sendMessage(room.id, { text: `Line ${lineNumber}` });
+  }
+
+  await expect(chat.getRow('Line 30')).toBeInViewport();
+  await expect.poll(async () => (await student.get(`/rooms/${room.id}`)).unreadCount).toBe(0);
+});
+
 test('a new message does not move a reader who has scrolled up', async ({ server, openApp }) => {
   const { teacher, student, room } = await createClass(server, { students: [{}] });
   await insertMessages(server, room.id, student.id, 30);

@@ -3,6 +3,7 @@ import {
   combineSlices,
   configureStore,
   createListenerMiddleware,
+  isAnyOf,
   type ListenerMiddlewareInstance,
   type Store,
 } from '@reduxjs/toolkit';
@@ -12,7 +13,16 @@ import { downloadsSlice } from './downloads/downloads-slice';
 import { outboxSlice } from './outbox/outbox-slice';
 import { profileSlice } from './profile/profile-slice';
 import { queryCache } from './queries/query-cache';
-import { roomsSlice } from './rooms/rooms-slice';
+import { roomActions, roomsSlice } from './rooms/rooms-slice';
+import { throttleSubscribers, type ThrottleOptions } from './subscriber-throttle';
+
+/** Most of the cost of showing new messages is per update of the list, and not per message. */
+const ROOM_UPDATE_THROTTLE: ThrottleOptions = {
+  isThrottled: isAnyOf(roomActions.eventReceived, roomActions.readPositionAdvanced),
+  intervalMs: 250,
+  // Below the eight messages at once that the chat takes for a backlog, and does not follow.
+  maxPendingCount: 7,
+};
 
 const reducer = combineSlices(
   clockSlice,
@@ -41,6 +51,8 @@ export function createAccountStore(preloadedState: Partial<AccountState>): {
       getDefaultMiddleware({ immutableCheck: false, serializableCheck: false })
         .prepend(listeners.middleware)
         .concat(queryCache.middleware),
+    enhancers: getDefaultEnhancers =>
+      getDefaultEnhancers().concat(throttleSubscribers(ROOM_UPDATE_THROTTLE)),
   });
   return { store, listeners };
 }

@@ -8,6 +8,8 @@ import type { AccountState } from '../store';
 import type { AccountStorage } from './account-storage';
 
 const WRITE_DELAY_MS = 500;
+/** A write waits for a pause in the changes, but for no more than this many delays. */
+const MAX_DELAY_COUNT = 10;
 const MAX_STORED_MESSAGES = 150;
 /** At up to 3 bytes per character this stays below the 2 MB that Android can read back. */
 const MAX_STORED_CHARACTERS = 600_000;
@@ -59,7 +61,11 @@ export function persistCache({ store, listeners, storage }: AccountContext): () 
     predicate: (_action, state) => state.rooms.byId !== savedRooms,
     async effect(_action, listener) {
       listener.unsubscribe();
-      await listener.delay(WRITE_DELAY_MS);
+      for (let delayCount = 0; delayCount < MAX_DELAY_COUNT; delayCount += 1) {
+        const roomsBeforeDelay = store.getState().rooms.byId;
+        await listener.delay(WRITE_DELAY_MS);
+        if (store.getState().rooms.byId === roomsBeforeDelay) break;
+      }
       listener.subscribe();
       await saveRooms();
     },
