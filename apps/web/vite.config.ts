@@ -53,6 +53,15 @@ const extensions = [
   '.json',
 ];
 
+const alias = [
+  { find: /^react-native$/, replacement: 'react-native-web' },
+  // The entry that Metro takes. Its `module` entry is CommonJS, which keeps all of react-native-web.
+  {
+    find: /^react-native-responsive-dimensions$/,
+    replacement: 'react-native-responsive-dimensions/src/index.ts',
+  },
+];
+
 /** Adds the script of the entry point that `PUSH_SERVICE` chooses to `index.html`. */
 function injectEntryPoint(): Plugin {
   let src: string;
@@ -89,7 +98,7 @@ export default defineConfig(({ mode }) => ({
     global: 'globalThis',
     'process.env.EXPO_OS': JSON.stringify('web'),
   },
-  resolve: { alias: [{ find: /^react-native$/, replacement: 'react-native-web' }], extensions },
+  resolve: { alias, extensions },
   // shimMissingExports is for libraries that import types as if they were values.
   optimizeDeps: {
     // index.html names no script to scan, and a dependency found late reloads the page.
@@ -99,6 +108,8 @@ export default defineConfig(({ mode }) => ({
   build: {
     chunkSizeWarningLimit: 2000,
     modulePreload: { polyfill: false },
+    // The icons of its header, which the app never shows, would be part of the first script.
+    assetsInlineLimit: filePath => (filePath.includes('@react-navigation') ? false : undefined),
     rolldownOptions: {
       shimMissingExports: true,
       // gesture-handler requires it only optionally, and the screens' gestures run without it.
