@@ -5,7 +5,7 @@ import type { ErrorPayload } from '@halaqa/contract';
 import { useAccount } from '../../app/contexts';
 import { useAction } from '../../hooks/use-action';
 import { translateErrorPayload } from '../../i18n/error-texts';
-import { AppText, Button, Column, Row } from '../../ui';
+import { AppText, Button, Column, createStyles, Row } from '../../ui';
 
 export function FailedEntryActions({
   clientId,
@@ -19,7 +19,7 @@ export function FailedEntryActions({
   const retry = useAction(() => outbox.retry(clientId));
   const discard = useAction(() => outbox.discard(clientId));
   return (
-    <Column gap="xs">
+    <Column gap="xs" style={useStyles().actions}>
       <AppText role="alert" variant="detail" color="danger">
         {translateErrorPayload(t, error)}
       </AppText>
@@ -30,3 +30,5 @@ export function FailedEntryActions({
     </Column>
   );
 }
+
+const useStyles = createStyles(({ spacing }) => ({ actions: { paddingBottom: spacing.md } }));

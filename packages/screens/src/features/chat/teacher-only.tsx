@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { roomEndpoints } from '@halaqa/contract';
 import { useAccount } from '../../app/contexts';
 import { useAction } from '../../hooks/use-action';
-import { AppText, Button, Column, createStyles, Icon, Row } from '../../ui';
+import { AppText, Button, createStyles, Icon, Row } from '../../ui';
 import { useParticipation, useRoomId } from '../rooms/room-gate';
 
 export function useSetTeacherOnly(): (teacherOnly: boolean) => Promise<void> {
@@ -23,13 +23,13 @@ export function TeacherOnlyBar(): ReactNode {
   const setTeacherOnly = useAction(useSetTeacherOnly());
   if (!isOwner || !teacherOnly || archived) return null;
   return (
-    <Row style={styles.bar}>
-      <Icon source={Lock} size="small" color="secondaryText" />
-      <Column fill>
-        <AppText variant="detail" color="secondaryText">
+    <Row wrap style={styles.bar}>
+      <Row style={styles.label}>
+        <Icon source={Lock} size="small" color="secondaryText" />
+        <AppText variant="detail" color="secondaryText" style={styles.label}>
           {t('teacherOnly.active')}
         </AppText>
-      </Column>
+      </Row>
       <Button
         variant="plain"
         label={t('teacherOnly.end')}
@@ -42,9 +42,11 @@ export function TeacherOnlyBar(): ReactNode {
 
 const useStyles = createStyles(({ colors, spacing }) => ({
   bar: {
+    justifyContent: 'flex-end',
     paddingStart: spacing.lg,
     borderTopWidth: 1,
     borderColor: colors.divider,
     backgroundColor: colors.surface,
   },
+  label: { flexGrow: 1, flexShrink: 1 },
 }));

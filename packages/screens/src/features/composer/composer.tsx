@@ -81,7 +81,7 @@ function ComposerForm({ inputRef, replyToId, onQueued }: ComposerProps): ReactNo
 
   return (
     <Row style={styles.bar}>
-      <Column fill>
+      <Column fill style={!hasRecording && styles.raised}>
         {/* The field stays mounted, so that a closing keyboard cannot move the held microphone. */}
         <Row aria-hidden={hasRecording} style={[styles.field, hasRecording && styles.covered]}>
           <AttachButton
@@ -142,6 +142,8 @@ const useStyles = createStyles(({ colors, spacing }) => ({
     borderColor: colors.divider,
   },
   field: { alignItems: 'flex-end' },
+  // The drop target covers the microphone, but the held microphone slides over the recording bar.
+  raised: { zIndex: 1 },
   covered: { opacity: 0 },
   restricted: { alignItems: 'center', justifyContent: 'center', padding: spacing.lg },
   reason: { flexShrink: 1 },

@@ -17,11 +17,13 @@ export function DropOverlay(): ReactNode {
   );
 }
 
-const useStyles = createStyles(({ colors, spacing, radii }) => ({
+const useStyles = createStyles(({ colors, spacing, radii, sizes }) => ({
   target: {
     position: 'absolute',
     bottom: 0,
-    width: '100%',
+    // Its parent is the field's row, and it also covers the buttons at both ends of that.
+    start: -spacing.xs,
+    end: -(sizes.control + spacing.sm),
     zIndex: 1,
     alignItems: 'center',
     gap: spacing.md,
