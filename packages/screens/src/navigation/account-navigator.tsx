@@ -2,7 +2,7 @@
 import { getPathFromState, getStateFromPath, type LinkingOptions } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ComponentType, ReactNode } from 'react';
-import { selectRoomList, type AccountState } from '@halaqa/client';
+import { selectRoomList, selectViewedRoomId, type AccountState } from '@halaqa/client';
 import { useAccountSelector } from '../app/contexts';
 import { ConnectionBanner } from '../features/connection/connection-banner';
 import { NotificationRouter } from '../features/notifications/notification-router';
@@ -37,9 +37,10 @@ const LINKING: LinkingOptions<AccountRoutes> = {
   },
 };
 
+/** Leaves out the chat on screen, whose count rises and falls with every message. */
 function selectUnmutedUnreadCount(state: AccountState): number {
   return selectRoomList(state)
-    .filter(({ summary }) => !summary.muted)
+    .filter(({ summary }) => !summary.muted && summary.id !== selectViewedRoomId(state))
     .reduce((total, { summary }) => total + summary.unreadCount, 0);
 }
 
