@@ -30,6 +30,7 @@ const PHONE_ONLY_LIBRARIES = [
   'react-native-keyboard-controller',
   'react-native-keychain',
   'react-native-nitro-sound',
+  'react-native-responsive-dimensions',
   'react-native-share',
   'react-native-video',
 ];

@@ -53,15 +53,6 @@ const extensions = [
   '.json',
 ];
 
-const alias = [
-  { find: /^react-native$/, replacement: 'react-native-web' },
-  // The entry that Metro takes. Its `module` entry is CommonJS, which keeps all of react-native-web.
-  {
-    find: /^react-native-responsive-dimensions$/,
-    replacement: 'react-native-responsive-dimensions/src/index.ts',
-  },
-];
-
 /** Adds the script of the entry point that `PUSH_SERVICE` chooses to `index.html`. */
 function injectEntryPoint(): Plugin {
   let src: string;
@@ -98,7 +89,7 @@ export default defineConfig(({ mode }) => ({
     global: 'globalThis',
     'process.env.EXPO_OS': JSON.stringify('web'),
   },
-  resolve: { alias, extensions },
+  resolve: { alias: [{ find: /^react-native$/, replacement: 'react-native-web' }], extensions },
   // shimMissingExports is for libraries that import types as if they were values.
   optimizeDeps: {
     // index.html names no script to scan, and a dependency found late reloads the page.

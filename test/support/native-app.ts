@@ -2,6 +2,7 @@
 import { configure, render, screen, userEvent } from '@testing-library/react-native';
 import { createElement } from 'react';
 import { View } from 'react-native';
+import { responsiveHeight } from 'react-native-responsive-dimensions';
 import { startClient } from '@halaqa/client';
 import { HalaqaApp } from '@halaqa/screens';
 import type { TestUser } from './builders';
@@ -15,6 +16,7 @@ export function createScreenDevice(server: TestServer) {
     ...createMemoryDevice(),
     server: { defaultUrl: server.url, isEditable: true, allowsCleartext: true },
     locale: { apply() {}, async reloadIfNeeded() {} },
+    getResponsiveHeight: responsiveHeight,
     pickPhotos: async () => [],
     canShareFile: () => true,
     voiceRecorder: { recordsInBackground: false },

@@ -3,6 +3,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import Clipboard from '@react-native-clipboard/clipboard';
 import { Linking } from 'react-native';
 import { getTimeZone } from 'react-native-localize';
+import { responsiveHeight } from 'react-native-responsive-dimensions';
 import type { Device } from '@halaqa/screens';
 import { DateTimeInput } from './date-time-input';
 import { pickDocuments } from './document-picker';
@@ -39,6 +40,7 @@ export const phoneDevice: Device = {
   VideoPlayer,
   locale: phoneLocale,
   getTimeZone,
+  getResponsiveHeight: responsiveHeight,
   pickPhotos,
   openSettings: () => Linking.openSettings(),
   pickDocuments,

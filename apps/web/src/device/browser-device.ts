@@ -38,6 +38,8 @@ export const browserDevice: Device = {
     reloadIfNeeded: () => Promise.resolve(),
   },
   getTimeZone,
+  // The phone's library is CommonJS, and would keep all of react-native-web in the first load.
+  getResponsiveHeight: percent => (innerHeight * percent) / 100,
   pickPhotos,
   pickDocuments,
   copyText: text => navigator.clipboard.writeText(text),

@@ -55,6 +55,8 @@ export interface Device extends ClientDevice, MediaDevice {
   /** Whether the system opens the app for a `halaqa://` address. */
   handlesAppUrlScheme?: boolean;
   locale: PlatformLocale;
+  /** Returns `percent` of the window's height, in points. */
+  getResponsiveHeight: (percent: number) => number;
   /** Unset on a phone. */
   keyboard?: DeviceKeyboard;
   /** Asks the platform not to evict `storage`. Unset where it never does. */

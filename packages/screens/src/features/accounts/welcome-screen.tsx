@@ -3,7 +3,6 @@ import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import Server from 'lucide-react-native/icons/server';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { responsiveHeight } from 'react-native-responsive-dimensions';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { useDevice, usePreferences } from '../../app/contexts';
 import { usePendingUrl } from '../../navigation/pending-url';
@@ -75,7 +74,7 @@ export function WelcomeScreen(): ReactNode {
   const styles = useStyles();
   const navigation = useAppNavigation();
   const isWide = useIsWideLayout();
-  const { server } = useDevice();
+  const { server, getResponsiveHeight } = useDevice();
   const { serverUrl } = usePreferences();
   const invitation = parseInvitationUrl(usePendingUrl());
   const [isEditingServer, setIsEditingServer] = useState(false);
@@ -86,7 +85,7 @@ export function WelcomeScreen(): ReactNode {
           <Column style={styles.language}>
             <LanguageSwitch />
           </Column>
-          {!isWide && <Brand logoSize={responsiveHeight(LOGO_HEIGHT_PERCENT)} />}
+          {!isWide && <Brand logoSize={getResponsiveHeight(LOGO_HEIGHT_PERCENT)} />}
           <Column gap="xl" style={isWide && styles.centered}>
             {invitation ? <PendingInvitationCard invitation={invitation} /> : <Benefits />}
             <Column gap="xs">
@@ -112,7 +111,7 @@ export function WelcomeScreen(): ReactNode {
                 />
               )}
             </Column>
-          </Column>{' '}
+          </Column>
         </Column>
       </ScreenScroll>
       {isEditingServer && <ServerAddressSheet onClose={() => setIsEditingServer(false)} />}
