@@ -99,6 +99,8 @@ export default defineConfig(({ mode }) => ({
   build: {
     chunkSizeWarningLimit: 2000,
     modulePreload: { polyfill: false },
+    // The icons of its header, which the app never shows, would be part of the first script.
+    assetsInlineLimit: filePath => (filePath.includes('@react-navigation') ? false : undefined),
     rolldownOptions: {
       shimMissingExports: true,
       // gesture-handler requires it only optionally, and the screens' gestures run without it.

@@ -2,6 +2,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Linking } from 'react-native';
 import { getTimeZone } from 'react-native-localize';
+import { responsiveHeight } from 'react-native-responsive-dimensions';
 import type { Device } from '@halaqa/screens';
 import { copyText } from './clipboard';
 import { DateTimeInput } from './date-time-input';
@@ -39,6 +40,7 @@ export const phoneDevice: Device = {
   VideoPlayer,
   locale: phoneLocale,
   getTimeZone,
+  getResponsiveHeight: responsiveHeight,
   pickPhotos,
   openSettings: () => Linking.openSettings(),
   pickDocuments,

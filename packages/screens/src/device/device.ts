@@ -57,6 +57,8 @@ export interface Device extends ClientDevice, MediaDevice {
   /** Whether the system opens the app for a `halaqa://` address. */
   handlesAppUrlScheme?: boolean;
   locale: PlatformLocale;
+  /** Returns `percent` of the window's height, in points. */
+  getResponsiveHeight: (percent: number) => number;
   /** Unset on a phone. */
   keyboard?: DeviceKeyboard;
   /** Makes a browser ask before it reloads or closes the page, until the result is called. */
