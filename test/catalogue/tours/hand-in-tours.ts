@@ -23,7 +23,7 @@ export const HAND_IN_TOURS: Tour[] = [
   {
     name: 'moodle-hand-in',
     person: 'student',
-    async run({ page, t, openPath, showScene, getText, network }, { moodleAssignment, texts }) {
+    async run({ page, t, openPath, showScene, network }, { moodleAssignment, texts }) {
       let currentOverrides = {};
       await page.route(`${network.url}/assignments/*/moodle`, async route => {
         const { assignment } = await (await route.fetch()).json();
@@ -33,9 +33,7 @@ export const HAND_IN_TOURS: Tour[] = [
       for (const [sceneName, overrides] of Object.entries(buildOverrides(texts))) {
         currentOverrides = overrides;
         await page.reload();
-        const reasonText = getText(t(`moodleHandIn.reasons.${overrides.myHandIn.reason}`));
-        await reasonText.evaluate(element => element.scrollIntoView({ block: 'center' }));
-        await showScene(sceneName);
+        await showScene(sceneName, t(`moodleHandIn.reasons.${overrides.myHandIn.reason}`));
       }
       await page.unrouteAll({ behavior: 'ignoreErrors' });
     },

@@ -8,5 +8,5 @@ export const support = {
   removeScreenshot: 'إزالة لقطة الشاشة',
   send: 'إرسال',
   sent: 'شكرًا لك',
-  sentDescription: 'أُرسلت رسالتك، وسيصلك أي رد على {{email, isolate}}.',
+  sentDescription: 'أُرسلت رسالتك، وسيصلك أي رد على {{email, isolate}}',
 };

@@ -21,7 +21,7 @@ export const submissions = {
   omitFile: 'Submit without it',
   omitFileTitle: 'Leave this file out?',
   omitFileMessage: 'Your other files will be submitted without {{name, isolate}}.',
-  discard: 'Cancel submission',
+  discard: 'Discard submission',
   discardTitle: 'Discard this submission?',
   discardMessage:
     'It will not be sent. You will need to choose the files, or take the photos, again.',

@@ -92,6 +92,7 @@ export function IconButton({
 
 const useStyles = createStyles(({ colors, spacing, radii, sizes }) => ({
   button: {
+    minWidth: 80,
     minHeight: sizes.control,
     flexDirection: 'row',
     alignItems: 'center',

@@ -6,6 +6,7 @@ export * from './choice-row';
 export * from './confirm-sheet';
 export * from './direction-view';
 export * from './field';
+export * from './floating-surface';
 export * from './form';
 export * from './icon';
 export * from './lazy-component';

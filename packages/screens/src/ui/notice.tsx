@@ -33,7 +33,7 @@ export function Notice({
     <Row
       role={tone === 'danger' ? 'alert' : undefined}
       gap="md"
-      style={[styles.notice, { backgroundColor }]}
+      style={[styles.notice, tone === 'warning' && styles.warning, { backgroundColor }]}
     >
       <Icon source={icon} color={tone} />
       <AppText variant="detail" style={styles.text}>
@@ -43,7 +43,9 @@ export function Notice({
   );
 }
 
-const useStyles = createStyles(({ spacing, radii }) => ({
+const useStyles = createStyles(({ colors, isDark, spacing, radii }) => ({
+  // Its amber wash turns grey on navy.
+  warning: { borderWidth: isDark ? 1 : 0, borderColor: colors.warning },
   notice: { padding: spacing.md, borderRadius: radii.control },
   // Without a minimum width, a browser lets a long address overflow instead of breaking it.
   text: { flex: 1, minWidth: 0 },

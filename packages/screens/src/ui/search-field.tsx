@@ -13,6 +13,7 @@ interface SearchFieldProps {
   label: string;
   value: string;
   onChangeText: (text: string) => void;
+  onFocus?: () => void;
   autoFocus?: boolean;
 }
 

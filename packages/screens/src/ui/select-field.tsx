@@ -11,6 +11,7 @@ import { AppText } from './app-text';
 import type { ChoiceProps } from './choice-row';
 import { DirectionView } from './direction-view';
 import { Field, useFieldStyles, type FieldProps } from './field';
+import { getFloatingSurfaceStyle } from './floating-surface';
 import { Icon } from './icon';
 import { createStyles, getWashColor } from './theme';
 import { Touchable, type TouchableProps } from './touchable';
@@ -116,7 +117,7 @@ export function SelectField<Value extends string>({
   );
 }
 
-const useStyles = createStyles(({ colors, spacing, radii, sizes }) => ({
+const useStyles = createStyles(({ colors, isDark, spacing, radii, sizes }) => ({
   // Hidden visibility removes the library's trigger from a browser's tab order.
   anchor: { opacity: 0, visibility: 'hidden' },
   list: {
@@ -124,10 +125,8 @@ const useStyles = createStyles(({ colors, spacing, radii, sizes }) => ({
     top: spacing.xs - (StatusBar.currentHeight ?? 0),
     overflow: 'hidden',
     borderRadius: radii.control,
-    borderWidth: 1,
+    ...getFloatingSurfaceStyle({ colors, isDark }),
     borderColor: colors.outline,
-    backgroundColor: colors.surface,
-    boxShadow: `0 10px 24px -8px ${colors.scrim}`,
   },
   row: {
     minHeight: sizes.control,

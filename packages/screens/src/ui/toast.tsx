@@ -4,6 +4,7 @@ import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useRequiredContext } from '../app/contexts';
 import { AppText } from './app-text';
+import { getFloatingSurfaceStyle } from './floating-surface';
 import { Icon } from './icon';
 import { TONE_ICONS, type NoticeProps } from './notice';
 import { createStyles } from './theme';
@@ -68,13 +69,13 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactNode 
   );
 }
 
-const useStyles = createStyles(({ colors, spacing, radii, sizes }) => ({
+const useStyles = createStyles(({ colors, isDark, spacing, radii, sizes }) => ({
   region: {
     position: 'absolute',
     start: spacing.lg,
     end: spacing.lg,
     alignItems: 'center',
-    marginTop: spacing.sm,
+    marginTop: sizes.header + spacing.sm,
     pointerEvents: 'box-none',
   },
   toast: {
@@ -86,10 +87,7 @@ const useStyles = createStyles(({ colors, spacing, radii, sizes }) => ({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
     borderRadius: radii.pill,
-    borderWidth: 1,
-    borderColor: colors.divider,
-    backgroundColor: colors.surface,
-    boxShadow: `0 6px 20px -8px ${colors.scrim}`,
+    ...getFloatingSurfaceStyle({ colors, isDark }),
   },
   passThrough: { pointerEvents: 'none' },
   text: { flexShrink: 1 },

@@ -47,6 +47,7 @@ export async function renderUnsubscribePage(
       </head>
       <body>
         <main>
+          <img src="/app/icon-192.png" alt="${t('common.appName')}" width="64" height="64" />
           <h1>${t(`notifications.unsubscribePage.${step}.title`)}</h1>
           <p>${t(`notifications.unsubscribePage.${step}.body`)}</p>
           ${step === 'confirm' && form}

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Assignment } from '@halaqa/contract';
 import { EmptyState, Screen } from '../../ui';
+import { BackToRoomsButton } from '../rooms/back-to-rooms-button';
 import { RoomGate, useRoomContent } from '../rooms/room-gate';
 
 interface AssignmentGateProps {
@@ -20,7 +21,9 @@ function CachedAssignment({ assignmentId, children }: AssignmentGateProps): Reac
   if (assignment) return children(assignment);
   return (
     <Screen title={t('assignments.assignment')}>
-      <EmptyState icon={ClipboardX} title={t('assignments.missing')} />
+      <EmptyState icon={ClipboardX} title={t('assignments.missing')}>
+        <BackToRoomsButton />
+      </EmptyState>
     </Screen>
   );
 }

@@ -15,20 +15,24 @@ export function FailedEntryActions({
   error: ErrorPayload;
 }): ReactNode {
   const { t } = useTranslation();
+  const styles = useStyles();
   const { outbox } = useAccount();
   const retry = useAction(() => outbox.retry(clientId));
   const discard = useAction(() => outbox.discard(clientId));
   return (
-    <Column gap="xs" style={useStyles().actions}>
-      <AppText role="alert" variant="detail" color="danger">
+    <Column gap="xs" style={styles.actions}>
+      <AppText role="alert" variant="detail" color="danger" align="end">
         {translateErrorPayload(t, error)}
       </AppText>
-      <Row wrap>
+      <Row wrap style={styles.buttons}>
         <Button variant="secondary" label={t('common.retry')} onPress={retry.run} />
-        <Button variant="plain" label={t('common.discard')} onPress={discard.run} />
+        <Button variant="plain" label={t('connection.deleteUnsent')} onPress={discard.run} />
       </Row>
     </Column>
   );
 }
 
-const useStyles = createStyles(({ spacing }) => ({ actions: { paddingBottom: spacing.md } }));
+const useStyles = createStyles(({ spacing }) => ({
+  actions: { paddingBottom: spacing.md },
+  buttons: { justifyContent: 'flex-end' },
+}));

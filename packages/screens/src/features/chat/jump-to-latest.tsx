@@ -3,7 +3,7 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Column, CountBadge, createStyles, IconButton } from '../../ui';
+import { Column, CountBadge, createStyles, getFloatingSurfaceStyle, IconButton } from '../../ui';
 import { useRoomSelector } from '../rooms/room-gate';
 
 interface JumpToLatestProps {
@@ -31,7 +31,7 @@ export const JumpToLatest = memo(function JumpToLatest({ onPress }: JumpToLatest
   );
 });
 
-const useStyles = createStyles(({ colors, radii, spacing }) => ({
+const useStyles = createStyles(({ colors, isDark, radii, spacing }) => ({
   frame: { position: 'absolute', end: spacing.md, bottom: spacing.md, alignItems: 'center' },
   // The badge has the colour of the user's own messages, which pass under it.
   badgeOutline: {
@@ -39,10 +39,5 @@ const useStyles = createStyles(({ colors, radii, spacing }) => ({
     borderRadius: radii.full,
     backgroundColor: colors.background,
   },
-  button: {
-    borderWidth: 1,
-    borderColor: colors.divider,
-    backgroundColor: colors.surface,
-    boxShadow: `0 4px 12px -6px ${colors.scrim}`,
-  },
+  button: getFloatingSurfaceStyle({ colors, isDark }),
 }));

@@ -22,5 +22,7 @@ export function describeMessage(t: Translator, message: Message): string {
 
 export function summarizeMessage(t: Translator, message: Message): string {
   const line = describeMessage(t, message).replace(/\s+/g, ' ');
-  return Array.from(line).slice(0, MAX_SUMMARY_LENGTH).join('');
+  const summary = Array.from(line).slice(0, MAX_SUMMARY_LENGTH).join('');
+  // The isolate keeps a link's punctuation in order inside right-to-left text.
+  return summary.replace(/https?:\/\/([^\s\u2069]+)/gi, '\u2068$1\u2069');
 }

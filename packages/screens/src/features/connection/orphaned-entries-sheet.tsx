@@ -41,7 +41,7 @@ function OrphanedEntryCard({ entry }: { entry: OutboxEntry }): ReactNode {
               onPress={() => copy.run(text)}
             />
           ) : null}
-          <Button variant="plain" label={t('common.discard')} onPress={discard.run} />
+          <Button variant="plain" label={t('connection.deleteUnsent')} onPress={discard.run} />
         </Row>
       </Row>
       {errorText !== undefined && <Notice tone="danger" text={errorText} />}

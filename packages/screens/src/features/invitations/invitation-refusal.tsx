@@ -3,8 +3,8 @@ import DoorClosed from 'lucide-react-native/icons/door-closed';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ApiErrorCode } from '@halaqa/contract';
-import { useAppNavigation } from '../../navigation/routes';
-import { Button, EmptyState } from '../../ui';
+import { EmptyState } from '../../ui';
+import { BackToRoomsButton } from '../rooms/back-to-rooms-button';
 
 const REFUSAL_TITLES = {
   code_not_found: 'invitations.expired',
@@ -22,18 +22,13 @@ export function isRefusalCode(code: ApiErrorCode | undefined): code is RefusalCo
 
 export function InvitationRefusal({ code }: { code: RefusalCode }): ReactNode {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
   return (
     <EmptyState
       icon={DoorClosed}
       title={t(REFUSAL_TITLES[code])}
       description={code === 'removed' ? t('rooms.removedHint') : t('invitations.askTeacher')}
     >
-      <Button
-        variant="secondary"
-        label={t('rooms.backToRooms')}
-        onPress={() => navigation.popTo('Home', { screen: 'Rooms' })}
-      />
+      <BackToRoomsButton />
     </EmptyState>
   );
 }

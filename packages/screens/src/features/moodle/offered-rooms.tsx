@@ -8,11 +8,12 @@ import { useAccount, useAccountSelector } from '../../app/contexts';
 import { useAction } from '../../hooks/use-action';
 import { useEndpointQuery } from '../../hooks/use-endpoint-query';
 import { useAppNavigation } from '../../navigation/routes';
-import { AppText, Button, Column, createStyles, ListRow, Section } from '../../ui';
+import { AppText, Button, Column, createStyles, Row, Section, UserText } from '../../ui';
 import { useMoodleAccount } from './moodle-queries';
 
 function OfferedRoomRow({ room }: { room: OfferedRoom }): ReactNode {
   const { t } = useTranslation();
+  const styles = useStyles();
   const navigation = useAppNavigation();
   const { api, rooms } = useAccount();
   const params = { roomId: room.id };
@@ -23,19 +24,19 @@ function OfferedRoomRow({ room }: { room: OfferedRoom }): ReactNode {
   const isOpen = room.visibility === 'open';
   const label = isOpen ? t('rooms.join') : t('rooms.enterCode');
   return (
-    <ListRow
-      title={room.title}
-      description={room.ownerAlias}
-      trailing={
-        <Button
-          variant="secondary"
-          label={label}
-          aria-label={`${label}: ${room.title}`}
-          isPending={join.isPending}
-          onPress={isOpen ? join.run : () => navigation.navigate('JoinByCode')}
-        />
-      }
-    />
+    <Row wrap style={styles.row}>
+      <Column style={styles.names}>
+        <UserText text={room.title} variant="bodyStrong" />
+        <UserText text={room.ownerAlias} variant="detail" color="secondaryText" />
+      </Column>
+      <Button
+        variant="secondary"
+        label={label}
+        aria-label={`${label}: ${room.title}`}
+        isPending={join.isPending}
+        onPress={isOpen ? join.run : () => navigation.navigate('JoinByCode')}
+      />
+    </Row>
   );
 }
 
@@ -65,5 +66,7 @@ export function OfferedRooms(): ReactNode {
 }
 
 const useStyles = createStyles(({ spacing }) => ({
+  row: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
+  names: { flexGrow: 1, maxWidth: '100%' },
   block: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
 }));

@@ -25,6 +25,7 @@ import {
 
 function DeletionEffects(): ReactNode {
   const { t } = useTranslation();
+  const isStudent = useAccountSelector(state => selectUser(state).role === 'student');
   return (
     <Section>
       <ListRow
@@ -37,11 +38,13 @@ function DeletionEffects(): ReactNode {
         title={t('profile.deletion.messagesTitle')}
         description={t('profile.deletion.messages')}
       />
-      <ListRow
-        leading={<IconAvatar icon={ClipboardCheck} />}
-        title={t('profile.deletion.workTitle')}
-        description={t('profile.deletion.work')}
-      />
+      {isStudent && (
+        <ListRow
+          leading={<IconAvatar icon={ClipboardCheck} />}
+          title={t('profile.deletion.workTitle')}
+          description={t('profile.deletion.work')}
+        />
+      )}
     </Section>
   );
 }

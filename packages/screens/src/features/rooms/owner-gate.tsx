@@ -3,6 +3,7 @@ import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState, Screen } from '../../ui';
+import { BackToRoomsButton } from './back-to-rooms-button';
 import { RoomGate, useParticipation } from './room-gate';
 
 function OwnerOnly({ children }: { children: ReactNode }): ReactNode {
@@ -10,7 +11,9 @@ function OwnerOnly({ children }: { children: ReactNode }): ReactNode {
   if (useParticipation().isOwner) return children;
   return (
     <Screen title={t('rooms.room')}>
-      <EmptyState icon={Lock} title={t('errors.forbidden')} />
+      <EmptyState icon={Lock} title={t('errors.forbidden')}>
+        <BackToRoomsButton />
+      </EmptyState>
     </Screen>
   );
 }

@@ -15,8 +15,8 @@ import {
 } from '@halaqa/client';
 import type { Participation } from '@halaqa/contract';
 import { useAccount, useAccountSelector, useRequiredContext } from '../../app/contexts';
-import { useAppNavigation } from '../../navigation/routes';
-import { Button, EmptyState, ErrorState, LoadingState, Screen } from '../../ui';
+import { EmptyState, ErrorState, LoadingState, Screen } from '../../ui';
+import { BackToRoomsButton } from './back-to-rooms-button';
 
 const RoomIdContext = createContext<string | null>(null);
 
@@ -56,7 +56,6 @@ export function useParticipation(): Participation {
 
 function RoomPlaceholder({ roomId }: { roomId: string }): ReactNode {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
   const { rooms } = useAccount();
   const reason = useAccountSelector(state => selectUnavailableReason(state, roomId));
   const query = useLoadQuery({
@@ -71,11 +70,7 @@ function RoomPlaceholder({ roomId }: { roomId: string }): ReactNode {
         title={reason === 'removed' ? t('errors.removed') : t('errors.room_deleted')}
         description={reason === 'removed' ? t('rooms.removedHint') : undefined}
       >
-        <Button
-          variant="secondary"
-          label={t('rooms.backToRooms')}
-          onPress={() => navigation.popTo('Home', { screen: 'Rooms' })}
-        />
+        <BackToRoomsButton />
       </EmptyState>
     );
   }

@@ -1,5 +1,5 @@
 /** The roster on a phone: one virtualized list under the assignment's details. */
-import { memo, type ReactElement, type ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode, type Ref } from 'react';
 import { FlatList } from 'react-native';
 import type { RosterEntry } from '@halaqa/contract';
 import { useFormatters } from '../../i18n/formatters';
@@ -59,14 +59,16 @@ const RosterRow = memo(function RosterRow({ entry, maxPoints, onOpen }: RosterRo
 });
 
 export function RosterList({
+  ref,
   entries,
   placeholder,
   header,
   ...rowProps
-}: RosterViewProps & { header: ReactElement }): ReactNode {
+}: RosterViewProps & { header: ReactElement; ref: Ref<FlatList<RosterEntry>> }): ReactNode {
   const styles = useStyles();
   return (
     <FlatList
+      ref={ref}
       data={entries}
       windowSize={ROSTER_WINDOW_SIZE}
       keyExtractor={entry => entry.studentId}

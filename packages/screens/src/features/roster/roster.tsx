@@ -1,9 +1,9 @@
 /** The teacher's view of an assignment: its details, the class-wide actions and every student. */
 import SearchX from 'lucide-react-native/icons/search-x';
 import UsersRound from 'lucide-react-native/icons/users-round';
-import { useCallback, useMemo, useState, type ReactNode } from 'react';
+import { useCallback, useMemo, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, View, type FlatList } from 'react-native';
 import { foldForSearch, type Assignment, type RosterEntry } from '@halaqa/contract';
 import { useAppNavigation } from '../../navigation/routes';
 import {
@@ -76,6 +76,12 @@ export function Roster({
     [navigation, roomId, assignmentId, filter]
   );
 
+  // On a phone, the summary would otherwise leave no room for the results above the keyboard.
+  const listRef = useRef<FlatList<RosterEntry>>(null);
+  const summaryHeight = useRef(0);
+  const scrollPastSummary = (): void =>
+    listRef.current?.scrollToOffset({ offset: summaryHeight.current, animated: false });
+
   const summary = (
     <>
       {overview}
@@ -89,7 +95,12 @@ export function Roster({
   );
   const controls = entries.length > 0 && (
     <Column gap="sm">
-      <SearchField label={t('roster.search')} value={searchText} onChangeText={setSearchText} />
+      <SearchField
+        label={t('roster.search')}
+        value={searchText}
+        onChangeText={setSearchText}
+        onFocus={scrollPastSummary}
+      />
       <RosterFilterBar entries={matches} value={filter} onChange={setFilter} />
     </Column>
   );
@@ -97,7 +108,12 @@ export function Roster({
   const view = { entries: filterRoster(matches, filter), placeholder, maxPoints, onOpen };
   const header = (
     <>
-      {summary}
+      <Column
+        gap="lg"
+        onLayout={event => (summaryHeight.current = event.nativeEvent.layout.height)}
+      >
+        {summary}
+      </Column>
       {controls}
     </>
   );
@@ -116,7 +132,7 @@ export function Roster({
           </Column>
         </View>
       ) : (
-        <RosterList {...view} header={header} />
+        <RosterList {...view} ref={listRef} header={header} />
       )}
       {isReturningMarks && (
         <ReturnMarksSheet

@@ -40,7 +40,7 @@ function DiscardButton({ entry }: EntryProps): ReactNode {
           isDestructive
           title={t('submissions.discardTitle')}
           message={t('submissions.discardMessage')}
-          confirmLabel={t('common.discard')}
+          confirmLabel={t('connection.deleteUnsent')}
           onConfirm={() => outbox.discard(entry.clientId)}
           onClose={() => setIsConfirming(false)}
         />

@@ -72,10 +72,10 @@ export function StudentSubmission({ assignment }: { assignment: Assignment }): R
   const { mySubmission, myMark, maxPoints } = assignment;
   return (
     <>
+      <HandInCard assignment={assignment} />
       {myMark && <MarkSummary title={t('marks.feedback')} mark={myMark} maxPoints={maxPoints} />}
       <ResubmissionNotice mark={myMark} latest={mySubmission} />
       {mySubmission && <Receipt submission={mySubmission} />}
-      <HandInCard assignment={assignment} />
       <SubmissionControls assignment={assignment} />
     </>
   );

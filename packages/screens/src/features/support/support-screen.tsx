@@ -13,10 +13,8 @@ import {
 import { useAccount, useAccountSelector, useDevice } from '../../app/contexts';
 import { useClientId } from '../../hooks/use-client-id';
 import { useSchemaForm } from '../../hooks/use-schema-form';
-import { useAppNavigation } from '../../navigation/routes';
 import { UnsavedChangesGuard } from '../../navigation/unsaved-changes-guard';
 import {
-  Button,
   EmptyState,
   FormTextField,
   Screen,
@@ -24,6 +22,7 @@ import {
   SelectField,
   SubmitButton,
 } from '../../ui';
+import { BackToRoomsButton } from '../rooms/back-to-rooms-button';
 import { ScreenshotField } from './screenshot-field';
 
 function TicketForm({ onSent }: { onSent: () => void }): ReactNode {
@@ -92,7 +91,6 @@ function TicketForm({ onSent }: { onSent: () => void }): ReactNode {
 
 function TicketConfirmation(): ReactNode {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
   const email = useAccountSelector(state => selectUser(state).email);
   return (
     <EmptyState
@@ -100,10 +98,7 @@ function TicketConfirmation(): ReactNode {
       title={t('support.sent')}
       description={t('support.sentDescription', { email })}
     >
-      <Button
-        label={t('rooms.backToRooms')}
-        onPress={() => navigation.popTo('Home', { screen: 'Rooms' })}
-      />
+      <BackToRoomsButton />
     </EmptyState>
   );
 }
