@@ -337,6 +337,7 @@ ALTER TABLE "support_tickets" ADD CONSTRAINT "support_tickets_screenshot_id_atta
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "assignments_room_id_client_id_index" ON "assignments" USING btree ("room_id","client_id");--> statement-breakpoint
 CREATE INDEX "attachments_room_id_assignment_id_index" ON "attachments" USING btree ("room_id","assignment_id");--> statement-breakpoint
+CREATE INDEX "attachments_ticket_index" ON "attachments" USING btree ("owner_id") WHERE usage = 'ticket';--> statement-breakpoint
 CREATE INDEX "attachments_unclaimed_index" ON "attachments" USING btree ("upload_started_at") WHERE usage is null;--> statement-breakpoint
 CREATE INDEX "memberships_user_id_index" ON "memberships" USING btree ("user_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "messages_room_id_seq_index" ON "messages" USING btree ("room_id","seq");--> statement-breakpoint
@@ -356,5 +357,5 @@ CREATE INDEX "message_reports_room_id_index" ON "message_reports" USING btree ("
 CREATE UNIQUE INDEX "rooms_owner_id_client_id_index" ON "rooms" USING btree ("owner_id","client_id");--> statement-breakpoint
 CREATE INDEX "rooms_open_search_index" ON "rooms" USING gin ("search_text" gin_trgm_ops) WHERE visibility = 'open';--> statement-breakpoint
 CREATE UNIQUE INDEX "submissions_assignment_id_student_id_version_index" ON "submissions" USING btree ("assignment_id","student_id","version");--> statement-breakpoint
-CREATE UNIQUE INDEX "submissions_assignment_id_student_id_client_id_index" ON "submissions" USING btree ("assignment_id","student_id","client_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "submissions_student_id_assignment_id_client_id_index" ON "submissions" USING btree ("student_id","assignment_id","client_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "support_tickets_user_id_client_id_index" ON "support_tickets" USING btree ("user_id","client_id");

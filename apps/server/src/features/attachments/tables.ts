@@ -39,6 +39,9 @@ export const attachments = pgTable(
   },
   table => [
     index().on(table.roomId, table.assignmentId),
+    index('attachments_ticket_index')
+      .on(table.ownerId)
+      .where(sql`usage = 'ticket'`),
     index('attachments_unclaimed_index')
       .on(table.uploadStartedAt)
       .where(sql`usage is null`),

@@ -23,7 +23,8 @@ export const submissions = pgTable(
   },
   table => [
     uniqueIndex().on(table.assignmentId, table.studentId, table.version),
-    uniqueIndex().on(table.assignmentId, table.studentId, table.clientId),
+    // With the student first, it also serves the lookup of an account's submissions.
+    uniqueIndex().on(table.studentId, table.assignmentId, table.clientId),
   ]
 );
 export type SubmissionRow = typeof submissions.$inferSelect;
