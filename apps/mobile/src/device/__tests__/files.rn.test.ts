@@ -21,9 +21,9 @@ async function storeCopyAndDeleteOriginal() {
 }
 
 function startDownload(getResult, overrides = {}) {
-  downloadFile.mockImplementation(({ toFile }) => {
-    writeFileSync(toFile, 'bytes');
-    return { jobId: 1, promise: getResult() };
+  downloadFile.mockImplementation(options => {
+    writeFileSync(options.toFile, 'bytes');
+    return { jobId: 1, promise: getResult(options) };
   });
   const { signal } = new AbortController();
   return phoneFiles.download({ roomId: 'room', fileName: ZIP_NAME, signal, ...overrides });
