@@ -36,11 +36,11 @@ async function readAccounts(
     getUsersQuery(db).execute({ userIds }),
     findMemberRooms(db, userIds),
   ]);
-  return userIds.map(userId => {
-    const user = userRows.find(({ id }) => id === userId);
-    const memberRooms = allMemberRooms.filter(({ access }) => access.userId === userId);
-    return user && { user, memberRooms };
-  });
+  const accounts = new Map(
+    userRows.map((user): [string, Account] => [user.id, { user, memberRooms: [] }])
+  );
+  for (const room of allMemberRooms) accounts.get(room.access.userId)?.memberRooms.push(room);
+  return userIds.map(userId => accounts.get(userId));
 }
 
 async function fetchRecentRows(
