@@ -2,7 +2,7 @@
 import * as z from 'zod';
 import type { AssignmentDetails } from './assignments';
 import type { ErrorPayload } from './errors';
-import { IdSchema } from './fields';
+import { CounterSchema, IdSchema } from './fields';
 import type { Member } from './members';
 import type { Message, MessageSend } from './messages';
 import type { AppNotification, MessageNotification } from './notifications';
@@ -11,6 +11,9 @@ import type { SyncRequest, SyncResult } from './sync';
 
 export const RoomReferenceSchema = z.object({ roomId: IdSchema });
 export type RoomReference = z.infer<typeof RoomReferenceSchema>;
+
+export const ReadPositionSchema = RoomReferenceSchema.extend({ seq: CounterSchema });
+export type ReadPosition = z.infer<typeof ReadPositionSchema>;
 
 export type Ack<Result = object> = ({ ok: true } & Result) | { ok: false; error: ErrorPayload };
 
@@ -21,6 +24,7 @@ export interface ClientRequests {
   'account:sync': { payload: SyncRequest; result: SyncResult };
   'room:join': { payload: RoomReference; result: object };
   'room:leave': { payload: RoomReference; result: object };
+  'room:mark-read': { payload: ReadPosition; result: object };
   'message:send': { payload: MessageSend; result: { message: Message } };
 }
 
@@ -36,7 +40,7 @@ export interface ServerEvents {
   /** The room's current counter, which exposes a lost last event. */
   'room:counter': (event: RoomReference & { rev: number }) => void;
   /** The user's own read position, for their other devices. */
-  'room:read': (event: RoomReference & { seq: number }) => void;
+  'room:read': (position: ReadPosition) => void;
   /** The user's Moodle connection, or a sync, hand-in or mark of theirs, has changed. */
   'moodle:updated': () => void;
   'moodle:marks-sent': (event: { assignmentId: string }) => void;

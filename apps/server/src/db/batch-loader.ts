@@ -1,4 +1,4 @@
-/** Lets the devices that reconnect together, as after a restart, share their queries. */
+/** Lets devices that make the same request together, as after a restart, share their queries. */
 import DataLoader from 'dataloader';
 
 const BATCH_INTERVAL_MS = 50;
@@ -8,9 +8,9 @@ const MAX_BATCH_SIZE = 250;
  * Loads a key at once, unless the previous batch began within `BATCH_INTERVAL_MS`. `loadBatch`
  * must return one value for each key, in order.
  */
-export function createBatchLoader<Value>(
-  loadBatch: (keys: readonly string[]) => Promise<Value[]>
-): DataLoader<string, Value> {
+export function createBatchLoader<Key, Value>(
+  loadBatch: (keys: readonly Key[]) => Promise<Value[]>
+): DataLoader<Key, Value> {
   let latestBatchAtMs = -Infinity;
   return new DataLoader(loadBatch, {
     cache: false,

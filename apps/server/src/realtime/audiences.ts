@@ -1,5 +1,5 @@
 /** Names the Socket.IO rooms that events are addressed to, called audiences to avoid ambiguity. */
-import type { SocketServer } from './socket-route';
+import type { SocketServer, UserSocket } from './socket-route';
 
 const MEMBERS_PREFIX = 'members:';
 const NOTIFIED_PREFIX = 'notified:';
@@ -30,6 +30,10 @@ export function listSubscribedRoomIds(audienceNames: Iterable<string>): string[]
   return [...audienceNames]
     .filter(name => name.startsWith(MEMBERS_PREFIX))
     .map(name => name.slice(MEMBERS_PREFIX.length));
+}
+
+export function isSubscribed(socket: UserSocket, roomId: string): boolean {
+  return socket.rooms.has(audiences.members(roomId));
 }
 
 export function subscribeUser(io: SocketServer, userId: string, roomId: string): void {

@@ -10,7 +10,7 @@ import { listNotificationAudiences, loadSubscriptions } from './subscriptions';
 export function createHandshakeHandler(
   context: ServerContext
 ): (socket: UserSocket) => Promise<void> {
-  const subscriptionLoader = createBatchLoader(async sessionIds => {
+  const subscriptionLoader = createBatchLoader(async (sessionIds: readonly string[]) => {
     const subscriptions = await loadSubscriptions(context, sessionIds);
     return sessionIds.map(sessionId => subscriptions.get(sessionId));
   });

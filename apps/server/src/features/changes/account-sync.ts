@@ -75,7 +75,9 @@ async function listSyncedRooms(
 export function createAccountSync(
   db: Database
 ): (userId: string, cursors: RoomCursor[]) => Promise<SyncResult> {
-  const accountLoader = createBatchLoader(userIds => readAccounts(db, userIds));
+  const accountLoader = createBatchLoader((userIds: readonly string[]) =>
+    readAccounts(db, userIds)
+  );
   return async (userId, cursors) => {
     const account = await accountLoader.load(userId);
     if (!account) throw new ApiError('unauthorized');

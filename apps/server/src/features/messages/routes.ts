@@ -1,5 +1,6 @@
-import { messageEndpoints, MessageSendSchema } from '@halaqa/contract';
+import { messageEndpoints, MessageSendSchema, ReadPositionSchema } from '@halaqa/contract';
 import { defineRoute } from '../../http/route';
+import { isSubscribed } from '../../realtime/audiences';
 import { defineSocketRoute } from '../../realtime/socket-route';
 import type { Feature } from '../feature';
 import { requireMember } from '../rooms/room-access';
@@ -8,7 +9,7 @@ import { deleteMessage, pinMessage, unpinMessage } from './message-editing';
 import { sendAlert } from './message-posting';
 import { listHistory } from './message-queries';
 import { toMessageRequest } from './message-request';
-import { advanceReadPosition } from './read-position';
+import { advanceReadPosition, createReadPositionBatcher } from './read-position';
 import { createSendQueue } from './send-queue';
 
 export const messagesFeature: Feature = {
@@ -17,8 +18,8 @@ export const messagesFeature: Feature = {
       items: await listHistory(db, await requireMember(db, caller.id, params.roomId), query),
     })),
     defineRoute(messageEndpoints.markRead, async (context, { caller, params, body }) => {
-      const access = await requireMember(context.db, caller.id, params.roomId);
-      await advanceReadPosition(context, access, body.seq);
+      const { userId, room } = await requireMember(context.db, caller.id, params.roomId);
+      await advanceReadPosition(context, { userId, roomId: room.id, seq: body.seq });
     }),
     defineRoute(messageEndpoints.sendAlert, (context, { caller, params, body }) =>
       sendAlert(context, caller.id, params.roomId, body)
@@ -38,7 +39,14 @@ export const messagesFeature: Feature = {
   ],
   createSocketRoutes(context) {
     const sendQueue = createSendQueue(context);
+    const advanceInBatch = createReadPositionBatcher(context);
     return [
+      defineSocketRoute('room:mark-read', ReadPositionSchema, async (socket, { roomId, seq }) => {
+        const { userId } = socket.data;
+        if (!isSubscribed(socket, roomId)) await requireMember(context.db, userId, roomId);
+        await advanceInBatch({ userId, roomId, seq }, socket.id);
+        return {};
+      }),
       defineSocketRoute('message:send', MessageSendSchema, async (socket, send) => {
         const senderId = socket.data.userId;
         await context.rateLimits.consume('messagesPerUser', senderId);

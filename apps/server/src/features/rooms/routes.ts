@@ -1,7 +1,7 @@
 import { invitationEndpoints, roomEndpoints, RoomReferenceSchema } from '@halaqa/contract';
 import { readSnapshot } from '../../db/database';
 import { defineRoute } from '../../http/route';
-import { audiences } from '../../realtime/audiences';
+import { audiences, isSubscribed } from '../../realtime/audiences';
 import { defineSocketRoute } from '../../realtime/socket-route';
 import type { Feature } from '../feature';
 import { joinByCode, joinOpenRoom, previewInvitation } from '../members/joining';
@@ -51,9 +51,7 @@ export const roomsFeature: Feature = {
   createSocketRoutes: ({ db }) => [
     defineSocketRoute('room:join', RoomReferenceSchema, async (socket, { roomId }) => {
       // A subscribed socket needs no query, which keeps a join and a following leave in order.
-      if (!socket.rooms.has(audiences.members(roomId))) {
-        await requireMember(db, socket.data.userId, roomId);
-      }
+      if (!isSubscribed(socket, roomId)) await requireMember(db, socket.data.userId, roomId);
       await socket.join(audiences.viewers(roomId));
       return {};
     }),

@@ -68,6 +68,11 @@ export const MESSAGE_OPERATIONS = [
   },
   { route: 'POST /rooms/:roomId/read', access: MEMBERS, build: () => ({ body: { seq: 10 } }) },
   {
+    route: 'EMIT room:mark-read',
+    access: MEMBERS,
+    build: ({ roomId }) => ({ body: { roomId, seq: 10 } }),
+  },
+  {
     route: 'POST /rooms/:roomId/alerts',
     access: OWNER,
     isSingleUse: true,
