@@ -1,4 +1,5 @@
 /** Exponential backoff with jitter, which spreads a whole class's retries after an outage. */
+import { REQUEST_TIMEOUT_MS } from '../api/api';
 import { toApiError } from '../api/api-errors';
 import type { Connection } from './connection';
 
@@ -8,6 +9,11 @@ const MAX_DELAY_MS = 15_000;
 export function computeBackoffMs(failureCount: number): number {
   const ceilingMs = Math.min(MAX_DELAY_MS, BASE_DELAY_MS * 2 ** failureCount);
   return ceilingMs * (0.25 + 0.75 * Math.random());
+}
+
+/** A retry waits longer: giving up would forfeit its position in an overloaded server's backlog. */
+export function getConnectTimeoutMs(failureCount: number): number {
+  return failureCount === 0 ? REQUEST_TIMEOUT_MS : 2 * REQUEST_TIMEOUT_MS;
 }
 
 /** Resolves after `delayMs`, or as soon as `signal` is aborted. */

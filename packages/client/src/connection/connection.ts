@@ -4,7 +4,7 @@ import { ApiError, type Ack, type ClientRequests, type ServerEvents } from '@hal
 import { REQUEST_TIMEOUT_MS } from '../api/api';
 import type { TokenManager } from '../session/token-manager';
 import type { AccountStore } from '../store';
-import { computeBackoffMs } from './backoff';
+import { computeBackoffMs, getConnectTimeoutMs } from './backoff';
 import {
   selectIsOnline,
   selectViewedRoomId,
@@ -13,7 +13,8 @@ import {
 } from './connection-slice';
 import { callIfSlow, isSocketAlive } from './liveness';
 
-type ConnectionEvents = ServerEvents & { connect: () => void };
+/** A connection is automatic unless `reconnect` began it. */
+type ConnectionEvents = ServerEvents & { connect: (event: { isAutomatic: boolean }) => void };
 type UntypedListener = (...args: unknown[]) => void;
 
 export interface Connection {
@@ -49,6 +50,7 @@ export function openConnection(options: ConnectionOptions): Connection {
   let socket: Socket | null = null;
   let timer: ReturnType<typeof setTimeout> | undefined;
   let failureCount = 0;
+  let isAutomatic = false;
   let rejectedToken: string | null = null;
   let livenessCheck: Promise<boolean> | null = null;
 
@@ -68,9 +70,14 @@ export function openConnection(options: ConnectionOptions): Connection {
     livenessCheck = null;
   }
 
-  function handleFailure(): void {
+  function reconnectAfter(delayMs: number): void {
     closeSocket();
-    timer = setTimeout(() => void connectSocket(), computeBackoffMs(++failureCount));
+    isAutomatic = true;
+    timer = setTimeout(() => void connectSocket(), delayMs);
+  }
+
+  function handleFailure(): void {
+    reconnectAfter(computeBackoffMs(++failureCount));
     store.dispatch(statusChanged('offline'));
   }
 
@@ -79,12 +86,11 @@ export function openConnection(options: ConnectionOptions): Connection {
     failureCount = 0;
     emitViewing('room:join');
     store.dispatch(statusChanged('online'));
-    notifyListeners('connect');
+    notifyListeners('connect', { isAutomatic });
   }
 
   function handleDisconnect(): void {
-    closeSocket();
-    timer = setTimeout(() => void connectSocket(), computeBackoffMs(0));
+    reconnectAfter(computeBackoffMs(0));
     store.dispatch(statusChanged('connecting'));
   }
 
@@ -96,6 +102,7 @@ export function openConnection(options: ConnectionOptions): Connection {
       autoConnect: false,
       reconnection: false,
       forceNew: true,
+      timeout: getConnectTimeoutMs(failureCount),
     });
     socket = attempt;
     if (selectIsOnline(store.getState())) store.dispatch(statusChanged('connecting'));
@@ -116,7 +123,7 @@ export function openConnection(options: ConnectionOptions): Connection {
       if (rejectedToken && failureCount++ === 0) void connectSocket();
       else handleFailure();
     });
-    timer = setTimeout(handleFailure, REQUEST_TIMEOUT_MS);
+    timer = setTimeout(handleFailure, getConnectTimeoutMs(failureCount));
     attempt.connect();
   }
 
@@ -155,6 +162,7 @@ export function openConnection(options: ConnectionOptions): Connection {
     },
     reconnect() {
       failureCount = 0;
+      isAutomatic = false;
       // No timer is involved, because React Native pauses timers in the background.
       void connectSocket();
     },

@@ -2,7 +2,7 @@
 import type { Socket } from 'socket.io-client';
 
 const SLOW_RESPONSE_MS = 3000;
-const PING_TIMEOUT_MS = 5000;
+export const PING_TIMEOUT_MS = 5000;
 
 /** Calls `onSlow` if `response` has not settled after `SLOW_RESPONSE_MS`. */
 export function callIfSlow(response: Promise<unknown>, onSlow: () => void): void {

@@ -6,8 +6,10 @@ import { toApiError } from '../api/api-errors';
 
 /** Names what a query depends on. It loads again when one of its tags is invalidated. */
 export const queryTags = {
-  /** Carried by every query, and invalidated on each connection. */
-  all: 'all',
+  /** Invalidated on each connection. Every query carries it, unless it holds `deferred` data. */
+  connection: 'connection',
+  /** For data that seldom changes. After an automatic reconnection, it is invalidated with a delay. */
+  deferred: 'deferred',
   moodle: 'moodle',
   moodleMarks: (assignmentId: string): string => `moodle-marks:${assignmentId}`,
   students: (roomId: string): string => `students:${roomId}`,
@@ -33,7 +35,10 @@ export const queryCache = createApi({
   endpoints: build => ({
     load: build.query<unknown, LoadArguments>({
       serializeQueryArgs: ({ queryArgs }) => queryArgs.cacheKey,
-      providesTags: (_data, _error, { tags }) => describeTags([queryTags.all, ...tags]),
+      providesTags(_data, error, { tags }) {
+        const isDeferred = !error && tags.includes(queryTags.deferred);
+        return describeTags(isDeferred ? tags : [queryTags.connection, ...tags]);
+      },
       queryFn: ({ load }) =>
         load().then(
           data => ({ data }),

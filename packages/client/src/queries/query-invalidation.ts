@@ -2,8 +2,29 @@
 import type { AccountContext } from '../context';
 import { invalidateQueries, queryTags } from './query-cache';
 
-export function startQueryInvalidation({ store, connection }: AccountContext): void {
-  connection.on('connect', () => store.dispatch(invalidateQueries(queryTags.all)));
+const MAX_DEFERRAL_MS = 5 * 60_000;
+
+/** Random, so that the devices of a restarted server do not all reload while it is busiest. */
+export function computeDeferralMs(): number {
+  return MAX_DEFERRAL_MS * Math.random();
+}
+
+function invalidateOnConnect({ store, connection, signal }: AccountContext): void {
+  let deferralTimer: ReturnType<typeof setTimeout> | undefined;
+  connection.on('connect', ({ isAutomatic }) => {
+    store.dispatch(invalidateQueries(queryTags.connection));
+    clearTimeout(deferralTimer);
+    deferralTimer = setTimeout(
+      () => store.dispatch(invalidateQueries(queryTags.deferred)),
+      isAutomatic ? computeDeferralMs() : 0
+    );
+  });
+  signal.addEventListener('abort', () => clearTimeout(deferralTimer));
+}
+
+export function startQueryInvalidation(context: AccountContext): void {
+  const { store, connection } = context;
+  invalidateOnConnect(context);
   connection.on('moodle:updated', () => store.dispatch(invalidateQueries(queryTags.moodle)));
   connection.on('moodle:marks-sent', ({ assignmentId }) =>
     store.dispatch(invalidateQueries(queryTags.moodle, queryTags.moodleMarks(assignmentId)))

@@ -14,7 +14,8 @@ import { useRoomId } from '../rooms/room-gate';
 const OPTIONS = { tags: [queryTags.moodle] };
 
 export function useMoodleAccount(): QueryResult<MoodleAccount> {
-  return useEndpointQuery(moodleEndpoints.getMoodleAccount, {}, OPTIONS);
+  const tags = [queryTags.moodle, queryTags.deferred];
+  return useEndpointQuery(moodleEndpoints.getMoodleAccount, {}, { tags });
 }
 
 /** Undefined until loaded, and null if the room has no course. */

@@ -2,7 +2,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { shallowEqual } from 'react-redux';
-import { selectRoomList } from '@halaqa/client';
+import { queryTags, selectRoomList } from '@halaqa/client';
 import { moodleEndpoints, roomEndpoints, type OfferedRoom } from '@halaqa/contract';
 import { useAccount, useAccountSelector } from '../../app/contexts';
 import { useAction } from '../../hooks/use-action';
@@ -44,7 +44,8 @@ export function OfferedRooms(): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const skip = useMoodleAccount().data?.state !== 'connected';
-  const query = useEndpointQuery(moodleEndpoints.listOfferedRooms, {}, { skip });
+  const options = { tags: [queryTags.deferred], skip };
+  const query = useEndpointQuery(moodleEndpoints.listOfferedRooms, {}, options);
   const joinedIds = useAccountSelector(
     state => selectRoomList(state).map(room => room.summary.id),
     shallowEqual

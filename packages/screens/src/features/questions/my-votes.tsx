@@ -1,6 +1,6 @@
 /** The questions that the user voted for. Messages carry only the count, which keeps voters private. */
 import { createContext, useContext, useState, type ReactNode } from 'react';
-import { invalidateQueries } from '@halaqa/client';
+import { invalidateQueries, queryTags } from '@halaqa/client';
 import { questionEndpoints, type Message } from '@halaqa/contract';
 import { useAccount } from '../../app/contexts';
 import { useAction, type Action } from '../../hooks/use-action';
@@ -18,7 +18,7 @@ export function MyVotesProvider({ children }: { children: ReactNode }): ReactNod
   const { data } = useEndpointQuery(
     questionEndpoints.listMyVotes,
     { params: { roomId } },
-    { tags: [getVotesTag(roomId)], skip: isOwner }
+    { tags: [getVotesTag(roomId), queryTags.deferred], skip: isOwner }
   );
   return <VotedIdsContext value={data?.items}>{children}</VotedIdsContext>;
 }
