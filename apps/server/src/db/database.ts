@@ -15,6 +15,11 @@ export type Database = NodePgDatabase & { $client: pg.Pool };
 /** The pool or an open transaction. */
 export type Executor = PgDatabase<NodePgQueryResultHKT>;
 
+/** A select that can be awaited or prepared. */
+export interface Selection<Row> extends PromiseLike<Row[]> {
+  prepare(name: string): { execute(values: Record<string, unknown>): Promise<Row[]> };
+}
+
 /** The long-lived handle on the connection of each open transaction. */
 const connectionsByTransaction = new WeakMap<Executor, Executor>();
 
@@ -39,6 +44,8 @@ function createTransactionRunner(pool: pg.Pool): Database['transaction'] {
 export function openDatabase(connectionString: string, logger: Logger): Database {
   const pool = new pg.Pool({
     connectionString,
+    // A new connection must prepare and plan every statement again.
+    min: 4,
     max: 12,
     connectionTimeoutMillis: 10_000,
     keepAlive: true,

@@ -1,8 +1,8 @@
 /** The central access checks for an assignment. */
-import { and, eq, or, type Placeholder, type SQL } from 'drizzle-orm';
+import { and, eq, or, sql, type Placeholder, type SQL } from 'drizzle-orm';
 import { ApiError } from '@halaqa/contract';
 import type { ServerContext } from '../../context';
-import type { Executor } from '../../db/database';
+import { definePreparedQuery, type Executor } from '../../db/database';
 import { requireMember, type RoomAccess } from '../rooms/room-access';
 import { changeRoom, type Change } from '../rooms/room-change';
 import { rooms } from '../rooms/tables';
@@ -20,16 +20,25 @@ export function isAssignmentVisibleTo(userId: string | Placeholder): SQL | undef
   );
 }
 
+const getAssignmentQuery = definePreparedQuery('visible_assignment', executor =>
+  executor
+    .select({ assignment: assignments })
+    .from(assignments)
+    .innerJoin(rooms, eq(rooms.id, assignments.roomId))
+    .where(
+      and(
+        eq(assignments.id, sql.placeholder('assignmentId')),
+        isAssignmentVisibleTo(sql.placeholder('userId'))
+      )
+    )
+);
+
 async function getVisibleAssignment(
   executor: Executor,
   userId: string,
   assignmentId: string
 ): Promise<AssignmentRow> {
-  const [row] = await executor
-    .select({ assignment: assignments })
-    .from(assignments)
-    .innerJoin(rooms, eq(rooms.id, assignments.roomId))
-    .where(and(eq(assignments.id, assignmentId), isAssignmentVisibleTo(userId)));
+  const [row] = await getAssignmentQuery(executor).execute({ userId, assignmentId });
   if (!row) throw new ApiError('not_found');
   return row.assignment;
 }

@@ -1,7 +1,7 @@
 /** An upload is claimed once by its uploader, or swept; a job removes deleted files' bytes. */
-import { and, eq, inArray, isNull, lt, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, isNull, lt, sql, type SQL } from 'drizzle-orm';
 import { ApiError } from '@halaqa/contract';
-import type { Executor } from '../../db/database';
+import { bindArray, definePreparedQuery, type Executor } from '../../db/database';
 import { enqueueJob, type Job } from '../../jobs/job';
 import { attachments, type AttachmentRow } from './tables';
 
@@ -13,6 +13,20 @@ export interface Claim {
   assignmentId?: string;
 }
 
+const getUploadLockQuery = definePreparedQuery('lock_uploads', executor =>
+  executor
+    .select()
+    .from(attachments)
+    .where(
+      and(
+        sql`${attachments.id} = any(${bindArray('ids', 'uuid')})`,
+        eq(attachments.ownerId, sql.placeholder('ownerId')),
+        isNull(attachments.usage)
+      )
+    )
+    .for('update')
+);
+
 /**
  * Locks the user's unclaimed uploads against the sweep. Throws `not_found` naming the field
  * `attachmentId` if one is not available, which tells a client to upload it again.
@@ -22,13 +36,7 @@ export async function lockUploads(
   ownerId: string,
   ids: string[]
 ): Promise<AttachmentRow[]> {
-  const rows = await tx
-    .select()
-    .from(attachments)
-    .where(
-      and(inArray(attachments.id, ids), eq(attachments.ownerId, ownerId), isNull(attachments.usage))
-    )
-    .for('update');
+  const rows = await getUploadLockQuery(tx).execute({ ownerId, ids });
   if (rows.length === ids.length) return rows;
   throw new ApiError('not_found', {
     message: 'An attachment is unknown, expired or already used',

@@ -1,7 +1,7 @@
 /** Reads attachment records. */
 import { sql } from 'drizzle-orm';
 import type { Attachment } from '@halaqa/contract';
-import type { Executor } from '../../db/database';
+import { bindArray, definePreparedQuery, type Executor } from '../../db/database';
 import { attachments, type AttachmentRow } from './tables';
 
 export function presentAttachment(row: AttachmentRow): Attachment {
@@ -9,18 +9,19 @@ export function presentAttachment(row: AttachmentRow): Attachment {
   return { id, fileName, mimeType, sizeBytes, durationSec, width, height };
 }
 
+const getAttachmentsQuery = definePreparedQuery('attachments_by_ids', executor =>
+  executor
+    .select()
+    .from(attachments)
+    .where(sql`${attachments.id} = any(${bindArray('ids', 'uuid')})`)
+);
+
 /** Loads `ids` in one query. The returned lookup throws for an id that has no row. */
 export async function loadAttachmentLookup(
   executor: Executor,
   ids: string[]
 ): Promise<(id: string) => AttachmentRow> {
-  const rows =
-    ids.length === 0
-      ? []
-      : await executor
-          .select()
-          .from(attachments)
-          .where(sql`${attachments.id} = any(${sql.param(ids)})`);
+  const rows = ids.length === 0 ? [] : await getAttachmentsQuery(executor).execute({ ids });
   const rowsById = new Map(rows.map(row => [row.id, row]));
   return id => {
     const row = rowsById.get(id);

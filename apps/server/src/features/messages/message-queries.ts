@@ -14,7 +14,7 @@ import {
   type SQL,
 } from 'drizzle-orm';
 import type { HistoryQuery, Message } from '@halaqa/contract';
-import { definePreparedQuery, type Executor } from '../../db/database';
+import { definePreparedQuery, type Executor, type Selection } from '../../db/database';
 import { audiences } from '../../realtime/audiences';
 import { presentAttachment } from '../attachments/attachment-queries';
 import { attachments, type AttachmentRow } from '../attachments/tables';
@@ -84,15 +84,11 @@ interface MessageRecord {
   attachments: AttachmentRow | null;
 }
 
-interface MessageSelection extends PromiseLike<MessageRecord[]> {
-  prepare(name: string): { execute(values: Record<string, unknown>): Promise<MessageRecord[]> };
-}
-
 export function selectMessages(
   executor: Executor,
   condition: SQL | undefined,
   { orderBy = asc(messages.seq), limit }: PageOptions = {}
-): MessageSelection {
+): Selection<MessageRecord> {
   const query = executor
     .select()
     .from(messages)

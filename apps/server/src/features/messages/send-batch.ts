@@ -3,17 +3,22 @@
  * who may post, costs one statement that is conditional on the cached `accessVersion`. Any other
  * batch takes the room's lock and checks each send.
  */
-import { and, eq, inArray } from 'drizzle-orm';
+import { and, asc, eq, sql } from 'drizzle-orm';
 import { ApiError, type Message } from '@halaqa/contract';
 import type { ServerContext } from '../../context';
-import { isUniqueViolation, type Executor } from '../../db/database';
+import {
+  bindArray,
+  definePreparedQuery,
+  isUniqueViolation,
+  type Executor,
+} from '../../db/database';
 import { memberships } from '../members/tables';
 import { assertCanPost, authorizeMember, type RoomAccess } from '../rooms/room-access';
 import { runChange } from '../rooms/room-change';
 import { rooms, type RoomRow } from '../rooms/tables';
 import { insertMessages, type MessageDraft } from './message-insertion';
 import { announceMessage } from './message-posting';
-import { findMessages } from './message-queries';
+import { defineMessageQuery } from './message-queries';
 import { hasReferences, resolveReferences, type Send } from './send-validation';
 import { messages } from './tables';
 
@@ -54,13 +59,31 @@ export async function commitOptimistically(
   }
 }
 
-async function lockAndLoadSnapshot(tx: Executor, roomId: string): Promise<AccessSnapshot> {
-  const [room] = await tx.select().from(rooms).where(eq(rooms.id, roomId)).for('no key update');
-  if (!room) throw new ApiError('not_found');
-  const rows = await tx
+const ROOM_ID = sql.placeholder('roomId');
+
+const getRoomLockQuery = definePreparedQuery('lock_room_for_sends', executor =>
+  executor.select().from(rooms).where(eq(rooms.id, ROOM_ID)).for('no key update')
+);
+const getMembershipsQuery = definePreparedQuery('room_memberships', executor =>
+  executor
     .select({ userId: memberships.userId, role: memberships.role, status: memberships.status })
     .from(memberships)
-    .where(eq(memberships.roomId, roomId));
+    .where(eq(memberships.roomId, ROOM_ID))
+);
+const queryMessagesByClientIds = defineMessageQuery(
+  'messages_by_client_ids',
+  and(
+    eq(messages.roomId, ROOM_ID),
+    sql`${messages.clientId} = any(${bindArray('clientIds', 'uuid')})`
+  ),
+  // The default order, by `seq`, could make the generic plan scan the whole room.
+  { orderBy: asc(messages.clientId) }
+);
+
+async function lockAndLoadSnapshot(tx: Executor, roomId: string): Promise<AccessSnapshot> {
+  const [room] = await getRoomLockQuery(tx).execute({ roomId });
+  if (!room) throw new ApiError('not_found');
+  const rows = await getMembershipsQuery(tx).execute({ roomId });
   return { room, membershipsByUser: new Map(rows.map(row => [row.userId, row])) };
 }
 
@@ -73,10 +96,7 @@ export function commitUnderLock(
     const { tx } = change;
     const snapshot = await lockAndLoadSnapshot(tx, roomId);
     const clientIds = sends.map(send => send.clientId);
-    const existing = await findMessages(
-      tx,
-      and(eq(messages.roomId, roomId), inArray(messages.clientId, clientIds))
-    );
+    const existing = await queryMessagesByClientIds(tx, { roomId, clientIds });
     // A repeated send gets its first result, whatever has happened to the sender since.
     const results: SendResults = new Map(existing.map(message => [getSendKey(message), message]));
 

@@ -5,7 +5,8 @@
 import { eq, inArray, sql, type SQL } from 'drizzle-orm';
 import { ApiError } from '@halaqa/contract';
 import type { ServerContext } from '../../context';
-import { takeSingleRow, type Executor } from '../../db/database';
+import { definePreparedQuery, takeSingleRow, type Executor } from '../../db/database';
+import { queueRoomChange } from './change-queue';
 import { requireMember, type RoomAccess } from './room-access';
 import { rooms, type RoomRow } from './tables';
 
@@ -28,13 +29,17 @@ export async function runChange<Result>(
   return result;
 }
 
-/** Takes the room's lock, and invalidates what the send queues have cached about the room. */
-export async function lockRoom(tx: Executor, roomId: string): Promise<RoomRow> {
-  const [room] = await tx
+const getLockStatement = definePreparedQuery('lock_room', executor =>
+  executor
     .update(rooms)
     .set({ accessVersion: sql`${rooms.accessVersion} + 1` })
-    .where(eq(rooms.id, roomId))
-    .returning();
+    .where(eq(rooms.id, sql.placeholder('roomId')))
+    .returning()
+);
+
+/** Takes the room's lock, and invalidates what the send queues have cached about the room. */
+export async function lockRoom(tx: Executor, roomId: string): Promise<RoomRow> {
+  const [room] = await getLockStatement(tx).execute({ roomId });
   if (!room) throw new ApiError('not_found');
   return room;
 }
@@ -46,10 +51,12 @@ export function changeRoom<Result>(
   roomId: string,
   apply: (change: Change, access: RoomAccess) => Promise<Result>
 ): Promise<Result> {
-  return runChange(context, async change => {
-    await lockRoom(change.tx, roomId);
-    return apply(change, await requireMember(change.tx, userId, roomId));
-  });
+  return queueRoomChange(roomId, () =>
+    runChange(context, async change => {
+      await lockRoom(change.tx, roomId);
+      return apply(change, await requireMember(change.tx, userId, roomId));
+    })
+  );
 }
 
 /** `lockRoom` and `takeNextRev` for every matching room, in two queries. */

@@ -1,8 +1,8 @@
 /** Reads submissions with their files and their lateness. */
-import { and, desc, eq, gt, notExists, type SQL } from 'drizzle-orm';
+import { and, desc, eq, gt, notExists, sql, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import { isLate, type Submission, type SubmissionVersion } from '@halaqa/contract';
-import type { Executor } from '../../db/database';
+import { definePreparedQuery, type Executor, type Selection } from '../../db/database';
 import { selectStudentDeadline } from '../assignments/student-deadline';
 import { assignments } from '../assignments/tables';
 import { loadAttachmentLookup, presentAttachment } from '../attachments/attachment-queries';
@@ -31,17 +31,27 @@ export function presentSubmissionVersion(record: SubmissionRecord): SubmissionVe
   return { ...presentSubmission(record), uploadStartedAt: record.uploadStartedAt.toISOString() };
 }
 
-/** Returns every matching version, the highest first. */
-export async function findSubmissions(
+interface SelectedSubmission {
+  submission: SubmissionRow;
+  deadline: Date;
+}
+
+function selectSubmissions(
   executor: Executor,
   condition: SQL | undefined
-): Promise<SubmissionRecord[]> {
-  const rows = await executor
+): Selection<SelectedSubmission> {
+  return executor
     .select({ submission: submissions, deadline: selectStudentDeadline(submissions.studentId) })
     .from(submissions)
     .innerJoin(assignments, eq(assignments.id, submissions.assignmentId))
     .where(condition)
     .orderBy(desc(submissions.version));
+}
+
+async function addFiles(
+  executor: Executor,
+  rows: SelectedSubmission[]
+): Promise<SubmissionRecord[]> {
   const attachmentIds = rows.flatMap(row => row.submission.attachmentIds);
   const getAttachment = await loadAttachmentLookup(executor, attachmentIds);
   return rows.map(({ submission, deadline }) => ({
@@ -49,6 +59,33 @@ export async function findSubmissions(
     files: submission.attachmentIds.map(getAttachment),
     deadline,
   }));
+}
+
+/** Returns every matching version, the highest first. */
+export async function findSubmissions(
+  executor: Executor,
+  condition: SQL | undefined
+): Promise<SubmissionRecord[]> {
+  return addFiles(executor, await selectSubmissions(executor, condition));
+}
+
+const getVersionsQuery = definePreparedQuery('submission_versions', executor =>
+  selectSubmissions(
+    executor,
+    and(
+      eq(submissions.assignmentId, sql.placeholder('assignmentId')),
+      eq(submissions.studentId, sql.placeholder('studentId'))
+    )
+  )
+);
+
+/** Returns one student's versions, the highest first. */
+export async function listSubmissionVersions(
+  executor: Executor,
+  assignmentId: string,
+  studentId: string
+): Promise<SubmissionRecord[]> {
+  return addFiles(executor, await getVersionsQuery(executor).execute({ assignmentId, studentId }));
 }
 
 export function isLatestVersion(executor: Executor): SQL {

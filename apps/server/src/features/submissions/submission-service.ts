@@ -1,5 +1,4 @@
 /** Accepts a student's submission. */
-import { and, eq } from 'drizzle-orm';
 import {
   ApiError,
   hasErrorCode,
@@ -14,7 +13,7 @@ import { claimUploads, lockUploads } from '../attachments/attachment-lifecycle';
 import { queueHandIn } from '../moodle/hand-in-job';
 import { assertCanSubmit } from '../rooms/room-access';
 import { announceSubmissionChange } from './submission-events';
-import { findSubmissions, presentSubmission } from './submission-queries';
+import { listSubmissionVersions, presentSubmission } from './submission-queries';
 import { submissions } from './tables';
 
 function acceptSubmission(
@@ -29,10 +28,7 @@ function acceptSubmission(
   return changeAssignment(context, studentId, assignmentId, async (change, access) => {
     const { tx } = change;
     const { room } = access;
-    const versions = await findSubmissions(
-      tx,
-      and(eq(submissions.assignmentId, assignmentId), eq(submissions.studentId, studentId))
-    );
+    const versions = await listSubmissionVersions(tx, assignmentId, studentId);
     const repeated = versions.find(version => version.clientId === clientId);
     if (repeated) return presentSubmission(repeated);
 
@@ -46,24 +42,20 @@ function acceptSubmission(
     const uploads = await lockUploads(tx, studentId, newIds);
     await claimUploads(tx, uploads, { usage: 'submission', roomId: room.id, assignmentId });
     const uploadTimes = uploads.map(upload => upload.uploadStartedAt.getTime());
-    const { id } = takeSingleRow(
-      await tx
-        .insert(submissions)
-        .values({
-          assignmentId,
-          studentId,
-          clientId,
-          attachmentIds,
-          submittedAt,
-          version: versions.length + 1,
-          uploadStartedAt: new Date(Math.min(submittedAt.getTime(), ...uploadTimes)),
-        })
-        .returning()
-    );
+    await tx.insert(submissions).values({
+      assignmentId,
+      studentId,
+      clientId,
+      attachmentIds,
+      submittedAt,
+      version: versions.length + 1,
+      uploadStartedAt: new Date(Math.min(submittedAt.getTime(), ...uploadTimes)),
+    });
 
     await queueHandIn(change, { assignmentId, studentId });
     await announceSubmissionChange(change, access, [studentId]);
-    return presentSubmission(takeSingleRow(await findSubmissions(tx, eq(submissions.id, id))));
+    const storedVersions = await listSubmissionVersions(tx, assignmentId, studentId);
+    return presentSubmission(takeSingleRow(storedVersions.slice(0, 1)));
   });
 }
 
@@ -78,14 +70,8 @@ export async function createSubmission(
     return await acceptSubmission(context, studentId, assignmentId, input);
   } catch (error) {
     if (!hasErrorCode(error, 'removed')) throw error;
-    const [accepted] = await findSubmissions(
-      context.db,
-      and(
-        eq(submissions.assignmentId, assignmentId),
-        eq(submissions.studentId, studentId),
-        eq(submissions.clientId, input.clientId)
-      )
-    );
+    const versions = await listSubmissionVersions(context.db, assignmentId, studentId);
+    const accepted = versions.find(version => version.clientId === input.clientId);
     if (!accepted) throw error;
     return presentSubmission(accepted);
   }
