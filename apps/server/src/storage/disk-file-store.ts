@@ -1,8 +1,6 @@
 /** Stores files in a directory. A file appears under its key only when complete and flushed. */
-import { createWriteStream } from 'node:fs';
-import { mkdir, open, rename, rm, stat } from 'node:fs/promises';
+import { mkdir, open, rename, rm, stat, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
-import { pipeline } from 'node:stream/promises';
 import type { FileStore } from './file-store';
 
 const READ_CHUNK_BYTES = 2 ** 18;
@@ -24,9 +22,8 @@ export async function openDiskFileStore(rootDirectory: string): Promise<FileStor
       const path = resolvePath(key);
       const temporaryPath = path + TEMPORARY_SUFFIX;
       if (await mkdir(dirname(path), { recursive: true })) await syncDirectory(rootDirectory);
-      const handle = await open(temporaryPath, 'w', 0o600);
       try {
-        await pipeline(content, createWriteStream(temporaryPath, { fd: handle, flush: true }));
+        await writeFile(temporaryPath, content, { mode: 0o600, flush: true });
         await rename(temporaryPath, path);
         await syncDirectory(dirname(path));
       } catch (error) {
