@@ -42,10 +42,11 @@ function limitBodySize(request: IncomingMessage, response: ServerResponse): void
 export function createHttpServer(fetch: Parameters<typeof getRequestListener>[0]): HttpServer {
   const handleRequest = getRequestListener(fetch);
   const nodeServer = createServer(TIMEOUTS, (request, response) => {
+    // Per request, because a server-wide timeout would give each WebSocket a timer as well.
+    request.setTimeout(STALLED_CONNECTION_TIMEOUT_MS);
     limitBodySize(request, response);
     void handleRequest(request, response);
   });
-  nodeServer.setTimeout(STALLED_CONNECTION_TIMEOUT_MS);
   // `closeAllConnections` omits WebSocket connections.
   const connections = new Set<Socket>();
   nodeServer.on('connection', connection => {
