@@ -1,7 +1,7 @@
 /** Lets devices that make the same request together, as after a restart, share their queries. */
 import DataLoader from 'dataloader';
 
-const BATCH_INTERVAL_MS = 50;
+export const BATCH_INTERVAL_MS = 50;
 const MAX_BATCH_SIZE = 250;
 
 /**

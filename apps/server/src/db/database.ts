@@ -52,6 +52,8 @@ export function openDatabase(connectionString: string, logger: Logger): Database
     keepAliveInitialDelayMillis: 10_000,
     // Releases the room locks of a node that vanished in the middle of a transaction.
     idle_in_transaction_session_timeout: 60_000,
+    // On large tables, PostgreSQL would spend 20 ms compiling a query that runs in less than one.
+    options: '-c jit=off',
   });
   const logLostConnection = (error: Error): void =>
     logger.warn({ err: error }, 'Database connection lost');
