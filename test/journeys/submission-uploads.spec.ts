@@ -79,3 +79,16 @@ test('a submission that may have reached the server cannot be cancelled', async 
   await expect(app.getText(app.t('submissions.awaitingReceipt'))).toBeVisible();
   await expect(app.getButton(app.t('submissions.discard'))).toBeHidden();
 });
+
+test('chosen files outlast a submission from another device', async ({ server, openApp }) => {
+  const { student, room, createAssignment } = await createClass(server, { students: [{}] });
+  const assignment = await createAssignment();
+  const app = await openApp({ user: student, path: `/app/rooms/${room.id}` });
+  await app.openItem(assignment.title);
+  await app.chooseFiles(app.t('submissions.addFiles'), [createTextFile('a.txt')]);
+
+  await student.submit(assignment.id);
+
+  await expect(app.getText(app.t('submissions.received'))).toBeVisible();
+  await expect(app.getButton(app.t('files.remove', { name: 'a.txt' }))).toBeVisible();
+});

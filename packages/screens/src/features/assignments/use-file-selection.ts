@@ -21,6 +21,7 @@ export interface FileSelection {
   isPicking: boolean;
   addPickedFiles: (pickFiles: () => Promise<LocalFile[]>) => void;
   removeFile: (file: SelectedFile) => void;
+  discardChanges: () => void;
   pickDocuments: () => void;
   /** Uploads the files that are not stored yet, and resolves with the ids of all. */
   uploadFiles: () => Promise<string[]>;
@@ -93,6 +94,10 @@ export function useFileSelection(savedFiles: Attachment[], limit: number): FileS
     removeFile(file) {
       setRefusals([]);
       setEditedFiles(files.filter(other => other !== file));
+    },
+    discardChanges() {
+      setRefusals([]);
+      setEditedFiles(undefined);
     },
     pickDocuments: () => pick.run(() => device.pickDocuments({ multiple: limit > 1 })),
     uploadFiles,

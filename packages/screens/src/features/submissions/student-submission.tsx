@@ -3,11 +3,17 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { selectSubmissionEntry } from '@halaqa/client';
-import { findSubmittingRestriction, type Assignment, type Submission } from '@halaqa/contract';
+import {
+  findSubmittingRestriction,
+  LIMITS,
+  type Assignment,
+  type Submission,
+} from '@halaqa/contract';
 import { useAccountSelector } from '../../app/contexts';
 import { useFormatters } from '../../i18n/formatters';
 import { Button, IconAvatar, ListRow, Notice, Section } from '../../ui';
 import { useIsPastDeadline } from '../assignments/assignment-status';
+import { useFileSelection } from '../assignments/use-file-selection';
 import { AttachmentRow } from '../files/file-rows';
 import { MarkSummary, ResubmissionNotice } from '../marks/mark-summary';
 import { HandInCard } from '../moodle/hand-in-card';
@@ -42,6 +48,17 @@ function SubmissionControls({ assignment }: { assignment: Assignment }): ReactNo
   const restriction = findSubmittingRestriction(useParticipation());
   const isPastDeadline = useIsPastDeadline(assignment);
   const [isResubmitting, setIsResubmitting] = useState(false);
+  // Held here, so that chosen files outlast a submission from another tab or device.
+  const selection = useFileSelection(
+    assignment.mySubmission?.attachments ?? [],
+    LIMITS.maxSubmissionFiles
+  );
+  const hasUnsentFiles = selection.files.some(file => 'uri' in file);
+
+  function closeForm(): void {
+    setIsResubmitting(false);
+    selection.discardChanges();
+  }
 
   if (entry) return <QueuedSubmission assignment={assignment} entry={entry} />;
   if (restriction) {
@@ -55,8 +72,8 @@ function SubmissionControls({ assignment }: { assignment: Assignment }): ReactNo
   if (assignment.mySubmission && isPastDeadline) {
     return <Notice text={t('errors.resubmission_closed')} />;
   }
-  if (!assignment.mySubmission || isResubmitting) {
-    return <SubmissionForm assignment={assignment} onClose={() => setIsResubmitting(false)} />;
+  if (!assignment.mySubmission || isResubmitting || hasUnsentFiles) {
+    return <SubmissionForm assignment={assignment} selection={selection} onClose={closeForm} />;
   }
   return (
     <Button

@@ -11,7 +11,7 @@ import { UnsavedChangesGuard } from '../../navigation/unsaved-changes-guard';
 import { AppText, Button, Column, Notice, Row } from '../../ui';
 import { useIsPastDeadline } from '../assignments/assignment-status';
 import { FileSelectionList } from '../assignments/file-selection-list';
-import { useFileSelection, type FileSelection } from '../assignments/use-file-selection';
+import type { FileSelection } from '../assignments/use-file-selection';
 import { usePhotoPicker } from '../files/use-photo-picker';
 import { MoodleFileCheck } from '../moodle/moodle-file-check';
 
@@ -44,15 +44,15 @@ function PhotoButtons({ selection }: { selection: FileSelection }): ReactNode {
 
 interface SubmissionFormProps {
   assignment: Assignment;
+  selection: FileSelection;
   onClose: () => void;
 }
 
-export function SubmissionForm({ assignment, onClose }: SubmissionFormProps): ReactNode {
+export function SubmissionForm({ assignment, selection, onClose }: SubmissionFormProps): ReactNode {
   const { t } = useTranslation();
   const { outbox } = useAccount();
   const { roomId, mySubmission } = assignment;
   const isPastDeadline = useIsPastDeadline(assignment);
-  const selection = useFileSelection(mySubmission?.attachments ?? [], LIMITS.maxSubmissionFiles);
   const { files, hasChanges } = selection;
 
   const submit = useAction(async () => {
