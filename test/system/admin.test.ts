@@ -53,3 +53,11 @@ test('a command for an unknown address exits with 1 and names it', async () => {
     stderr: 'error: No account has the address nobody@university.test\n',
   });
 });
+
+test('a command before the first start says to start the server', async () => {
+  const { runAdmin } = await createInstallation();
+
+  await expect(runAdmin('list-tickets')).rejects.toMatchObject({
+    stderr: expect.stringContaining('Start the server once'),
+  });
+});

@@ -9,6 +9,8 @@ import type { ServerContext } from './context';
 import { openLog, serializeError } from './log';
 import { openContext } from './open-context';
 
+const UNDEFINED_TABLE = '42P01';
+
 /** Prints the text that `command` returns. */
 async function runCommand(command: (context: ServerContext) => Promise<string>): Promise<void> {
   const settings = readEnvironmentSettings();
@@ -69,5 +71,6 @@ try {
   await program.parseAsync();
 } catch (error) {
   const { message, code } = serializeError(error);
-  program.error(`error: ${message || code}`);
+  const hint = code === UNDEFINED_TABLE ? '. Start the server once to migrate DATABASE_URL' : '';
+  program.error(`error: ${message || code}${hint}`);
 }
