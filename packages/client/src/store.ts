@@ -52,7 +52,8 @@ export function createAccountStore(preloadedState: Partial<AccountState>): {
         .prepend(listeners.middleware)
         .concat(queryCache.middleware),
     enhancers: getDefaultEnhancers =>
-      getDefaultEnhancers().concat(throttleSubscribers(ROOM_UPDATE_THROTTLE)),
+      // Automatic batching would mute one of the throttle's notifications, and exceed its count.
+      getDefaultEnhancers({ autoBatch: false }).concat(throttleSubscribers(ROOM_UPDATE_THROTTLE)),
   });
   return { store, listeners };
 }
