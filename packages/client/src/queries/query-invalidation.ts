@@ -11,13 +11,15 @@ export function computeDeferralMs(): number {
 
 function invalidateOnConnect({ store, connection, signal }: AccountContext): void {
   let deferralTimer: ReturnType<typeof setTimeout> | undefined;
+  function invalidateDeferred(): void {
+    clearTimeout(deferralTimer);
+    deferralTimer = undefined;
+    store.dispatch(invalidateQueries(queryTags.deferred));
+  }
   connection.on('connect', ({ isAutomatic }) => {
     store.dispatch(invalidateQueries(queryTags.connection));
-    clearTimeout(deferralTimer);
-    deferralTimer = setTimeout(
-      () => store.dispatch(invalidateQueries(queryTags.deferred)),
-      isAutomatic ? computeDeferralMs() : 0
-    );
+    if (isAutomatic) deferralTimer ??= setTimeout(invalidateDeferred, computeDeferralMs());
+    else invalidateDeferred();
   });
   signal.addEventListener('abort', () => clearTimeout(deferralTimer));
 }
