@@ -19,6 +19,7 @@ import { startReadPositionSync } from './rooms/read-position';
 import { createRoomHistory, type RoomHistory } from './rooms/room-history';
 import { startRoomSync, type RoomSync } from './rooms/room-sync';
 import type { TokenManager } from './session/token-manager';
+import { startTokenRenewal } from './session/token-renewal';
 import { createAccountStorage } from './storage/account-storage';
 import { persistCache, restoreCache } from './storage/cache-persistence';
 import { createAccountStore, type AccountStore } from './store';
@@ -68,6 +69,7 @@ export async function openAccount(options: AccountOptions): Promise<Account> {
 
   const flushCache = persistCache(context);
   startOutageTimer(context);
+  startTokenRenewal(context, tokenManager);
   startQueryInvalidation(context);
   startClockSync(context);
   startMessageInvalidation(context);

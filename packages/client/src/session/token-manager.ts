@@ -14,7 +14,8 @@ import {
 const REFRESH_AFTER_MS = 14 * 60_000;
 
 export interface TokenManager {
-  getAccessToken(): Promise<string>;
+  /** Refreshes first if the token is older than `maxAgeMs`, by default shortly before it expires. */
+  getAccessToken(maxAgeMs?: number): Promise<string>;
   /** Returns a newer token than `rejectedToken`, refreshing unless that has already happened. */
   replaceAccessToken(rejectedToken: string): Promise<string>;
   /** Makes every later call reject, and stops a running refresh from writing to the vault. */
@@ -28,10 +29,6 @@ interface TokenManagerOptions {
   tabs: DeviceTabs;
   /** Called when the server or another tab has ended the session, never for a timeout or a 5xx. */
   onSessionEnded: () => void;
-}
-
-function isFresh({ receivedAtMs }: Credentials): boolean {
-  return Date.now() - receivedAtMs < REFRESH_AFTER_MS;
 }
 
 export function createTokenManager(options: TokenManagerOptions): TokenManager {
@@ -77,10 +74,10 @@ export function createTokenManager(options: TokenManagerOptions): TokenManager {
   }
 
   return {
-    async getAccessToken() {
+    async getAccessToken(maxAgeMs = REFRESH_AFTER_MS) {
       assertOpen();
-      const { accessToken } = credentials;
-      return isFresh(credentials) ? accessToken : replaceAccessToken(accessToken);
+      const { accessToken, receivedAtMs } = credentials;
+      return Date.now() - receivedAtMs < maxAgeMs ? accessToken : replaceAccessToken(accessToken);
     },
     replaceAccessToken,
     close() {

@@ -20,11 +20,15 @@ export interface IssuedSession {
   tokens: Tokens;
 }
 
-function hashToken(token: string): string {
+export function hashToken(token: string): string {
   return createHash('sha256').update(token).digest('base64url');
 }
 
-function buildRefreshToken(context: ServerContext, sessionId: string, secret: string): string {
+export function buildRefreshToken(
+  context: Pick<ServerContext, 'keys'>,
+  sessionId: string,
+  secret: string
+): string {
   return signValue(context.keys.refreshToken, `${sessionId}.${secret}`);
 }
 
